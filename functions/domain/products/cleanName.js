@@ -1,0 +1,5 @@
+import { toTitleCase } from '../titleCase.js';
+
+export function cleanProductName(rawName) {
+  return toTitleCase(rawName);
+}
