@@ -1,0 +1,1 @@
+export { parseQrCode } from '@sobrou/domain/nfce/qrCode';
