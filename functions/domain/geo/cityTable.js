@@ -1,0 +1,15 @@
+/**
+ * Expands the rows written by scripts/geo/generateCityTable.js into objects.
+ * A locality is a district, a village or another spelling of a municipality's seat.
+ */
+export function decodeCityTable({ stateNames, municipalities, localities }) {
+  return {
+    stateNames,
+    municipalities: municipalities.map(decodePlace),
+    localities: localities.map(decodePlace),
+  };
+}
+
+function decodePlace([municipalityCode, name, uf, lat, lng]) {
+  return { municipalityCode, name, uf, lat, lng };
+}

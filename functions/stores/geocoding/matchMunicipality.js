@@ -1,0 +1,56 @@
+import { foldText } from '@sobrou/domain/text';
+import { CITY_ALIASES } from './abbreviations.js';
+import { getCityTable } from './cityTable.js';
+import { findBestMatches, tokenizeName } from './names.js';
+
+const MIN_CITY_SCORE = 0.7;
+const MIN_TRUNCATED_LENGTH = 10;
+
+function selectPlaces(places, uf) {
+  return places
+    .filter((place) => !uf || place.uf === uf)
+    .map((place) => ({ ...place, tokens: tokenizeName(place.name) }));
+}
+
+function getInitials(tokens) {
+  return tokens.map((token) => token[0]).join('');
+}
+
+/** Returns the IBGE code that `city` identifies unambiguously within `uf` (or Brazil), or null. */
+function matchCityName(city, uf) {
+  const municipalities = selectPlaces(getCityTable().municipalities, uf);
+  // The Federal District has one municipality, and receipts name its administrative regions.
+  if (municipalities.length === 1) return municipalities[0].municipalityCode;
+
+  const letters = city.replace(/[^a-z]/g, '');
+  const aliases = CITY_ALIASES[uf] ?? {};
+  const tokens = tokenizeName(Object.hasOwn(aliases, letters) ? aliases[letters] : city);
+  const prefix = tokens.join('');
+  const strategies = [
+    () => municipalities.filter((place) => foldText(place.name) === city),
+    () => findBestMatches(tokens, municipalities, 1),
+    () => findBestMatches(tokens, selectPlaces(getCityTable().localities, uf), 1),
+    () =>
+      municipalities.filter(
+        (place) => prefix.length >= MIN_TRUNCATED_LENGTH && place.tokens.join('').startsWith(prefix),
+      ),
+    () =>
+      findBestMatches(
+        tokens,
+        municipalities.filter((place) => place.tokens.length === tokens.length),
+        MIN_CITY_SCORE,
+      ),
+    () => municipalities.filter((place) => letters.length > 1 && getInitials(place.tokens) === letters),
+  ];
+  for (const findMatches of strategies) {
+    const codes = new Set(findMatches().map((place) => place.municipalityCode));
+    if (codes.size > 0) return codes.size === 1 ? [...codes][0] : null;
+  }
+  return null;
+}
+
+/** Returns the city table's municipality for the fields of a parsed address, or null. */
+export function matchMunicipality({ municipalityCode, city, uf }) {
+  const findByCode = (code) => getCityTable().municipalities.find((place) => place.municipalityCode === code);
+  return findByCode(municipalityCode) ?? findByCode(matchCityName(city, uf)) ?? null;
+}
