@@ -1,0 +1,41 @@
+import { onCall } from 'firebase-functions/https';
+import { createProfileCallable } from './accounts/createProfile.js';
+import { deleteAccountCallable } from './accounts/deleteAccount.js';
+import { verifyPurchaseCallable } from './billing/verifyPurchase.js';
+import { invokeCallable } from './callable.js';
+
+/** The callables by deployed name; `invokeCallable` describes their shape. */
+export const CALLABLES = {
+  createProfile: createProfileCallable,
+  deleteAccount: deleteAccountCallable,
+  verifyPurchase: verifyPurchaseCallable,
+};
+
+const DEFAULT_RUNTIME_OPTIONS = {
+  region: 'southamerica-east1',
+  memory: '512MiB',
+  timeoutSeconds: 60,
+  concurrency: 20,
+  maxInstances: 10,
+};
+
+/**
+ * Returns the deployable functions by name.
+ *
+ * @param dependencies.firestore The Admin SDK's Firestore.
+ * @param dependencies.auth The Admin SDK's Auth.
+ * @param dependencies.getNowMs Returns the current time in epoch milliseconds.
+ * @param dependencies.getHashSecret Returns the HMAC key of `sourceReceiptHash`.
+ * @param dependencies.transport Sends portal requests; has the signature of `fetch`.
+ * @param dependencies.verifyPurchase Resolves a purchase token to its store transaction, or to null.
+ * @param dependencies.secrets The secret parameters that `getHashSecret` reads.
+ */
+export function createFunctions({ secrets = [], ...dependencies }) {
+  const createHttpsFunction = (callable) =>
+    onCall({ ...DEFAULT_RUNTIME_OPTIONS, ...callable.runtimeOptions, secrets }, (request) =>
+      invokeCallable(callable, dependencies, request),
+    );
+  return Object.fromEntries(
+    Object.entries(CALLABLES).map(([name, callable]) => [name, createHttpsFunction(callable)]),
+  );
+}
