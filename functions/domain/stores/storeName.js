@@ -1,0 +1,64 @@
+import { collapseWhitespace, foldText } from '../text.js';
+import { isMinorWord, toTitleCase } from '../titleCase.js';
+import { TRADE_NAMES } from './tradeNames.js';
+
+const EXPANSIONS = new Map([
+  ['cia', 'companhia'],
+  ['com', 'comercio'],
+  ['ind', 'industria'],
+  ['alim', 'alimentos'],
+]);
+const CORPORATE_SUFFIX_PATTERN =
+  /[ ,.-]+(?:ltda?|limitada|s[./ ]{0,2}a|me|mei|epp|eireli|slu|(?:&|e) ?cia|sociedade(?: an[oô]nima)?|unipessoal|em recupera[cç][aã]o judicial)[ ,.-]*$/i;
+// Tills append a branch name or number after the company type.
+const BRANCH_SUFFIX_PATTERN = /\b(ltda|eireli|s\/a|s\.a)\b.*$/i;
+// A sole trader's legal name includes the root of the CNPJ or the owner's CPF.
+const TAX_ID_PATTERN = /^\d{2}\.?\d{3}\.?\d{3} | \d{3}\.?\d{3}\.?\d{3}-?\d{2}$/;
+const INITIALISM_PATTERN = /^(?!(?:dr|sr|jr|st)$)[b-df-hj-np-tv-xz]{2,4}$/i;
+const ACCENTED_WORDS = new Map(
+  `Açougue Alimentação Alimentícios Antônio Armazém Atacadão Café Combustíveis Comércio Construção Conveniência
+  Distribuição Empório Exportação Farmacêuticos Farmácia Farmácias Gêneros Importação Indústria Irmãos João
+  José Mercadão Pães Pão Petróleo Preço Sacolão São Serviço Serviços União Varejão`
+    .split(/\s+/)
+    .map((word) => [foldText(word), word]),
+);
+
+function toComparisonKey(legalName) {
+  return foldText(legalName)
+    .replace(/\bs[./ ]+a\b/g, 'sa')
+    .split(/[^a-z0-9]+/)
+    .map((word) => EXPANSIONS.get(word) ?? word)
+    .filter((word) => word !== '' && !isMinorWord(word))
+    .join(' ');
+}
+
+function findTradeName(legalName) {
+  const key = `${toComparisonKey(legalName)} `;
+  return TRADE_NAMES.find(([, ...prefixes]) => prefixes.some((prefix) => key.startsWith(`${prefix} `)))?.[0];
+}
+
+function removeCorporateSuffixes(name) {
+  const shorterName = name.replace(CORPORATE_SUFFIX_PATTERN, '');
+  return shorterName === name ? name : removeCorporateSuffixes(shorterName);
+}
+
+function restoreSpelling(word) {
+  return INITIALISM_PATTERN.test(word) ? word.toUpperCase() : (ACCENTED_WORDS.get(foldText(word)) ?? word);
+}
+
+/** Returns a chain's trade name, or else the legal `name` without its company type, in title case. */
+export function getReadableStoreName({ cnpj, name }) {
+  const legalName = collapseWhitespace(name);
+  if (legalName === '') return `CNPJ ${cnpj}`;
+  const shortName = removeCorporateSuffixes(legalName.replace(BRANCH_SUFFIX_PATTERN, '$1')).replace(
+    TAX_ID_PATTERN,
+    '',
+  );
+  return (
+    findTradeName(legalName) ??
+    toTitleCase(shortName || legalName)
+      .split(' ')
+      .map(restoreSpelling)
+      .join(' ')
+  );
+}
