@@ -105,24 +105,28 @@ export async function restoreHeldEntries(transaction, undoToken) {
 }
 
 /**
- * Makes final the deletions held for at least `minimumAgeMs`. The age is an absolute difference, so a
- * clock that was set back cannot hold one indefinitely.
+ * Makes final the deletions held for at least `minimumAgeMs`, with all others of the same Undo, and
+ * returns their collections. The age is an absolute difference, so a clock that was set back cannot hold
+ * a deletion indefinitely.
  */
 export async function releaseHeldEntries(transaction, nowMs, minimumAgeMs) {
-  const whereSql = 'abs(? - heldAt) >= ?';
+  const whereSql = 'undoToken IN (SELECT undoToken FROM outbox WHERE abs(? - heldAt) >= ?)';
   const params = [nowMs, minimumAgeMs];
-  if (!(await transaction.queryFirst(`SELECT 1 FROM outbox WHERE ${whereSql} LIMIT 1`, params))) return;
-  await transaction.execute(`UPDATE outbox SET undoToken = NULL, heldAt = NULL WHERE ${whereSql}`, params, [
-    'outbox',
-  ]);
+  const records = await transaction.query(`SELECT DISTINCT collection FROM outbox WHERE ${whereSql}`, params);
+  if (records.length > 0) {
+    await transaction.execute(`UPDATE outbox SET undoToken = NULL, heldAt = NULL WHERE ${whereSql}`, params, [
+      'outbox',
+    ]);
+  }
+  return records.map(({ collection }) => collection);
 }
 
-export function markRefused(transaction, { collection, id }, refusal) {
-  return transaction.execute(
-    'UPDATE outbox SET refusal = ? WHERE collection = ? AND id = ?',
-    [refusal, collection, id],
-    ['outbox'],
-  );
+/** Marks `sentEntry` as refused, unless its row has changed since it was sent. */
+export async function markRefused(transaction, sentEntry, refusal) {
+  const { collection, id } = sentEntry;
+  const entry = (await findEntriesById(transaction, collection, [id])).get(id);
+  if (JSON.stringify(entry) !== JSON.stringify(sentEntry)) return;
+  await writeEntries(transaction, collection, [{ ...entry, refusal }]);
 }
 
 export function clearRefusals(transaction) {

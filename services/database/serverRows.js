@@ -1,4 +1,12 @@
-import { deleteEntries, findEntriesById, getEntryRow, writeEntries } from './outbox.js';
+import { COLLECTIONS } from '@sobrou/domain/collections';
+import {
+  deleteEntries,
+  findEntries,
+  findEntriesById,
+  getEntryRow,
+  saveEntries,
+  writeEntries,
+} from './outbox.js';
 import { buildRow, deleteRows, pickChangedFields, upsertRecords, upsertRows } from './tables.js';
 
 async function applyTombstones(transaction, collection, ids, entriesById) {
@@ -50,4 +58,16 @@ export async function applyServerRows(transaction, collection, documents) {
   await upsertRows(transaction, collection, changedRows);
   const deletedIds = documents.filter(({ deleted }) => deleted).map(({ id }) => id);
   await applyTombstones(transaction, collection, deletedIds, entriesById);
+}
+
+/** Removes everything pulled so far. A row with queued changes stays, as if this device had created it. */
+export async function clearServerRows(transaction) {
+  const entries = await findEntries(transaction, 'true');
+  for (const tableName of [...Object.keys(COLLECTIONS), 'tombstones']) {
+    await transaction.execute(`DELETE FROM ${tableName}`, [], [tableName]);
+  }
+  await saveEntries(
+    transaction,
+    entries.map((entry) => ({ ...entry, base: null, created: entry.base ?? entry.created })),
+  );
 }
