@@ -1,2 +1,3 @@
 export { parseQrCode } from '@sobrou/domain/nfce/qrCode';
 export { geocodeAddress } from '../../functions/stores/geocodeAddress.js';
+export { parseReceiptPage } from '../../functions/receipts/parser/parseReceiptPage.js';

@@ -1,0 +1,84 @@
+// The tabbed detailed view. Labels repeat across tabs, so each field is read within its own tab.
+import {
+  findAccessKey,
+  formatAddress,
+  parseCents,
+  parseCommaDecimal,
+  parseGtin,
+  parseOptionalCents,
+  removePunctuation,
+} from '../fields.js';
+import { MarkupIndex } from '../markupIndex.js';
+
+/** Returns a function that gives the value after the first label in `scope` that matches a pattern. */
+function createFieldReader(page, scope) {
+  const labels = scope ? page.findAll('label', scope) : [];
+  return (labelPattern) => {
+    const label = labels.find((element) => labelPattern.test(page.getText(element)));
+    return label ? page.findText('span', { index: label.index, endIndex: label.parent.endIndex }) : '';
+  };
+}
+
+function readItem(page, scope) {
+  const readField = createFieldReader(page, scope);
+  const readCell = (columnName) => {
+    const cell = page.find(`.fixo-prod-serv-${columnName}`, scope);
+    return cell ? page.findText('span', cell) : '';
+  };
+  return {
+    rawName: readCell('descricao'),
+    quantity: parseCommaDecimal(readCell('qtd')),
+    unit: readCell('uc'),
+    unitPrice: parseCommaDecimal(readField(/^Valor unit\S{1,4}rio de comercializa/i)),
+    gtin: parseGtin(readField(/^C\S{1,4}digo (?:EAN|GTIN) Comercial/i)),
+    lineTotalCents: parseCents(readCell('vb')),
+    lineDiscountCents: parseOptionalCents(readField(/^Valor do Desconto/i)),
+  };
+}
+
+function readStore(page) {
+  const readField = createFieldReader(page, page.find('#Emitente'));
+  // Bahia prints some place names escaped twice (`FEDERA&amp;Ccedil;&amp;Atilde;O`).
+  const readPlaceName = (labelPattern) =>
+    new MarkupIndex(readField(labelPattern).replaceAll('<', '&lt;')).text;
+  return {
+    cnpj: removePunctuation(readField(/^(?:CNPJ|CPF)/)),
+    name: readField(/Raz\S{1,4}o Social/i),
+    address: formatAddress(
+      readField(/^Endere/i),
+      readPlaceName(/^Bairro/i),
+      readField(/^CEP$/),
+      readPlaceName(/^Munic\S{1,4}pio$/i),
+      readField(/^UF$/),
+    ),
+  };
+}
+
+export function findItemRows(page) {
+  // The header row's cells have a label and no value.
+  return page
+    .findAll('.fixo-prod-serv-descricao')
+    .filter((cell) => page.find('span', cell))
+    .map((cell) => cell.parent);
+}
+
+export function readReceipt(page, rows) {
+  const readDocumentField = createFieldReader(page, page.find('#NFe'));
+  const totalsTab = page.find('#Totais');
+  const readTotalsField = createFieldReader(page, totalsTab);
+  const productsTab = page.find('#Prod');
+  return {
+    accessKey: findAccessKey(page.text),
+    store: readStore(page),
+    printedIssueTime: readDocumentField(/^Data de Emiss/i),
+    // An item's details follow its row, up to the next row.
+    items: rows.map((row, index) =>
+      readItem(page, { index: row.index, endIndex: rows[index + 1]?.index ?? Infinity }),
+    ),
+    grossCents: parseCents(readTotalsField(/^Valor Total dos Produtos/i)),
+    discountCents: parseOptionalCents(readTotalsField(/^Valor (?:Total )?dos? Descontos?/i)),
+    totalCents: parseCents(readTotalsField(/^Valor Total da NF/i) || readDocumentField(/^Valor.Total/i)),
+    // Either tab can come last, depending on the state.
+    isTruncated: [totalsTab, productsTab].some((tab) => tab?.endIndex === Infinity),
+  };
+}

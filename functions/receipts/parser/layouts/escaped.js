@@ -1,0 +1,30 @@
+// Goiás sends another layout's markup as a JavaScript string argument or as escaped text in XML.
+const VIEWER_CALL_PATTERN =
+  /\b(?:DanfeNFCe|XmlNFE)\s*\([^<]{0,500}?(['"])(?=(?:\s|\\[nrt]){0,100}(?:<|\\u003c|\\x3c))/i;
+const ESCAPE_PATTERN = /\\(?:u([\da-fA-F]{4})|x([\da-fA-F]{2})|([^]))/g;
+const WHITESPACE_ESCAPES = 'nrtf';
+
+function decodeEscape(_, codeUnit, byte, character) {
+  if (character === undefined) return String.fromCharCode(parseInt(codeUnit ?? byte, 16));
+  return WHITESPACE_ESCAPES.includes(character) ? ' ' : character;
+}
+
+/** Decodes the markup argument of the viewer's constructor without evaluating `script`. */
+function readViewerArgument(script) {
+  const match = VIEWER_CALL_PATTERN.exec(script);
+  if (!match) return undefined;
+  const startIndex = match.index + match[0].length;
+  let endIndex = startIndex;
+  while (endIndex < script.length && script[endIndex] !== match[1])
+    endIndex += script[endIndex] === '\\' ? 2 : 1;
+  return script.slice(startIndex, endIndex).replace(ESCAPE_PATTERN, decodeEscape);
+}
+
+/**
+ * Returns the markup that `page` carries in escaped form, or undefined. Markup in the page's text
+ * covers both `DANFE_NFCE_HTML` and a browser's source or XML viewer.
+ */
+export function findEscapedMarkup(page) {
+  const argument = page.scripts.map(readViewerArgument).find(Boolean);
+  return argument ?? (/<(?:table|infNFe|DANFE_NFCE_HTML)\b/i.test(page.text) ? page.text : undefined);
+}

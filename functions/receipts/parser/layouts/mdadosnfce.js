@@ -1,0 +1,51 @@
+// Rio Grande do Norte's mobile viewer.
+import {
+  findAccessKey,
+  findCnpj,
+  formatAddress,
+  parseCents,
+  parseOptionalCents,
+  removeLabel,
+  removePunctuation,
+} from '../fields.js';
+import { findIssueTime } from '../issueTime.js';
+import { inferAmountPayable, readAmountPaid, readDiscount, readTotal } from '../totals.js';
+import { isItemRow, readItem } from './itemColumns.js';
+
+function readStore(page) {
+  // The buyer's block repeats the labels, so only the ids distinguish the store's fields.
+  const texts = page
+    .findAll('span')
+    .filter(({ attributes }) => /Emitente/i.test(attributes.id))
+    .map((element) => page.getText(element));
+  const readField = (labelPattern) => removeLabel(texts.find((text) => labelPattern.test(text)) ?? '');
+  return {
+    cnpj: findCnpj(texts.join(' ')),
+    name: readField(/^RAZ\S{1,4}O SOCIAL/i) || removeLabel(page.findText('#lblRazaoSocialEmitente')),
+    address: formatAddress(readField(/^ENDERE\S{1,4}O/i)),
+  };
+}
+
+export function findItemRows(page) {
+  const table = page.find('#tbItensList');
+  return table ? page.findInnermost('tr', table).filter((row) => isItemRow(page, row)) : [];
+}
+
+export function readReceipt(page, rows) {
+  const textAfterItems = page.text.slice(rows.at(-1).textEnd);
+  const grossCents = parseCents(readTotal(textAfterItems));
+  const discountCents = parseOptionalCents(readDiscount(textAfterItems));
+  return {
+    accessKey: findAccessKey(textAfterItems) || removePunctuation(page.findText('#lblChave')),
+    store: readStore(page),
+    printedIssueTime: findIssueTime(page.findText('#lblDataEmissao') || textAfterItems),
+    items: rows.map((row) => readItem(page, row)),
+    grossCents,
+    discountCents,
+    totalCents: inferAmountPayable({
+      netCents: grossCents - discountCents,
+      paidCents: parseCents(readAmountPaid(textAfterItems)),
+      paymentText: page.findText('#lblFormaPagamento'),
+    }),
+  };
+}

@@ -1,0 +1,66 @@
+import { MAX_AMOUNT_CENTS } from '@sobrou/domain/money';
+import { parseIssueTime } from './issueTime.js';
+import { sumLineTotals } from './totals.js';
+
+// The authorizer accepts a gross total within one centavo of the sum of the lines.
+const GROSS_TOLERANCE_CENTS = 1;
+
+function isAmount(cents) {
+  return cents >= 0 && cents <= MAX_AMOUNT_CENTS;
+}
+
+function isReadableItem({ rawName, quantity, lineTotalCents }) {
+  return rawName !== '' && quantity > 0 && Number.isFinite(quantity) && isAmount(lineTotalCents);
+}
+
+/** Prefers whole centavos, as on a shelf label, when that price reproduces the line total. */
+function deriveUnitPrice({ quantity, lineTotalCents }) {
+  const exactCents = lineTotalCents / quantity;
+  const wholeCents = Math.round(exactCents);
+  if (Math.abs(wholeCents * quantity - lineTotalCents) < 1) return wholeCents / 100;
+  return Math.round(exactCents * 100) / 10_000;
+}
+
+function completeItem(item) {
+  const { rawName, quantity, unit, unitPrice, gtin = null, lineTotalCents, lineDiscountCents } = item;
+  return {
+    rawName,
+    quantity,
+    unit,
+    unitPrice: Number.isFinite(unitPrice) ? unitPrice : deriveUnitPrice(item),
+    gtin,
+    lineTotalCents,
+    ...(lineDiscountCents > 0 && lineDiscountCents <= lineTotalCents && { lineDiscountCents }),
+  };
+}
+
+/**
+ * Either the printed count or the gross total proves that no line is missing. Requiring both would
+ * reject receipts whose total includes surcharges or taxes that the lines do not.
+ */
+function hasAllLines({ items, printedItemCount, grossCents }) {
+  const lineSumCents = sumLineTotals(items);
+  if (printedItemCount > 0) return items.length >= printedItemCount || lineSumCents === grossCents;
+  return lineSumCents >= grossCents - GROSS_TOLERANCE_CENTS;
+}
+
+/** Turns the `fields` that a layout read from `page` into the parser's result. */
+export function validateReceipt(fields, page) {
+  const { accessKey, store, items, totalCents, discountCents } = fields;
+  if (fields.isTruncated) return { outcome: 'incomplete' };
+  const issuedAt = parseIssueTime(fields.printedIssueTime, accessKey);
+  const isReadable =
+    accessKey &&
+    store.cnpj &&
+    store.name &&
+    issuedAt &&
+    isAmount(totalCents) &&
+    isAmount(discountCents) &&
+    items.every(isReadableItem);
+  if (!isReadable) return { outcome: page.hasUnclosedElements ? 'incomplete' : 'unknown_layout' };
+  if (!hasAllLines(fields)) return { outcome: 'incomplete' };
+  return {
+    outcome: 'receipt',
+    receipt: { accessKey, store, issuedAt, totalCents, discountCents, items: items.map(completeItem) },
+  };
+}
