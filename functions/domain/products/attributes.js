@@ -1,21 +1,75 @@
-import { foldText } from '../text.js';
 import { isMinorWord } from '../titleCase.js';
+import { decodeDescription } from './decode.js';
+import { toSingular } from './inflection.js';
+import { memoizeByText } from './memoize.js';
+import { resolveProductType } from './productType.js';
 
-const SIZE_PATTERN = /(\d+(?:[.,]\d+)?) ?(kg|g|ml|l)\b/;
-const BASE_UNITS = { kg: [1000, 'g'], g: [1, 'g'], l: [1000, 'ml'], ml: [1, 'ml'] };
+// Point-of-sale systems cut descriptions at 17 characters or more.
+const MIN_TRUNCATED_LENGTH = 17;
 
-export function parseProductAttributes(text) {
-  const foldedText = foldText(text);
-  const match = SIZE_PATTERN.exec(foldedText);
-  const [factor, unit] = BASE_UNITS[match?.[2]] ?? [];
-  const words = (foldedText.replace(SIZE_PATTERN, ' ').match(/[a-z0-9]+/g) ?? []).filter(
-    (word) => !isMinorWord(word),
+/** Lists the content words of `segments`. A word after `sem` is negated: `sem gas` differs from `gas`. */
+function listContentWords(segments) {
+  const words = segments.flatMap(({ token, term }) =>
+    (term?.stems ?? (token.word ? [toSingular(token.word)] : [])).map((stem) => ({ stem, term })),
   );
-  return {
-    type: words[0] ?? null,
-    brand: null,
-    variants: [],
-    size: match ? { amount: Number(match[1].replace(',', '.')) * factor, unit } : null,
-    tokens: words.slice(1),
-  };
+  return words
+    .map((word, index) => (words[index - 1]?.stem === 'sem' ? { ...word, stem: `sem ${word.stem}` } : word))
+    .filter(({ stem }) => !isMinorWord(stem));
 }
+
+/**
+ * A count multiplies a volume (`350ML C/12`) and the mass of toiletries (`85G C/6`). Food states its total
+ * mass (`CHA 40G C/25`).
+ */
+function computeSize(measure, count, type) {
+  if (!measure || type?.isCounted)
+    return { size: count ? { amount: count.count, unit: 'un' } : null, packCount: 1 };
+  const isMultiplied =
+    count && (count.isMultipack || measure.unit === 'ml' || type?.aisle === 'personalCare');
+  const packCount = measure.packCount === 1 && isMultiplied ? count.count : measure.packCount;
+  return { size: { amount: measure.amount * packCount, unit: measure.unit }, packCount };
+}
+
+/**
+ * Parses a receipt description or a list label. Words are folded and singular. Callers share the result and
+ * must not modify it.
+ *
+ * - `type`: the product type, or null; `isTypeImplied` when only a brand names it (`coca 2l`).
+ * - `brand`: the most specific of `brands`, or null.
+ * - `variants`: known qualifiers. `descriptors`: qualifiers that stores often omit. `tokens`: unknown words.
+ * - `size`: `{ amount, unit: 'g' | 'ml' | 'un' }` of all `packCount` packs, or null.
+ * - `truncatedSize`: the digits that end a description which may have been cut inside its size, or null.
+ */
+export const parseProductAttributes = memoizeByText((text) => {
+  const { family, segments, headIndex } = decodeDescription(text);
+  const measure = segments.find(({ token }) => token.kind === 'measure')?.token;
+  const count = segments.find(({ token }) => token.count > 0)?.token;
+  const words = listContentWords(segments.slice(headIndex));
+  const { type, isImplied, consumedStems } = resolveProductType(words, family, measure?.unit);
+  const listStems = (...kinds) =>
+    words
+      .filter(({ stem, term }) => kinds.includes(term?.kind) && !consumedStems.includes(stem))
+      .map(({ stem }) => stem);
+
+  const lastSegment = segments[segments.length - 1];
+  const isTruncated =
+    !measure &&
+    text.length >= MIN_TRUNCATED_LENGTH &&
+    !lastSegment?.term &&
+    /^\d+$/.test(lastSegment?.token.word);
+  const brands = listStems('brand');
+  // The measure of counted goods is a capacity, which distinguishes products: `SACO LIXO 50L C/20`.
+  const capacities = measure && type?.isCounted ? [`${measure.amount}${measure.unit}`] : [];
+  return {
+    type: type?.id ?? null,
+    isTypeImplied: isImplied,
+    firstWord: words[0]?.stem ?? null,
+    brand: brands[brands.length - 1] ?? null,
+    brands,
+    variants: [...listStems('variant', 'type'), ...capacities],
+    descriptors: listStems('descriptor'),
+    tokens: listStems(undefined),
+    ...computeSize(measure, count, type),
+    truncatedSize: isTruncated ? lastSegment.token.word : null,
+  };
+});

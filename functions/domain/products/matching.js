@@ -1,15 +1,79 @@
 import { parseProductAttributes } from './attributes.js';
+import { memoizeByText } from './memoize.js';
+import { getTypeDefinition } from './productType.js';
 
+const MIN_PREFIX_LENGTH = 3;
+
+const isAbbreviationOf = (token, word) =>
+  token.length >= MIN_PREFIX_LENGTH && !/^\d/.test(token) && word.startsWith(token);
+const toWordKey = (word) => `w:${word.slice(0, MIN_PREFIX_LENGTH)}`;
+
+function getItemKey({ type, isTypeImplied, brand, brands, firstWord }) {
+  if (type && !isTypeImplied) return type;
+  if (brands.includes(firstWord)) return `b:${brand}`;
+  return firstWord && toWordKey(firstWord);
+}
+
+function listProductKeys({ type, isTypeImplied, brands, firstWord, tokens }) {
+  const words = [
+    ...(type && !isTypeImplied ? [] : [firstWord]),
+    tokens.find((token) => token.length >= MIN_PREFIX_LENGTH),
+  ];
+  return [
+    type,
+    ...(getTypeDefinition(type)?.parentIds ?? []),
+    ...brands.map((brand) => `b:${brand}`),
+    ...words.filter(Boolean).map(toWordKey),
+  ].filter(Boolean);
+}
+
+function hasMatchingSize(item, product) {
+  if (!item.size) return true;
+  const type = getTypeDefinition(product.type);
+  // A number of eggs or a mass of loose goods is an amount to buy, not a pack size.
+  if (item.size.unit === 'un' && type?.isCountedByPiece) return true;
+  if (!product.size) {
+    if (item.size.unit === 'g' && type?.isWeighed) return true;
+    return product.truncatedSize !== null && String(item.size.amount).startsWith(product.truncatedSize);
+  }
+  const { amount, unit } = product.size;
+  return unit === item.size.unit && [amount, amount / product.packCount].includes(item.size.amount);
+}
+
+function hasMatchingWords(item, product) {
+  const typeStems = getTypeDefinition(product.type)?.nameStems ?? [];
+  const productWords = [
+    ...typeStems,
+    ...product.brands,
+    ...product.variants,
+    ...product.descriptors,
+    ...product.tokens,
+  ];
+  const isStated = (word) =>
+    productWords.includes(word) || product.tokens.some((token) => isAbbreviationOf(token, word));
+  // A label taken from a receipt keeps that store's codes and truncated words.
+  const isResidue = (token) =>
+    item.brand !== null && (token === item.truncatedSize || /^\D{1,2}$/.test(token));
+  const isTokenStated = (token) =>
+    isStated(token) || isResidue(token) || productWords.some((word) => isAbbreviationOf(token, word));
+  const mayOmitDescriptors =
+    item.size !== null && product.variants.every((variant) => item.variants.includes(variant));
+  return (
+    (item.brand === null || isStated(item.brand)) &&
+    item.variants.every(isStated) &&
+    item.tokens.every(isTokenStated) &&
+    (mayOmitDescriptors || item.descriptors.every(isStated))
+  );
+}
+
+/** Returns a predicate on receipt descriptions: true when every attribute that `label` states agrees. */
 export function createListItemMatcher(label) {
   const item = parseProductAttributes(label);
+  const itemKey = getItemKey(item);
   return (rawName) => {
+    if (!getProductIndexKeys(rawName).includes(itemKey)) return false;
     const product = parseProductAttributes(rawName);
-    return (
-      item.type !== null &&
-      item.type === product.type &&
-      item.tokens.every((token) => product.tokens.includes(token)) &&
-      (!item.size || (item.size.amount === product.size?.amount && item.size.unit === product.size.unit))
-    );
+    return hasMatchingSize(item, product) && hasMatchingWords(item, product);
   };
 }
 
@@ -17,11 +81,12 @@ export function matchesListItem(label, rawName) {
   return createListItemMatcher(label)(rawName);
 }
 
-export function getProductIndexKeys(rawName) {
-  const { type } = parseProductAttributes(rawName);
-  return type ? [type] : [];
-}
+/** A label matches `rawName` only if it has one of these keys. The keys depend on the lexicon. */
+export const getProductIndexKeys = memoizeByText((rawName) => [
+  ...new Set(listProductKeys(parseProductAttributes(rawName))),
+]);
 
 export function getLabelIndexKeys(label) {
-  return getProductIndexKeys(label);
+  const itemKey = getItemKey(parseProductAttributes(label));
+  return itemKey ? [itemKey] : [];
 }

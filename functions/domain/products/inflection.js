@@ -1,0 +1,30 @@
+import { foldText } from '../text.js';
+
+const PLURAL_ENDINGS = [
+  [/[oa]es$/, 'ao'],
+  [/([aeo])is$/, '$1l'],
+  [/ns$/, 'm'],
+  [/([aeiou][rz])es$/, '$1'],
+  [/(...)s$/, '$1'],
+];
+const FEMININE_NOUN_PATTERN = /(?:[aã]|agem|ção|^(?:carne|couve|alface|maionese|noz|aguardente))e?s?$/i;
+
+/** Returns the singular of a folded Portuguese word. */
+export function toSingular(word) {
+  const ending = word.endsWith('s') && PLURAL_ENDINGS.find(([pattern]) => pattern.test(word));
+  return ending ? word.replace(...ending) : word;
+}
+
+/** Gives `lexiconWord` the ending of `foldedForm`, keeping its accents: `Limão` and `limoes` give `Limões`. */
+export function copyEnding(lexiconWord, foldedForm) {
+  const foldedWord = foldText(lexiconWord);
+  let index = 0;
+  while (index < foldedWord.length && foldedWord[index] === foldedForm[index]) index += 1;
+  return lexiconWord.slice(0, index) + foldedForm.slice(index).replace(/^oes$/, 'ões');
+}
+
+/** Inflects a masculine singular `adjective` for the gender and number of `noun`. */
+export function inflectAdjective(adjective, noun) {
+  const singular = FEMININE_NOUN_PATTERN.test(noun) ? adjective.replace(/o$/, 'a') : adjective;
+  return noun.endsWith('s') ? `${singular}s` : singular;
+}

@@ -1,0 +1,61 @@
+import { foldText } from '../text.js';
+import { getLexicon } from './lexiconIndex.js';
+
+/** Among the type names that start with `stems[0]`, prefers the nearest qualifier and then the longest name. */
+function findTypeRule(stems, family) {
+  let bestRule = null;
+  let bestCost = Infinity;
+  for (const rule of getLexicon().typeRulesByHead.get(stems[0]) ?? []) {
+    const indexes = rule.qualifiers.map((qualifier) => stems.indexOf(qualifier, 1));
+    if (indexes.includes(-1)) continue;
+    const cost =
+      Math.min(stems.length, ...indexes) * 100 - indexes.length * 2 - Number(rule.type.family === family);
+    if (cost < bestCost) [bestRule, bestCost] = [rule, cost];
+  }
+  return bestRule;
+}
+
+/** After a leading brand, only a product word of its own family is the head: `FANTA LARANJA` is no fruit. */
+function findHeadWordIndex(words, family) {
+  const firstTerm = words[0]?.term;
+  if (firstTerm?.kind !== 'brand') return firstTerm?.kind === 'type' ? 0 : -1;
+  return words.findIndex(({ term }) => term?.kind === 'type' && (!family || term.rankByFamily.has(family)));
+}
+
+/** Narrows an unqualified product word by its brand (`LEITE MOCA`) or its size unit (`LEITE 400G`). */
+function narrowType(type, { headStem, brandTypes, sizeUnit }) {
+  const brandType = brandTypes.includes(type)
+    ? type
+    : brandTypes.find(({ headStems }) => headStems.includes(headStem));
+  const namedType = brandType ?? type;
+  const nameForUnit = namedType?.typeByUnit[sizeUnit];
+  return nameForUnit ? getLexicon().typesById.get(foldText(nameForUnit)) : namedType;
+}
+
+/**
+ * Resolves the lexicon type of a description from its content `words`.
+ * `isImplied` means that only a brand names it; `consumedStems` are the words that its name accounts for.
+ */
+export function resolveProductType(words, family, sizeUnit) {
+  const brandTypes = words.flatMap(({ term }) => (term?.kind === 'brand' ? term.impliedTypes : []));
+  const headWordIndex = findHeadWordIndex(words, family);
+  if (headWordIndex === -1) {
+    const impliedType = words[0]?.term?.kind === 'brand' && brandTypes.find((type) => type.family === family);
+    const type = impliedType ? narrowType(impliedType, { brandTypes, sizeUnit }) : null;
+    return { type, isImplied: type !== null, consumedStems: [] };
+  }
+  const stems = words.slice(headWordIndex).map(({ stem }) => stem);
+  const rule = findTypeRule(stems, family);
+  const usableBrandTypes = rule?.qualifiers.length > 0 ? [] : brandTypes;
+  const type = narrowType(rule?.type, { headStem: stems[0], brandTypes: usableBrandTypes, sizeUnit }) ?? null;
+  return {
+    type,
+    isImplied: false,
+    consumedStems: [...(rule?.consumedStems ?? []), ...(type?.nameStems ?? [])],
+  };
+}
+
+/** Returns the lexicon's definition of `typeId`, or undefined when `typeId` is null. */
+export function getTypeDefinition(typeId) {
+  return getLexicon().typesById.get(typeId);
+}
