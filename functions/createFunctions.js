@@ -3,12 +3,17 @@ import { createProfileCallable } from './accounts/createProfile.js';
 import { deleteAccountCallable } from './accounts/deleteAccount.js';
 import { verifyPurchaseCallable } from './billing/verifyPurchase.js';
 import { invokeCallable } from './callable.js';
+import { comparePricesCallable } from './prices/comparePrices.js';
+import { createPriceJobTrigger } from './prices/processPriceJob.js';
+import { nearbyStoresCallable } from './stores/nearbyStores.js';
 
 /** The callables by deployed name; `invokeCallable` describes their shape. */
 export const CALLABLES = {
   createProfile: createProfileCallable,
   deleteAccount: deleteAccountCallable,
   verifyPurchase: verifyPurchaseCallable,
+  comparePrices: comparePricesCallable,
+  nearbyStores: nearbyStoresCallable,
 };
 
 const DEFAULT_RUNTIME_OPTIONS = {
@@ -35,7 +40,10 @@ export function createFunctions({ secrets = [], ...dependencies }) {
     onCall({ ...DEFAULT_RUNTIME_OPTIONS, ...callable.runtimeOptions, secrets }, (request) =>
       invokeCallable(callable, dependencies, request),
     );
-  return Object.fromEntries(
-    Object.entries(CALLABLES).map(([name, callable]) => [name, createHttpsFunction(callable)]),
-  );
+  return {
+    ...Object.fromEntries(
+      Object.entries(CALLABLES).map(([name, callable]) => [name, createHttpsFunction(callable)]),
+    ),
+    processPriceJob: createPriceJobTrigger(DEFAULT_RUNTIME_OPTIONS, dependencies),
+  };
 }

@@ -27,6 +27,7 @@ export const {
   deleteScannedExpenses,
   comparePrices,
   nearbyStores,
+  processPriceJob,
   runMaintenance,
 } = createFunctions({
   firestore: getFirestore(app),

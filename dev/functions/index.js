@@ -15,4 +15,5 @@ export const {
   deleteScannedExpenses,
   comparePrices,
   nearbyStores,
+  processPriceJob,
 } = createFunctions({ firestore: getFirestore(app), auth: getAuth(app), ...standIns });

@@ -60,8 +60,8 @@ export async function prepareCommunityWrites({ firestore, transaction, receipt, 
     }
     transaction.set(sourceReference, { verified, lineCount: items.length });
     transaction.create(firestore.collection('priceJobs').doc(), {
-      sourceId: sourceReference.id,
       replacesUnverified,
+      isProjected: false,
       store: {
         cnpj: receipt.storeId,
         name: receipt.storeName,

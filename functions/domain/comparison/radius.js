@@ -1,0 +1,3 @@
+export const MIN_RADIUS_KM = 1;
+export const MAX_RADIUS_KM = 20;
+export const DEFAULT_RADIUS_KM = 5;
