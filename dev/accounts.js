@@ -2,7 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { COLLECTIONS, SCHEMA_VERSION } from '@sobrou/domain/collections';
 import { addMonths } from 'date-fns/addMonths';
 import { FieldValue } from 'firebase-admin/firestore';
-import { firestore } from './admin.js';
+import { createProfileCallable } from '../functions/accounts/createProfile.js';
+import { invokeCallable } from '../functions/callable.js';
+import { auth, firestore } from './admin.js';
 import { getOrigin, PROJECT_ID } from './environment.js';
 import { TEST_PASSWORD } from './testLogins.js';
 
@@ -43,12 +45,16 @@ export async function createAccount({
 } = {}) {
   const password = TEST_PASSWORD;
   const { localId: uid, idToken } = await postJson(SIGN_UP_URL, { email, password, returnSecureToken: true });
-  const call = (name, data) => callFunction(name, data, idToken);
-  await call('createProfile', { displayName, language, isAdult: true });
+  // In process, because the Functions emulator starts a worker process for each concurrent request.
+  await invokeCallable(
+    createProfileCallable,
+    { auth, firestore, getNowMs: Date.now },
+    { auth: { uid }, data: { displayName, language, isAdult: true } },
+  );
 
   const planRenewsAt = plan === 'explorer' ? null : addMonths(Date.now(), 1).getTime();
   await firestore.doc(`users/${uid}`).update({ plan, planRenewsAt, ...profile });
-  return { uid, email, password, idToken, call };
+  return { uid, email, password, idToken, call: (name, data) => callFunction(name, data, idToken) };
 }
 
 function buildDocument(collection, { id, deleted = false, ...values }, revision) {
