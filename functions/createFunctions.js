@@ -1,8 +1,12 @@
 import { onCall } from 'firebase-functions/https';
+import { onSchedule } from 'firebase-functions/scheduler';
 import { createProfileCallable } from './accounts/createProfile.js';
 import { deleteAccountCallable } from './accounts/deleteAccount.js';
 import { verifyPurchaseCallable } from './billing/verifyPurchase.js';
 import { invokeCallable } from './callable.js';
+import { runMaintenance } from './maintenance/runMaintenance.js';
+import { confirmReceiptCallable } from './receipts/confirmReceipt.js';
+import { deleteScannedExpensesCallable } from './receipts/deleteScannedExpenses.js';
 import { comparePricesCallable } from './prices/comparePrices.js';
 import { createPriceJobTrigger } from './prices/processPriceJob.js';
 import { nearbyStoresCallable } from './stores/nearbyStores.js';
@@ -12,6 +16,8 @@ export const CALLABLES = {
   createProfile: createProfileCallable,
   deleteAccount: deleteAccountCallable,
   verifyPurchase: verifyPurchaseCallable,
+  confirmReceipt: confirmReceiptCallable,
+  deleteScannedExpenses: deleteScannedExpensesCallable,
   comparePrices: comparePricesCallable,
   nearbyStores: nearbyStoresCallable,
 };
@@ -22,6 +28,15 @@ const DEFAULT_RUNTIME_OPTIONS = {
   timeoutSeconds: 60,
   concurrency: 20,
   maxInstances: 10,
+};
+
+const MAINTENANCE_OPTIONS = {
+  ...DEFAULT_RUNTIME_OPTIONS,
+  schedule: 'every day 00:05',
+  timeZone: 'America/Sao_Paulo',
+  timeoutSeconds: 1800,
+  maxInstances: 1,
+  retryCount: 3,
 };
 
 /**
