@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { COLLECTIONS, SCHEMA_VERSION } from '@sobrou/domain/collections';
+import { COLLECTIONS } from '@sobrou/domain/collections';
 import { addMonths } from 'date-fns/addMonths';
-import { FieldValue } from 'firebase-admin/firestore';
 import { createProfileCallable } from '../functions/accounts/createProfile.js';
+import { createTombstone, queueSyncedWrites } from '../functions/accounts/syncedWrites.js';
 import { invokeCallable } from '../functions/callable.js';
 import { auth, firestore } from './admin.js';
 import { getOrigin, PROJECT_ID } from './environment.js';
@@ -57,19 +57,13 @@ export async function createAccount({
   return { uid, email, password, idToken, call: (name, data) => callFunction(name, data, idToken) };
 }
 
-function buildDocument(collection, { id, deleted = false, ...values }, revision) {
-  const metadata = {
-    deleted,
-    revision,
-    schemaVersion: SCHEMA_VERSION,
-    updatedAt: FieldValue.serverTimestamp(),
-  };
-  if (deleted) return metadata;
+function completeRow(collection, { id = randomUUID(), deleted, ...values }) {
+  if (deleted) return createTombstone(id);
   const fieldEntries = Object.entries(COLLECTIONS[collection].fields).map(([name, { isNullable }]) => {
     if (values[name] === undefined && !isNullable) throw new Error(`A ${collection} row lacks "${name}"`);
     return [name, values[name] ?? null];
   });
-  return { ...Object.fromEntries(fieldEntries), ...metadata };
+  return { id, ...Object.fromEntries(fieldEntries) };
 }
 
 /**
@@ -80,14 +74,11 @@ export async function writeRows(uid, rowsByCollection) {
   const profileReference = firestore.doc(`users/${uid}`);
   for (const [collection, rows] of Object.entries(rowsByCollection)) {
     for (let offset = 0; offset < rows.length; offset += ROWS_PER_TRANSACTION) {
+      const chunk = rows
+        .slice(offset, offset + ROWS_PER_TRANSACTION)
+        .map((row) => completeRow(collection, row));
       await firestore.runTransaction(async (transaction) => {
-        const revisionPath = `revisions.${collection}`;
-        const revision = (await transaction.get(profileReference)).get(revisionPath) + 1;
-        transaction.update(profileReference, { [revisionPath]: revision });
-        for (const row of rows.slice(offset, offset + ROWS_PER_TRANSACTION)) {
-          const reference = profileReference.collection(collection).doc(row.id ?? randomUUID());
-          transaction.set(reference, buildDocument(collection, row, revision));
-        }
+        queueSyncedWrites(transaction, await transaction.get(profileReference), { [collection]: chunk });
       });
     }
   }
