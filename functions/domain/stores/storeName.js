@@ -9,16 +9,16 @@ const EXPANSIONS = new Map([
   ['alim', 'alimentos'],
 ]);
 const CORPORATE_SUFFIX_PATTERN =
-  /[ ,.-]+(?:ltda?|limitada|s[./ ]{0,2}a|me|mei|epp|eireli|slu|(?:&|e) ?cia|sociedade(?: an[oô]nima)?|unipessoal|em recupera[cç][aã]o judicial)[ ,.-]*$/i;
-// Tills append a branch name or number after the company type.
-const BRANCH_SUFFIX_PATTERN = /\b(ltda|eireli|s\/a|s\.a)\b.*$/i;
+  /[ ,.-]+(?:lt|ltda?|limitada|s[./ ]{0,2}a|me|mei|epp|eirel[il]?|slu|(?:[&e] ?)?cia|sociedade(?: an[oô]nima)?|unipessoal|em recupera[cç][aã]o judicial)[ ,.-]*$/i;
+// Tills add a branch number before the name, or a branch name after the company type.
+const BRANCH_PATTERN = /^\(\d+\) ?|( (?:ltda|eireli|s\/a|s\.a))\b.*$/gi;
 // A sole trader's legal name includes the root of the CNPJ or the owner's CPF.
 const TAX_ID_PATTERN = /^\d{2}\.?\d{3}\.?\d{3} | \d{3}\.?\d{3}\.?\d{3}-?\d{2}$/;
 const INITIALISM_PATTERN = /^(?!(?:dr|sr|jr|st)$)[b-df-hj-np-tv-xz]{2,4}$/i;
 const ACCENTED_WORDS = new Map(
   `Açougue Alimentação Alimentícios Antônio Armazém Atacadão Café Combustíveis Comércio Construção Conveniência
-  Distribuição Empório Exportação Farmacêuticos Farmácia Farmácias Gêneros Importação Indústria Irmãos João
-  José Mercadão Pães Pão Petróleo Preço Sacolão São Serviço Serviços União Varejão`
+  Distribuição Domésticas Empório Exportação Farmacêuticos Farmácia Farmácias Gêneros Importação Indústria 
+  Irmãos João José Mercadão Pães Pão Petróleo Preço Produção Sacolão São Serviço Serviços União Varejão`
     .split(/\s+/)
     .map((word) => [foldText(word), word]),
 );
@@ -50,7 +50,7 @@ function restoreSpelling(word) {
 export function getReadableStoreName({ cnpj, name }) {
   const legalName = collapseWhitespace(name);
   if (legalName === '') return `CNPJ ${cnpj}`;
-  const shortName = removeCorporateSuffixes(legalName.replace(BRANCH_SUFFIX_PATTERN, '$1')).replace(
+  const shortName = removeCorporateSuffixes(legalName.replace(BRANCH_PATTERN, '$1')).replace(
     TAX_ID_PATTERN,
     '',
   );
