@@ -3,6 +3,7 @@
  *
  * - `flow`: `get` (one GET, keeping cookies across redirects), `two_requests` (a GET that opens a session,
  *   then a GET of the receipt), `json_post`, or `browser` (a captcha or a script is known to guard the page).
+ * - `servesXml`: the response is the receipt's XML, which a browser may restyle.
  * - `url`: the address that receives the scanned payload, whichever host the QR code names. It uses HTTP
  *   only where HTTPS is reported broken or the state publishes no HTTPS address.
  * - `hosts`: the only hosts that a request, a redirect or a WebView navigation may reach.
@@ -150,6 +151,7 @@ export const PORTAL_TABLE = {
     ibgeCode: '26',
     timeZone: 'America/Recife',
     flow: 'get',
+    servesXml: true,
     url: 'https://nfce.sefaz.pe.gov.br:444/nfce/consulta',
     hosts: ['nfce.sefaz.pe.gov.br:444', 'nfce.sefaz.pe.gov.br'],
     homologationHosts: ['nfcehomolog.sefaz.pe.gov.br'],

@@ -5,10 +5,11 @@ const PORTAL_LIST = Object.entries(PORTAL_TABLE).map(([uf, row]) => ({
   uf,
   aliasHosts: [],
   homologationHosts: [],
+  servesXml: false,
   ...row,
 }));
 
-/** The rows of `portalTable.js` by UF, each with its `uf` and every optional list present. */
+/** The rows of `portalTable.js` by UF, each with its `uf` and every optional field present. */
 export const PORTALS = Object.fromEntries(PORTAL_LIST.map((portal) => [portal.uf, portal]));
 
 /** The hosts that may be contacted over cleartext HTTP. */
