@@ -18,6 +18,7 @@ module.exports = {
     roots: ['<rootDir>/tests/component'],
     testMatch: ['**/*.test.js'],
     setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/tests/component/setup.js'],
+    transform: { '\\.geodata$': 'jest-expo/src/preset/assetFileTransformer.js' },
     transformIgnorePatterns: [
       `/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`,
       '/node_modules/react-native-reanimated/plugin/',
