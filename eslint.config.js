@@ -98,7 +98,7 @@ export default defineConfig([
     rules: { 'prefer-const': 'error' },
   },
   {
-    files: ['{benchmarks,dev,functions,scripts,tests}/**', '*.config.{js,cjs}', ...TEST_FILES],
+    files: ['{benchmarks,dev,functions,plugins,scripts,tests}/**', '*.config.{js,cjs}', ...TEST_FILES],
     ignores: ['functions/domain/**/!(*.test).js'],
     languageOptions: { globals: globals.node },
     // Expo inlines environment variables only in the app's bundle.

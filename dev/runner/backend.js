@@ -1,5 +1,5 @@
-import { existsSync } from 'node:fs';
 import { getOrigin, LOOPBACK_HOST, ports } from '../environment.js';
+import { startPortalServer } from '../portal/server.js';
 import { startEmulators } from './emulators.js';
 import { checkPortsAvailable } from './prerequisites.js';
 import { registerCleanup } from './processes.js';
@@ -7,12 +7,8 @@ import { registerCleanup } from './processes.js';
 /** Starts the dev portal and the emulators, which stop at shutdown. Returns the emulators' process. */
 export async function startBackend({ host = LOOPBACK_HOST, hasLivePortals = false, pagesDirectory } = {}) {
   await checkPortsAvailable(['portal']);
-  const portalModuleUrl = new URL('../portal/server.js', import.meta.url);
-  if (existsSync(portalModuleUrl)) {
-    const { startPortalServer } = await import(portalModuleUrl);
-    const portalServer = await startPortalServer({ host, port: ports.portal, pagesDirectory });
-    registerCleanup(() => portalServer.close());
-  }
+  const portalServer = await startPortalServer({ host, port: ports.portal, pagesDirectory });
+  registerCleanup(() => portalServer.close());
   return startEmulators({ host, hasLivePortals });
 }
 
