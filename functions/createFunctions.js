@@ -7,6 +7,7 @@ import { invokeCallable } from './callable.js';
 import { runMaintenance } from './maintenance/runMaintenance.js';
 import { confirmReceiptCallable } from './receipts/confirmReceipt.js';
 import { deleteScannedExpensesCallable } from './receipts/deleteScannedExpenses.js';
+import { fetchReceiptCallable } from './receipts/fetchReceipt.js';
 import { comparePricesCallable } from './prices/comparePrices.js';
 import { createPriceJobTrigger } from './prices/processPriceJob.js';
 import { nearbyStoresCallable } from './stores/nearbyStores.js';
@@ -16,6 +17,7 @@ export const CALLABLES = {
   createProfile: createProfileCallable,
   deleteAccount: deleteAccountCallable,
   verifyPurchase: verifyPurchaseCallable,
+  fetchReceipt: fetchReceiptCallable,
   confirmReceipt: confirmReceiptCallable,
   deleteScannedExpenses: deleteScannedExpensesCallable,
   comparePrices: comparePricesCallable,
@@ -60,5 +62,6 @@ export function createFunctions({ secrets = [], ...dependencies }) {
       Object.entries(CALLABLES).map(([name, callable]) => [name, createHttpsFunction(callable)]),
     ),
     processPriceJob: createPriceJobTrigger(DEFAULT_RUNTIME_OPTIONS, dependencies),
+    runMaintenance: onSchedule(MAINTENANCE_OPTIONS, () => runMaintenance(dependencies)),
   };
 }

@@ -1,4 +1,3 @@
-import { MAX_PAGE_BYTES } from '@sobrou/domain/nfce/limits';
 import { parseQrCode } from '@sobrou/domain/nfce/qrCode';
 import { computeEntitlements } from '@sobrou/domain/plans';
 import * as logger from 'firebase-functions/logger';
@@ -8,8 +7,8 @@ import { createRefusal } from '../refusals.js';
 import { getDraftRef, parseDraft, saveDraft } from './drafts.js';
 import { getFetchLogRef, recordFetch } from './fetchRateLimit.js';
 import { normalizeReceipt } from './normalizeReceipt.js';
-import { parseReceiptPage } from './parser/parseReceiptPage.js';
 import { fetchFromPortal } from './portal/fetchFromPortal.js';
+import { parseScannedPage } from './portal/parseScannedPage.js';
 import { findRecordedReceipt } from './recordedReceipts.js';
 
 /** Applies every refusal. Returns the receipt of a reusable draft, or null after counting one fetch. */
@@ -33,17 +32,11 @@ function authorizeFetch({ firestore, uid, accessKey, hasPage, nowMs }) {
   });
 }
 
-function parseDevicePage({ text, contentType }) {
-  if (Buffer.byteLength(text) > MAX_PAGE_BYTES) return { outcome: 'too_large' };
-  // The device has decoded the page, so the charset that the portal declared no longer applies.
-  const [mediaType] = contentType.split(';');
-  return parseReceiptPage({ body: Buffer.from(text), contentType: `${mediaType}; charset=utf-8` });
-}
-
 async function loadReceipt({ qrCode, page, transport }) {
-  const result = page ? parseDevicePage(page) : await fetchFromPortal(qrCode, { transport });
+  const result = page
+    ? parseScannedPage(qrCode, { body: page.text })
+    : await fetchFromPortal(qrCode, { transport });
   if (result.outcome !== 'receipt') return { outcome: result.outcome };
-  if (result.receipt.accessKey !== qrCode.accessKey) return { outcome: 'key_mismatch' };
   const receipt = normalizeReceipt(result.receipt, { verified: !page });
   return receipt ? { outcome: 'receipt', receipt } : { outcome: 'unknown_layout' };
 }
@@ -52,8 +45,7 @@ async function loadReceipt({ qrCode, page, transport }) {
  * Reads the receipt of the QR code `url` from its portal, or from the `page` that the device loaded,
  * and keeps it as a draft. It spends no scan.
  *
- * @returns `{ outcome: 'receipt', receipt }`, or `{ outcome }` with an outcome of `fetchFromPortal` or
- * `key_mismatch` (the page shows another receipt).
+ * @returns `{ outcome: 'receipt', receipt }`, or `{ outcome }` with an outcome of `fetchFromPortal`.
  */
 async function fetchReceipt({ firestore, transport, uid, input: { url, page }, nowMs }) {
   const qrCode = parseQrCode(url);
@@ -72,7 +64,7 @@ async function fetchReceipt({ firestore, transport, uid, input: { url, page }, n
 export const fetchReceiptCallable = {
   inputSchema: z.object({
     url: z.string(),
-    page: z.object({ text: z.string(), contentType: z.string().max(200) }).nullish(),
+    page: z.object({ text: z.string() }).nullish(),
   }),
   runtimeOptions: { memory: '1GiB' },
   handle: fetchReceipt,
