@@ -1,4 +1,5 @@
 // Invented pages with the structure of each state portal's layout.
+import { sumLineTotals } from '../../../functions/receipts/parser/totals.js';
 import { renderCompleta } from './completa.js';
 import { renderDecvisualizador } from './decvisualizador.js';
 import { renderEscaped, renderEscapedXml, renderJsonEnvelope, renderShell } from './envelopes.js';
@@ -29,7 +30,8 @@ export const LAYOUT_NAMES = Object.keys(RENDERERS).filter((layoutName) => layout
 
 /**
  * Returns the `{ body, contentType }` response that shows `receipt`, which has the parser's shape
- * plus an optional `buyer: { cpf, name }` and `surchargeCents` (already included in `totalCents`).
+ * plus an optional `buyer: { cpf, name }` and `surchargeCents` (by default, the part of `totalCents`
+ * that the lines and the discount do not explain).
  */
 export function renderReceiptPage(layoutName, receipt) {
   if (!Object.hasOwn(RENDERERS, layoutName)) {
@@ -37,7 +39,7 @@ export function renderReceiptPage(layoutName, receipt) {
       `layoutName must be one of ${Object.keys(RENDERERS).join(', ')}; received ${layoutName}`,
     );
   }
-  const { totalCents, discountCents = 0, surchargeCents = 0 } = receipt;
-  const grossCents = totalCents + discountCents - surchargeCents;
+  const grossCents = sumLineTotals(receipt.items);
+  const { totalCents, discountCents = 0, surchargeCents = totalCents + discountCents - grossCents } = receipt;
   return RENDERERS[layoutName]({ ...receipt, discountCents, surchargeCents, grossCents });
 }

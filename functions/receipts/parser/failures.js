@@ -57,8 +57,12 @@ const CAPTCHA_ATTRIBUTE_PATTERN = /captcha|turnstile|anti_?robo/i;
 const CHALLENGE_SCRIPT_PATTERN = /captcha|turnstile|\/TSPD\/|_cf_chl_opt|bobcmn/i;
 const RECEIPT_FRAME_PATTERN = /\/render\/(?:html\/)?(?:danfe)?NFCe|ShowDanfeNFCe\s*\(/;
 
-function readTexts(page, selectors) {
-  return selectors.flatMap((selector) => page.findTexts(selector)).filter(Boolean);
+function readVisibleTexts(page, selectors) {
+  return selectors
+    .flatMap((selector) => page.findAll(selector))
+    .filter(({ isHidden }) => !isHidden)
+    .map((element) => page.getText(element))
+    .filter(Boolean);
 }
 
 function hasCaptchaWidget(page) {
@@ -94,7 +98,7 @@ export function isCancelled(page) {
     Boolean(page.find('#hdfNotaCancelada') ?? page.find('#hdfNotaDenegada')) ||
     page.findTexts('cstat').some((code) => CANCELLED_STATUS_CODES.has(code)) ||
     page.findTexts('tpevento').some((type) => CANCELLATION_EVENT_TYPES.has(type)) ||
-    readTexts(page, [...NOTICE_SELECTORS, ...HEADING_SELECTORS, ...STATUS_SELECTORS]).some((text) =>
+    readVisibleTexts(page, [...NOTICE_SELECTORS, ...HEADING_SELECTORS, ...STATUS_SELECTORS]).some((text) =>
       CANCELLED_PATTERN.test(text),
     )
   );
@@ -111,7 +115,7 @@ export function classifyMessage(message) {
 
 /** Returns the outcome of a `page` that has no item rows. */
 export function classifyFailure(page) {
-  const notice = readTexts(page, NOTICE_SELECTORS).slice(0, 20).join('. ');
+  const notice = readVisibleTexts(page, NOTICE_SELECTORS).slice(0, 20).join('. ');
   // A captcha form's help text can mention any failure, so only a notice overrides the widget.
   if (hasCaptchaWidget(page)) return classifyMessage(notice) ?? 'captcha';
   if (isCancelled(page)) return 'cancelled';

@@ -3,7 +3,9 @@
 
 const DECIMAL_COMMA_PATTERN = /^(?:\d*|[1-9]\d{0,2}(?:\.\d{3})+)(?:,\d+)?$/;
 const DECIMAL_POINT_PATTERN = /^(?:\d+|(?:\d*|[1-9]\d{0,2}(?:,\d{3})+)\.\d+)$/;
-const ACCESS_KEY_PATTERN = /chave de acesso\D{0,20}(\d(?:[ ./-]{0,3}[\dA-Z]){42}[ ./-]?\d)/i;
+const ACCESS_KEY_LABEL_PATTERN = /chave de acesso/i;
+const ACCESS_KEY_PATTERN =
+  /(?<!\d)(?:\d[ ./-]{0,3}){6}(?:[\dA-Z][ ./-]{0,3}){12}(?:\d[ ./-]{0,3}){25}\d(?!\d)/;
 const ISSUER_ID_PATTERN = /(?:CNPJ|CPF) ?:? ?([\dA-Z][\dA-Z./-]{9,18}\d)/;
 const MUNICIPALITY_CODE_PATTERN = /^\d{7} ?- ?/;
 
@@ -49,8 +51,10 @@ export function removePunctuation(text) {
   return text.replace(/[^\dA-Z]/gi, '').toUpperCase();
 }
 
+/** Returns the first access key after its label or, without that label, anywhere in `text`. */
 export function findAccessKey(text) {
-  return removePunctuation(ACCESS_KEY_PATTERN.exec(text)?.[1] ?? '');
+  const labelIndex = Math.max(0, text.search(ACCESS_KEY_LABEL_PATTERN));
+  return removePunctuation(ACCESS_KEY_PATTERN.exec(text.slice(labelIndex))?.[0] ?? '');
 }
 
 /** `issuerText` must exclude the buyer's block. A rural producer issues under a CPF. */

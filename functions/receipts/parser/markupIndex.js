@@ -4,7 +4,13 @@ import { Parser } from 'htmlparser2';
 // htmlparser2's cost per tag is proportional to the depth, so both are bounded.
 const MAX_DEPTH = 128;
 const MAX_TAG_COUNT = 1_000_000;
+// It also keeps a stack of these tags, which only an explicit end tag pops.
+const FOREIGN_CONTEXT_TAGS = new Set(
+  'svg math mi mo mn ms mtext annotation-xml foreignobject desc title'.split(' '),
+);
+const MAX_FOREIGN_CONTEXT_COUNT = 10_000;
 const MAX_FIELD_LENGTH = 1000;
+const HIDDEN_STYLE_PATTERN = /display: ?none/i;
 const NON_TEXT_TAGS = new Set(['script', 'style']);
 
 export class MarkupLimitError extends Error {}
@@ -45,6 +51,7 @@ export class MarkupIndex {
   #elementsBySelector = new Map();
   #openElement = this.root;
   #elementCount = 0;
+  #foreignContextCount = 0;
   #pendingText = '';
 
   /** @throws {MarkupLimitError} when `markup` has too many tags or is nested too deeply. */
@@ -100,11 +107,16 @@ export class MarkupIndex {
     this.#flushText();
     const parent = this.#openElement;
     if (parent.depth === MAX_DEPTH) throw new MarkupLimitError(`markup is over ${MAX_DEPTH} levels deep`);
+    if (FOREIGN_CONTEXT_TAGS.has(qualifiedName) && ++this.#foreignContextCount > MAX_FOREIGN_CONTEXT_COUNT) {
+      throw new MarkupLimitError(`markup has over ${MAX_FOREIGN_CONTEXT_COUNT} SVG or MathML contexts`);
+    }
     const element = {
       name: qualifiedName.slice(qualifiedName.indexOf(':') + 1),
       attributes,
       parent,
       depth: parent.depth + 1,
+      isHidden:
+        parent.isHidden || 'hidden' in attributes || HIDDEN_STYLE_PATTERN.test(attributes.style ?? ''),
       index: this.#elementCount++,
       endIndex: Infinity,
       textStart: this.text.length,
@@ -133,7 +145,7 @@ export class MarkupIndex {
 
   #addToIndex(selector, element) {
     const elements = this.#elementsBySelector.get(selector);
-    if (elements) elements.push(element);
-    else this.#elementsBySelector.set(selector, [element]);
+    if (!elements) this.#elementsBySelector.set(selector, [element]);
+    else if (elements.at(-1) !== element) elements.push(element);
   }
 }

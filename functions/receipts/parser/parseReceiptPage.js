@@ -17,6 +17,8 @@ import { validateReceipt } from './validateReceipt.js';
 const LAYOUTS = [nfeproc, tabresult, completa, decvisualizador, mdadosnfce, nfcdetalhe, portalsped];
 // A browser's viewer around a portal's own envelope.
 const MAX_ENVELOPE_DEPTH = 2;
+// `decodeBuffer` ignores unknown labels but throws on `x-user-defined`.
+const CHARSET_PATTERN = /charset=["']?(?!x-user-defined)([\w-]+)/i;
 const JSON_OBJECT_PATTERN = /^\s*\{/;
 
 function parseEnvelope(jsonText, envelopeDepth) {
@@ -53,7 +55,7 @@ function parseText(text, envelopeDepth) {
  */
 export function parseReceiptPage({ body, contentType }) {
   if (Buffer.byteLength(body) > MAX_PAGE_BYTES) return { outcome: 'too_large' };
-  const transportLayerEncodingLabel = /charset=["']?([\w-]+)/i.exec(contentType)?.[1];
+  const transportLayerEncodingLabel = CHARSET_PATTERN.exec(contentType)?.[1];
   const text =
     typeof body === 'string'
       ? body

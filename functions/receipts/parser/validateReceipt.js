@@ -4,13 +4,43 @@ import { sumLineTotals } from './totals.js';
 
 // The authorizer accepts a gross total within one centavo of the sum of the lines.
 const GROSS_TOLERANCE_CENTS = 1;
+// A field whose end tag is missing absorbs the text after it, which can include the buyer's block.
+// These bounds are above the NF-e schema's, so that only such a field exceeds them.
+const MAX_LENGTHS = { cnpj: 18, name: 150, address: 300, unit: 20 };
+const ACCESS_KEY_SHAPE_PATTERN = /^\d{2}[\dA-Z]{36,44}\d{2}$/;
+const CPF_LENGTH = 11;
+const BUYER_LABEL_PATTERN = /\b(?:CPF|Nome) ?:|Destinat\S{1,4}rio/i;
 
 function isAmount(cents) {
   return cents >= 0 && cents <= MAX_AMOUNT_CENTS;
 }
 
-function isReadableItem({ rawName, quantity, lineTotalCents }) {
-  return rawName !== '' && quantity > 0 && Number.isFinite(quantity) && isAmount(lineTotalCents);
+function isText(text, maxLength) {
+  return Boolean(text) && text.length <= maxLength;
+}
+
+/** A CPF is the issuer's, and not the buyer's, only when it is part of `accessKey`. */
+function isIssuerId(cnpj, accessKey) {
+  return cnpj?.length === CPF_LENGTH ? accessKey.includes(cnpj) : isText(cnpj, MAX_LENGTHS.cnpj);
+}
+
+function isReadableStore({ cnpj, name, address }, accessKey) {
+  return (
+    isIssuerId(cnpj, accessKey) &&
+    isText(name, MAX_LENGTHS.name) &&
+    address.length <= MAX_LENGTHS.address &&
+    !BUYER_LABEL_PATTERN.test(`${name} ${address}`)
+  );
+}
+
+function isReadableItem({ rawName, quantity, unit, lineTotalCents }) {
+  return (
+    isText(rawName, MAX_LENGTHS.name) &&
+    unit.length <= MAX_LENGTHS.unit &&
+    quantity > 0 &&
+    Number.isFinite(quantity) &&
+    isAmount(lineTotalCents)
+  );
 }
 
 /** Prefers whole centavos, as on a shelf label, when that price reproduces the line total. */
@@ -27,7 +57,7 @@ function completeItem(item) {
     rawName,
     quantity,
     unit,
-    unitPrice: Number.isFinite(unitPrice) ? unitPrice : deriveUnitPrice(item),
+    unitPrice: isAmount(unitPrice * 100) ? unitPrice : deriveUnitPrice(item),
     gtin,
     lineTotalCents,
     ...(lineDiscountCents > 0 && lineDiscountCents <= lineTotalCents && { lineDiscountCents }),
@@ -40,7 +70,7 @@ function completeItem(item) {
  */
 function hasAllLines({ items, printedItemCount, grossCents }) {
   const lineSumCents = sumLineTotals(items);
-  if (printedItemCount > 0) return items.length >= printedItemCount || lineSumCents === grossCents;
+  if (printedItemCount > 0) return items.length === printedItemCount || lineSumCents === grossCents;
   return lineSumCents >= grossCents - GROSS_TOLERANCE_CENTS;
 }
 
@@ -50,9 +80,8 @@ export function validateReceipt(fields, page) {
   if (fields.isTruncated) return { outcome: 'incomplete' };
   const issuedAt = parseIssueTime(fields.printedIssueTime, accessKey);
   const isReadable =
-    accessKey &&
-    store.cnpj &&
-    store.name &&
+    ACCESS_KEY_SHAPE_PATTERN.test(accessKey) &&
+    isReadableStore(store, accessKey) &&
     issuedAt &&
     isAmount(totalCents) &&
     isAmount(discountCents) &&

@@ -19,6 +19,13 @@ function createFieldReader(page, scope) {
   };
 }
 
+function findTab(page, selector, titlePattern) {
+  return (
+    page.find(selector) ??
+    page.findAll('legend').find((legend) => titlePattern.test(page.getText(legend)))?.parent
+  );
+}
+
 function readItem(page, scope) {
   const readField = createFieldReader(page, scope);
   const readCell = (columnName) => {
@@ -37,7 +44,7 @@ function readItem(page, scope) {
 }
 
 function readStore(page) {
-  const readField = createFieldReader(page, page.find('#Emitente'));
+  const readField = createFieldReader(page, findTab(page, '#Emitente', /^Dados do Emitente/i));
   // Bahia prints some place names escaped twice (`FEDERA&amp;Ccedil;&amp;Atilde;O`).
   const readPlaceName = (labelPattern) =>
     new MarkupIndex(readField(labelPattern).replaceAll('<', '&lt;')).text;
@@ -49,7 +56,7 @@ function readStore(page) {
       readPlaceName(/^Bairro/i),
       readField(/^CEP$/),
       readPlaceName(/^Munic\S{1,4}pio$/i),
-      readField(/^UF$/),
+      readField(/^UF$/).slice(0, 2),
     ),
   };
 }
@@ -63,10 +70,10 @@ export function findItemRows(page) {
 }
 
 export function readReceipt(page, rows) {
-  const readDocumentField = createFieldReader(page, page.find('#NFe'));
-  const totalsTab = page.find('#Totais');
+  const readDocumentField = createFieldReader(page, findTab(page, '#NFe', /^Dados da NF/i));
+  const totalsTab = findTab(page, '#Totais', /^Totais/i);
   const readTotalsField = createFieldReader(page, totalsTab);
-  const productsTab = page.find('#Prod');
+  const productsTab = findTab(page, '#Prod', /^Dados dos Produtos/i);
   return {
     accessKey: findAccessKey(page.text),
     store: readStore(page),

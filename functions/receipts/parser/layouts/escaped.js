@@ -26,5 +26,5 @@ function readViewerArgument(script) {
  */
 export function findEscapedMarkup(page) {
   const argument = page.scripts.map(readViewerArgument).find(Boolean);
-  return argument ?? (/<(?:table|infNFe|DANFE_NFCE_HTML)\b/i.test(page.text) ? page.text : undefined);
+  return argument ?? (/<(?:div|table|infNFe|DANFE_NFCE_HTML)\b/i.test(page.text) ? page.text : undefined);
 }

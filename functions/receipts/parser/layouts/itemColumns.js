@@ -3,8 +3,10 @@ import { parseCents, parseCommaDecimal } from '../fields.js';
 
 const COLUMN_COUNT = 6;
 
-export function readColumns(page, row) {
-  return page.findTexts('td', row).slice(-COLUMN_COUNT);
+function readColumns(page, row) {
+  const texts = page.findTexts('td', row);
+  // Some versions add empty spacer cells.
+  return texts.length > COLUMN_COUNT ? texts.filter(Boolean) : texts;
 }
 
 /** Returns false for the header row, which has no digits, and for rows of other tables. */

@@ -33,12 +33,14 @@ export function findItemRows(page) {
 
 export function readReceipt(page, rows) {
   const textAfterItems = page.text.slice(rows.at(-1).textEnd);
-  const grossCents = parseCents(readTotal(textAfterItems));
-  const discountCents = parseOptionalCents(readDiscount(textAfterItems));
+  const grossCents = parseCents(page.findText('#lblValorTotal') || readTotal(textAfterItems));
+  const discountCents = parseOptionalCents(
+    page.findText('#lblValorDesconto') || readDiscount(textAfterItems),
+  );
   return {
     accessKey: findAccessKey(textAfterItems) || removePunctuation(page.findText('#lblChave')),
     store: readStore(page),
-    printedIssueTime: findIssueTime(page.findText('#lblDataEmissao') || textAfterItems),
+    printedIssueTime: findIssueTime(page.text),
     items: rows.map((row) => readItem(page, row)),
     grossCents,
     discountCents,

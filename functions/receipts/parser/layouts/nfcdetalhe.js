@@ -49,6 +49,8 @@ export function readReceipt(page, rows) {
     items,
     // Row ids are `Item + 1`, `Item + 2` and so on.
     printedItemCount: parsePointDecimal(lastRow.attributes.id) || rows.length,
+    // No count is printed, so a damaged last row shows only as values left before the summary.
+    isTruncated: /\d/.test(page.text.slice(lastRow.textEnd).split(/Valor total|Qtde?\.? total/i, 1)[0]),
     ...readTotals(page.findText('table', { index: lastRow.index, endIndex: Infinity }), items),
   };
 }

@@ -4,10 +4,13 @@ import { formatAddress, parseCents, parseGtin, parseOptionalCents, parsePointDec
 const SELECTIVE_TAX_START_DATE = '2027-01-01';
 const IBS_CBS_START_DATE = '2027-03-01';
 
-/** Returns a function that gives the text of a descendant of the first `groupName` element. */
+/** Returns a function that gives the text of a leaf descendant of the first `groupName` element. */
 function createGroupReader(page, groupName, scope) {
   const group = page.find(groupName, scope);
-  return (tagName) => (group ? page.findText(tagName, group) : '');
+  return (tagName) => {
+    const element = group && page.find(tagName, group);
+    return element && element.endIndex === element.index + 1 ? page.getText(element) : '';
+  };
 }
 
 function readItem(page, row) {
@@ -24,6 +27,9 @@ function readItem(page, row) {
 }
 
 function readStore(page) {
+  // Without its end tag, `emit` would contain the buyer's group, which has the same field names.
+  const issuer = page.find('emit');
+  if (!issuer || page.find('det', issuer)) return {};
   const readField = createGroupReader(page, 'emit');
   return {
     cnpj: readField('cnpj') || readField('cpf'),
@@ -55,7 +61,7 @@ function readAmountPayable(page, issueTime) {
 
 export function findItemRows(page) {
   const invoice = page.find('infnfe');
-  return invoice ? page.findAll('det', invoice) : [];
+  return invoice ? page.findInnermost('det', invoice) : [];
 }
 
 export function readReceipt(page, rows) {

@@ -15,7 +15,7 @@ function readItem(page, row) {
     rawName: description.replace(/ ?\( ?C\S{1,4}digo ?:[^:]*$/, ''),
     quantity: parsePointDecimal(removeLabel(quantity)),
     unit: removeLabel(unit),
-    lineTotalCents: parseCents(removeLabel(lineTotal)),
+    lineTotalCents: parseCents(readTotal(lineTotal)),
   };
 }
 
@@ -63,5 +63,7 @@ export function readReceipt(page, rows) {
     grossCents,
     discountCents: Math.max(0, sumLineTotals(items) - totalCents),
     totalCents,
+    // A row outside the table has the summary's labels and would be read as the summary.
+    isTruncated: /\bUN ?:|R\$ ?: ?R\$/.test(textAfterItems.split(/Valor pago/i, 1)[0]),
   };
 }
