@@ -102,6 +102,15 @@ for (const layoutName of LAYOUT_NAMES) {
   });
 }
 
+test('reads XML from a browser’s viewer, which holds the document and a printed copy', () => {
+  const receipt = createReceipt();
+  const wrapInViewer = (xml) =>
+    `<html><body><div id="webkit-xml-viewer-source-xml">${xml}</div><div class="pretty-print">${escapeHtml(xml.replaceAll('&lt;', '<').replaceAll('&gt;', '>').replaceAll('&quot;', '"'))}</div></body></html>`;
+  for (const layoutName of ['escaped-xml', 'nfeproc']) {
+    assert.deepEqual(parseRendered(layoutName, receipt, wrapInViewer).receipt.items, receipt.items);
+  }
+});
+
 test('reports a line discount where the layout prints one', () => {
   const receipt = createReceipt({ itemCount: 2, discountCents: 50 });
   receipt.items[1].lineDiscountCents = 50;

@@ -9,7 +9,7 @@ const GROSS_TOLERANCE_CENTS = 1;
 const MAX_LENGTHS = { cnpj: 18, name: 150, address: 300, unit: 20 };
 const ACCESS_KEY_SHAPE_PATTERN = /^\d{2}[\dA-Z]{36,44}\d{2}$/;
 const CPF_LENGTH = 11;
-const BUYER_LABEL_PATTERN = /\b(?:CPF|Nome) ?:|Destinat\S{1,4}rio/i;
+const BUYER_LABEL_PATTERN = /(?:CPF|Nome) ?:|Destinat\S{1,4}rio/i;
 
 function isAmount(cents) {
   return cents >= 0 && cents <= MAX_AMOUNT_CENTS;

@@ -44,7 +44,15 @@ function readItem(page, scope) {
 }
 
 function readStore(page) {
-  const readField = createFieldReader(page, findTab(page, '#Emitente', /^Dados do Emitente/i));
+  const issuerTab = findTab(page, '#Emitente', /^Dados do Emitente/i);
+  if (!issuerTab) return {};
+  // Without its end tag, the tab contains the buyer's, which has the same labels. UF is the last field read.
+  const ufLabel = page.findAll('label', issuerTab).find((label) => page.getText(label) === 'UF');
+  const endIndex = Math.min(
+    page.find('#DestRem', issuerTab)?.index ?? issuerTab.endIndex,
+    ufLabel ? ufLabel.index + 1 : Infinity,
+  );
+  const readField = createFieldReader(page, { index: issuerTab.index, endIndex });
   // Bahia prints some place names escaped twice (`FEDERA&amp;Ccedil;&amp;Atilde;O`).
   const readPlaceName = (labelPattern) =>
     new MarkupIndex(readField(labelPattern).replaceAll('<', '&lt;')).text;

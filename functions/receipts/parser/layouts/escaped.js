@@ -20,11 +20,12 @@ function readViewerArgument(script) {
   return script.slice(startIndex, endIndex).replace(ESCAPE_PATTERN, decodeEscape);
 }
 
-/**
- * Returns the markup that `page` carries in escaped form, or undefined. Markup in the page's text
- * covers both `DANFE_NFCE_HTML` and a browser's source or XML viewer.
- */
+/** Returns the markup that `page` carries in escaped form, including a browser's source view, or undefined. */
 export function findEscapedMarkup(page) {
   const argument = page.scripts.map(readViewerArgument).find(Boolean);
-  return argument ?? (/<(?:div|table|infNFe|DANFE_NFCE_HTML)\b/i.test(page.text) ? page.text : undefined);
+  if (argument) return argument;
+  // A browser's XML viewer repeats the element's text, so the rest of the page is excluded.
+  const element = page.find('danfe_nfce_html');
+  const text = page.text.slice(element?.textStart, element?.textEnd);
+  return /<(?:div|table|infNFe|DANFE_NFCE_HTML)\b/i.test(text) ? text : undefined;
 }

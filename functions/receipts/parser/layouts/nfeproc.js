@@ -30,6 +30,7 @@ function readStore(page) {
   // Without its end tag, `emit` would contain the buyer's group, which has the same field names.
   const issuer = page.find('emit');
   if (!issuer || page.find('det', issuer)) return {};
+  if (page.find('xnome', issuer)?.index > page.find('enderemit', issuer)?.index) return {};
   const readField = createGroupReader(page, 'emit');
   return {
     cnpj: readField('cnpj') || readField('cpf'),
