@@ -25,6 +25,7 @@ function isText(value, { minLength, maxLength }) {
   );
 }
 
+const isDocumentId = (id) => isText(id, ID_LENGTH) && !RESERVED_ID_PATTERN.test(id);
 const isInRange = (value, { min, max }) => value >= min && value <= max;
 
 const PREDICATES_BY_TYPE = {
@@ -36,7 +37,7 @@ const PREDICATES_BY_TYPE = {
   date: (value) => typeof value === 'string' && isCalendarDate(value),
   color: (value) => typeof value === 'string' && /^#[0-9a-f]{6}$/i.test(value),
   idList: (value, { maxLength }) =>
-    Array.isArray(value) && value.length <= maxLength && value.every((id) => isText(id, ID_LENGTH)),
+    Array.isArray(value) && value.length <= maxLength && value.every(isDocumentId),
 };
 
 /** Throws a ValidationError unless every key of `patch` is a field of `collection` with a valid value. */
@@ -52,7 +53,7 @@ export function validatePatch(collection, patch) {
 
 /** Throws a ValidationError unless the row has a valid document id and exactly the fields of `collection`. */
 export function validateRow(collection, { id, ...values }) {
-  if (!isText(id, ID_LENGTH) || RESERVED_ID_PATTERN.test(id)) {
+  if (!isDocumentId(id)) {
     throw new ValidationError(collection, 'id', `is not a valid document id: ${JSON.stringify(id)}`);
   }
   const missingFieldName = Object.keys(COLLECTIONS[collection].fields).find((name) => !(name in values));
