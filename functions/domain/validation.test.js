@@ -6,7 +6,12 @@ import { validatePatch, validateRow } from './validation.js';
 // Columns: collection, field, valid values, invalid values.
 const FIELD_CASES = [
   ['transactions', 'amountCents', [1, 999_999_999], [0, 1.5, 1_000_000_000, '1', NaN, null, undefined]],
-  ['transactions', 'note', ['', '🍞🍞', 'a'.repeat(200)], ['a'.repeat(201), 'a\ud83c', '\udf5e', '🍞\udf5e', 'a\0', 1]],
+  [
+    'transactions',
+    'note',
+    ['', '🍞🍞', 'a'.repeat(200)],
+    ['a'.repeat(201), 'a\ud83c', '\udf5e', '🍞\udf5e', 'a\0', 1],
+  ],
   ['transactions', 'date', ['2028-02-29'], ['2027-02-29', '05/01/2027', ['2027-01-05']]],
   ['transactions', 'type', ['income'], ['transfer']],
   ['transactions', 'receiptId', [null, 'a'], ['']],
@@ -21,7 +26,10 @@ for (const [collection, fieldName, validValues, invalidValues] of FIELD_CASES) {
   test(`validatePatch checks ${collection}.${fieldName}`, () => {
     for (const value of validValues) validatePatch(collection, { [fieldName]: value });
     for (const value of invalidValues) {
-      assert.throws(() => validatePatch(collection, { [fieldName]: value }), { name: 'ValidationError', fieldName });
+      assert.throws(() => validatePatch(collection, { [fieldName]: value }), {
+        name: 'ValidationError',
+        fieldName,
+      });
     }
   });
 }

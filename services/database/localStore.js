@@ -14,6 +14,11 @@ const DERIVED_TABLE_NAMES = {
   receipts: ['recordedReceipts'],
 };
 
+// In a browser each page read or written is a costly file call, so pages are large and stay cached. With
+// SQLite's defaults a first download is many times slower. `page_size` applies only to a new database.
+const CONNECTION_PRAGMAS = `PRAGMA page_size = 32768; PRAGMA cache_size = -32768;
+  PRAGMA temp_store = MEMORY; PRAGMA wal_autocheckpoint = 200;`;
+
 function createReader(query) {
   const reader = {
     query,
@@ -31,6 +36,7 @@ function createReader(query) {
 
 /** Migrates `database`, an open expo-sqlite database, and returns the store that owns it from then on. */
 export async function openLocalStore({ database, generateId, getNowMs }) {
+  await database.execAsync(CONNECTION_PRAGMAS);
   await migrateDatabase(database);
   const subscriptions = new Set();
   const runQuery = (sql, params = []) => database.getAllAsync(sql, params);

@@ -7,16 +7,18 @@ import { MIGRATIONS, migrateDatabase } from './migrate.js';
 test('each collection has a table with exactly its fields', async () => {
   const store = await createTestStore();
   for (const [collection, { fields }] of Object.entries(COLLECTIONS)) {
-    const columns = await store.query("SELECT name FROM pragma_table_info(?) WHERE name != 'searchText'", [collection]);
+    const columns = await store.query("SELECT name FROM pragma_table_info(?) WHERE name != 'searchText'", [
+      collection,
+    ]);
     assert.deepEqual(columns.map(({ name }) => name).sort(), ['id', ...Object.keys(fields)].sort());
   }
 });
 
-test('opening an up-to-date database costs one statement', async (context) => {
+test('checking an up-to-date database costs one statement', async (context) => {
   const database = await createTestDatabase();
   await migrateDatabase(database);
   const getAllAsync = context.mock.fn(database.getAllAsync);
-  await createTestStore({ database: { getAllAsync } });
+  await migrateDatabase({ getAllAsync });
   assert.equal(getAllAsync.mock.callCount(), 1);
 });
 
@@ -25,7 +27,10 @@ test('a failed migration changes nothing, and its corrected version keeps the ro
   const store = await createTestStore({ database });
   await store.setLocalValue('key', 1);
   const addColumnSql = 'ALTER TABLE localValues ADD COLUMN extra INTEGER DEFAULT 2;';
-  await assert.rejects(migrateDatabase(database, [...MIGRATIONS, `${addColumnSql} INVALID;`]), /syntax error/);
+  await assert.rejects(
+    migrateDatabase(database, [...MIGRATIONS, `${addColumnSql} INVALID;`]),
+    /syntax error/,
+  );
   await migrateDatabase(database, [...MIGRATIONS, addColumnSql]);
   assert.deepEqual(await store.query('SELECT * FROM localValues'), [{ key: 'key', value: '1', extra: 2 }]);
 });

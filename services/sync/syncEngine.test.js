@@ -87,7 +87,12 @@ test('an account without a Profile is missing, and its first pull is not complet
 
 test('a held deletion is neither pushed nor reconciled until its Undo expires', async () => {
   const device = await startDevice();
-  const categoryId = await device.insert('categories', { name: 'Feira', kind: 'expense', color: '#112233', icon: 'cart' });
+  const categoryId = await device.insert('categories', {
+    name: 'Feira',
+    kind: 'expense',
+    color: '#112233',
+    icon: 'cart',
+  });
   const id = await device.insert('transactions', { ...EXPENSE, categoryId });
   await device.engine.flush();
   await device.remove('categories', categoryId, { undoToken: 'token' });
@@ -119,7 +124,8 @@ test('a field reverted while its push is in flight ends with the reverted value'
   const id = await device.insert('transactions', EXPENSE);
   await device.engine.flush();
   await device.update('transactions', id, { note: 'edited' });
-  device.interceptors.commitPush = (sendRequest) => device.update('transactions', id, { note: '' }).then(sendRequest);
+  device.interceptors.commitPush = (sendRequest) =>
+    device.update('transactions', id, { note: '' }).then(sendRequest);
   await device.engine.flush();
   const otherDevice = await startDevice({}, remote);
   assert.equal((await otherDevice.store.get('transactions', id)).note, '');
@@ -142,9 +148,13 @@ test('a lost response is recognized after any number of pushes by another device
 test('a reconciler sees the pull and can discard a generated row before the push', async () => {
   const remote = createMemoryRemote();
   const reconciler = mock.fn(async (transaction) => {
-    if (await transaction.get('preferences', 'ended')) await transaction.discardUnpushed('transactions', ['stale']);
+    if (await transaction.get('preferences', 'ended'))
+      await transaction.discardUnpushed('transactions', ['stale']);
   });
-  const [first, second] = [await startDevice({ reconcilers: [reconciler] }, remote), await startDevice({}, remote)];
+  const [first, second] = [
+    await startDevice({ reconcilers: [reconciler] }, remote),
+    await startDevice({}, remote),
+  ];
   await first.insert('transactions', { ...EXPENSE, id: 'stale' });
   first.interceptors.commitPush = async (sendRequest) => {
     await second.upsert('preferences', 'ended', { value: 'true' });
@@ -153,7 +163,10 @@ test('a reconciler sees the pull and can discard a generated row before the push
   };
   await first.engine.flush();
   assert.equal((await remote.readProfile()).revisions.transactions, 0);
-  assert.deepEqual(reconciler.mock.calls.at(-1).arguments[1], { changedCollections: new Set(['preferences']), today: '2027-01-05' });
+  assert.deepEqual(reconciler.mock.calls.at(-1).arguments[1], {
+    changedCollections: new Set(['preferences']),
+    today: '2027-01-05',
+  });
 });
 
 test('a server restored to an earlier state is downloaded again, and queued edits survive', async () => {
@@ -165,6 +178,8 @@ test('a server restored to an earlier state is downloaded again, and queued edit
   Object.assign(remote, createMemoryRemote());
   await device.engine.flush();
   for (const { store } of [device, await startDevice({}, remote)]) {
-    assert.deepEqual(await store.query('SELECT id, note FROM transactions'), [{ id: editedId, note: 'queued' }]);
+    assert.deepEqual(await store.query('SELECT id, note FROM transactions'), [
+      { id: editedId, note: 'queued' },
+    ]);
   }
 });

@@ -14,7 +14,9 @@ test('edits to different fields merge, and the last push wins on one field', asy
   await second.update('transactions', 'stored', { note: 'second', date: '2027-02-28' });
   await first.update('transactions', 'stored', { note: 'first', amountCents: 5 });
   await flushInOrder(first, second, first);
-  await assertRows([first, second], 'SELECT note, amountCents, date FROM transactions', [{ note: 'second', amountCents: 5, date: '2027-02-28' }]);
+  await assertRows([first, second], 'SELECT note, amountCents, date FROM transactions', [
+    { note: 'second', amountCents: 5, date: '2027-02-28' },
+  ]);
 });
 
 for (const isDeletionFirst of [true, false]) {
@@ -26,7 +28,12 @@ for (const isDeletionFirst of [true, false]) {
     await flushInOrder(first, second, first);
     await assertRows([first, second], 'SELECT id FROM transactions UNION SELECT id FROM outbox', []);
     const tombstone = await firestore.doc(`users/${account.uid}/transactions/stored`).get();
-    assert.deepEqual(Object.keys(tombstone.data()).sort(), ['deleted', 'revision', 'schemaVersion', 'updatedAt']);
+    assert.deepEqual(Object.keys(tombstone.data()).sort(), [
+      'deleted',
+      'revision',
+      'schemaVersion',
+      'updatedAt',
+    ]);
   });
 }
 
@@ -38,7 +45,9 @@ test('a stale generated row neither overwrites an edit nor revives a deletion', 
   await first.remove('transactions', ['deleted', 'stored']);
   await second.insert('transactions', generatedRows);
   await flushInOrder(first, second, first);
-  await assertRows([first, second], 'SELECT id, amountCents FROM transactions', [{ id: 'edited', amountCents: 5 }]);
+  await assertRows([first, second], 'SELECT id, amountCents FROM transactions', [
+    { id: 'edited', amountCents: 5 },
+  ]);
 });
 
 test('upserted fields win over a row that another device created', async (context) => {
@@ -46,7 +55,9 @@ test('upserted fields win over a row that another device created', async (contex
   await first.upsert('storePreferences', 'store', { nickname: 'first', categoryId: 'pets' });
   await second.upsert('storePreferences', 'store', { nickname: 'second' });
   await flushInOrder(first, second, first);
-  await assertRows([first, second], 'SELECT nickname, categoryId FROM storePreferences', [{ nickname: 'second', categoryId: 'pets' }]);
+  await assertRows([first, second], 'SELECT nickname, categoryId FROM storePreferences', [
+    { nickname: 'second', categoryId: 'pets' },
+  ]);
 });
 
 test('a push whose response was lost is not replayed over a newer edit', async (context) => {
@@ -65,7 +76,13 @@ for (const isDeletionFirst of [true, false]) {
   test(`children pushed ${isDeletionFirst ? 'after' : 'before'} their parent's deletion are repaired`, async (context) => {
     const { first, second } = await createDevicePair(context, { plan: 'strategist' });
     const { date } = EXPENSE;
-    const dreamId = await first.insert('dreams', { title: 'Praia', targetAmountCents: 100, startDate: date, icon: 'sunny', color: '#112233' });
+    const dreamId = await first.insert('dreams', {
+      title: 'Praia',
+      targetAmountCents: 100,
+      startDate: date,
+      icon: 'sunny',
+      color: '#112233',
+    });
     const listId = await first.insert('shoppingLists', { name: 'Feira' });
     await flushInOrder(first, second);
 
@@ -75,23 +92,58 @@ for (const isDeletionFirst of [true, false]) {
     await deletingDevice.remove('shoppingLists', listId);
     const income = { type: 'income', amountCents: 100, categoryId: 'salary' };
     await addingDevice.insert('transactions', [EXPENSE, { ...income, date }]);
-    await addingDevice.insert('recurrenceRules', { ...income, frequency: 'yearly', seriesId: 'series', startDate: date });
+    await addingDevice.insert('recurrenceRules', {
+      ...income,
+      frequency: 'yearly',
+      seriesId: 'series',
+      startDate: date,
+    });
     await addingDevice.insert('dreamContributions', { dreamId, amountCents: 10, date });
     await addingDevice.insert('listItems', { listId, label: 'Leite', quantity: 1, unit: 'un' });
     await flushInOrder(first, second, first);
 
     const devices = [first, second];
-    await assertRows(devices, 'SELECT categoryId FROM transactions UNION SELECT categoryId FROM recurrenceRules', [{ categoryId: 'other-expense' }, { categoryId: 'other-income' }]);
-    await assertRows(devices, 'SELECT id FROM dreamContributions UNION SELECT id FROM listItems UNION SELECT id FROM outbox', []);
+    await assertRows(
+      devices,
+      'SELECT categoryId FROM transactions UNION SELECT categoryId FROM recurrenceRules',
+      [{ categoryId: 'other-expense' }, { categoryId: 'other-income' }],
+    );
+    await assertRows(
+      devices,
+      'SELECT id FROM dreamContributions UNION SELECT id FROM listItems UNION SELECT id FROM outbox',
+      [],
+    );
   });
 }
 
 test('an expense that gained a receipt meanwhile is deleted through the callable', async (context) => {
   const { account, first, second } = await createDevicePair(context);
   await first.remove('transactions', 'stored');
-  const receipt = { id: 'receipt', accessKey: '1'.repeat(44), storeId: 'store', storeName: '', storeLegalName: '', storeAddress: '', issuedAt: '', date: EXPENSE.date, totalCents: 1000, discountCents: 0, itemCount: 0, status: 'confirmed', verified: true, rawUrl: '' };
-  await writeRows(account.uid, { receipts: [receipt], transactions: [{ ...STORED_EXPENSE, receiptId: receipt.id }] });
+  const receipt = {
+    id: 'receipt',
+    accessKey: '1'.repeat(44),
+    storeId: 'store',
+    storeName: '',
+    storeLegalName: '',
+    storeAddress: '',
+    issuedAt: '',
+    date: EXPENSE.date,
+    totalCents: 1000,
+    discountCents: 0,
+    itemCount: 0,
+    status: 'confirmed',
+    verified: true,
+    rawUrl: '',
+  };
+  await writeRows(account.uid, {
+    receipts: [receipt],
+    transactions: [{ ...STORED_EXPENSE, receiptId: receipt.id }],
+  });
   await flushInOrder(second, first, second);
   assert.ok(first.callNames.includes('deleteScannedExpenses'));
-  await assertRows([first, second], 'SELECT id FROM transactions UNION SELECT id FROM receipts UNION SELECT id FROM outbox', []);
+  await assertRows(
+    [first, second],
+    'SELECT id FROM transactions UNION SELECT id FROM receipts UNION SELECT id FROM outbox',
+    [],
+  );
 });

@@ -38,7 +38,12 @@ test('the largest push, over every writable collection, passes the rules in one 
   };
   const installmentCount = MAX_PUSH_SIZE - Object.keys(rowsByCollection).length - 1;
   rowsByCollection.transactions = Array.from({ length: installmentCount }, (_, index) => ({
-    ...entryFields, date, receiptId: 'receipt', seriesId: 'installments', installmentNumber: index + 1, installmentCount,
+    ...entryFields,
+    date,
+    receiptId: 'receipt',
+    seriesId: 'installments',
+    installmentNumber: index + 1,
+    installmentCount,
   }));
   await device.update('profile', PROFILE_ID, { displayName: 'Bia', availableCapitalCents: 5 });
   for (const [collection, rows] of Object.entries(rowsByCollection)) await device.insert(collection, rows);
@@ -55,7 +60,10 @@ test('the largest push, over every writable collection, passes the rules in one 
 
 test('an interrupted first download resumes inside a revision and is incomplete until then', async (context) => {
   const { account, remote } = await createDevicePair(context);
-  const transactions = Array.from({ length: PULL_PAGE_SIZE + 5 }, (_, index) => ({ ...STORED_EXPENSE, id: `row-${index}` }));
+  const transactions = Array.from({ length: PULL_PAGE_SIZE + 5 }, (_, index) => ({
+    ...STORED_EXPENSE,
+    id: `row-${index}`,
+  }));
   await writeRows(account.uid, { transactions });
   const listChanges = (sendRequest, collection, { cursor }) => (cursor.id ? loseRequest() : sendRequest());
   const device = await createTestDevice(remote, { interceptors: { listChanges } });
@@ -86,7 +94,9 @@ test('a refused row stays queued, blocks no other, and can be discarded or retri
 
   await first.insert('shoppingLists', { name: 'Retried' });
   assert.equal((await first.reconnectAndFlush()).refusedCount, 1);
-  await firestore.doc(`users/${account.uid}`).update({ plan: 'strategist', planRenewsAt: Date.now() + 3_600_000 });
+  await firestore
+    .doc(`users/${account.uid}`)
+    .update({ plan: 'strategist', planRenewsAt: Date.now() + 3_600_000 });
   assert.equal((await first.engine.retryRefused()).refusedCount, 0);
   await flushInOrder(second);
   assert.deepEqual(await second.store.query('SELECT name FROM shoppingLists'), [{ name: 'Retried' }]);

@@ -102,6 +102,7 @@ CREATE TABLE outbox (
   isDeleted INTEGER NOT NULL, undoToken TEXT, heldAt INTEGER, refusal TEXT,
   UNIQUE (collection, id)
 );
+CREATE INDEX outboxByUndoToken ON outbox (undoToken) WHERE undoToken IS NOT NULL;
 CREATE TABLE syncState (id INTEGER PRIMARY KEY CHECK (id = 1), stateJson TEXT NOT NULL);
 CREATE TABLE tombstones (collection TEXT, id TEXT, PRIMARY KEY (collection, id)) WITHOUT ROWID;
 CREATE VIEW finalDeletions AS

@@ -33,7 +33,9 @@ export function createHistoryOracle() {
     recordCommit({ writes }) {
       for (const { document, patch } of writes) {
         const fields = patch ?? document;
-        committedEdits.push(...edits.filter((edit) => edit.id === document.id && fields[edit.fieldName] === edit.value));
+        committedEdits.push(
+          ...edits.filter((edit) => edit.id === document.id && fields[edit.fieldName] === edit.value),
+        );
       }
     },
 

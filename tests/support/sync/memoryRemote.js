@@ -22,7 +22,9 @@ export function createMemoryRemote() {
   function isWriteAllowed({ collection, document }, revisions) {
     const stored = documentsByCollection[collection].get(document.id);
     const isScannedDeletion = document.deleted && stored?.receiptId;
-    return revisions[collection] === profile.revisions[collection] + 1 && !stored?.deleted && !isScannedDeletion;
+    return (
+      revisions[collection] === profile.revisions[collection] + 1 && !stored?.deleted && !isScannedDeletion
+    );
   }
 
   return {
@@ -52,7 +54,8 @@ export function createMemoryRemote() {
     async deleteScannedExpenses(transactionIds) {
       profile.revisions.transactions += 1;
       const revision = profile.revisions.transactions;
-      for (const id of transactionIds) documentsByCollection.transactions.set(id, { id, deleted: true, revision });
+      for (const id of transactionIds)
+        documentsByCollection.transactions.set(id, { id, deleted: true, revision });
     },
   };
 }

@@ -18,7 +18,10 @@ export async function loseResponse(sendRequest) {
  * Returns a store with a started engine. `interceptors[methodName] = (sendRequest, ...args) => result`
  * replaces calls to `remote`, and `callNames` records them.
  */
-export async function createTestDevice(remote, { isOnline = true, interceptors = {}, reconcilers = productionReconcilers, getNowMs } = {}) {
+export async function createTestDevice(
+  remote,
+  { isOnline = true, interceptors = {}, reconcilers = productionReconcilers, getNowMs } = {},
+) {
   const database = await createTestDatabase();
   const device = { interceptors, callNames: [] };
 
