@@ -45,7 +45,7 @@ export const parseProductAttributes = memoizeByText((text) => {
   const measure = segments.find(({ token }) => token.kind === 'measure')?.token;
   const count = segments.find(({ token }) => token.count > 0)?.token;
   const words = listContentWords(segments.slice(headIndex));
-  const { type, isImplied, consumedStems } = resolveProductType(words, family, measure?.unit);
+  const { type, isImplied, consumedStems } = resolveProductType(words, family, measure);
   const listStems = (...kinds) =>
     words
       .filter(({ stem, term }) => kinds.includes(term?.kind) && !consumedStems.includes(stem))
@@ -57,7 +57,8 @@ export const parseProductAttributes = memoizeByText((text) => {
     text.length >= MIN_TRUNCATED_LENGTH &&
     !lastSegment?.term &&
     /^\d+$/.test(lastSegment?.token.word);
-  const brands = listStems('brand');
+  // A name on fresh produce is the chain's own.
+  const brands = type?.aisle === 'produce' ? [] : listStems('brand');
   // The measure of counted goods is a capacity, which distinguishes products: `SACO LIXO 50L C/20`.
   const capacities = measure && type?.isCounted ? [`${measure.amount}${measure.unit}`] : [];
   return {

@@ -8,7 +8,9 @@ export const INFLECTED_SCORE = 9;
 export const ABBREVIATION_SCORE = 8;
 // Indexed by the length of the prefix.
 const PREFIX_SCORES = [null, -7, -3, 0.5, 3, 5];
+const TYPO_SCORE = -1;
 const SKELETON_SCORE = -2;
+const MIN_TYPO_LENGTH = 6;
 const PHRASE_WORD_BONUS = 3;
 // `T.ACAO`: an initial is safe when a recognizable word follows it.
 const MIN_LEADING_WORD_SCORE = -2;
@@ -21,6 +23,20 @@ function isSkeletonOf(token, word) {
   return index === token.length && (!/[aeiou]$/.test(token) || word.endsWith(token[token.length - 1]));
 }
 
+/** Whether one inner letter of `word` is missing, added or replaced in `token`, as in `craker`. */
+function isTypoOf(token, word) {
+  if (
+    token.length < MIN_TYPO_LENGTH ||
+    word.length <= MIN_TYPO_LENGTH ||
+    Math.abs(token.length - word.length) > 1
+  )
+    return false;
+  let index = 0;
+  while (token[index] === word[index]) index += 1;
+  const suffix = (token.length > word.length ? token : word).slice(index + 1);
+  return index > 2 && suffix.length > 1 && token.endsWith(suffix) && word.endsWith(suffix);
+}
+
 function scoreWord(token, { word, singular, abbreviations }, term) {
   if (token === word) return EXACT_SCORE;
   if (abbreviations.includes(token)) return ABBREVIATION_SCORE;
@@ -31,6 +47,7 @@ function scoreWord(token, { word, singular, abbreviations }, term) {
       return INFLECTED_SCORE;
   }
   if (word.startsWith(token)) return PREFIX_SCORES[Math.min(token.length, PREFIX_SCORES.length - 1)];
+  if (isTypoOf(token, word)) return TYPO_SCORE;
   return isSkeletonOf(token, word) ? SKELETON_SCORE : null;
 }
 

@@ -5,6 +5,7 @@ import { decodeDescription } from './decode.js';
 import { copyEnding, inflectAdjective } from './inflection.js';
 
 function formatUnknownWord({ word, printed }) {
+  if (word === 'e') return printed;
   const isCode = word.length <= 2 || /\d/.test(word) || !/[aeiouy]/.test(word);
   return isCode ? printed.toUpperCase() : toTitleCase(printed);
 }

@@ -7,7 +7,8 @@ const PLURAL_ENDINGS = [
   [/([aeiou][rz])es$/, '$1'],
   [/(...)s$/, '$1'],
 ];
-const FEMININE_NOUN_PATTERN = /(?:[aã]|agem|ção|^(?:carne|couve|alface|maionese|noz|aguardente))e?s?$/i;
+const FEMININE_NOUN_PATTERN =
+  /(?:[aã]|agem|^(?:ração|loção|carne|couve|alface|maionese|noz|aguardente))e?s?$/i;
 
 /** Returns the singular of a folded Portuguese word. */
 export function toSingular(word) {
@@ -26,5 +27,5 @@ export function copyEnding(lexiconWord, foldedForm) {
 /** Inflects a masculine singular `adjective` for the gender and number of `noun`. */
 export function inflectAdjective(adjective, noun) {
   const singular = FEMININE_NOUN_PATTERN.test(noun) ? adjective.replace(/o$/, 'a') : adjective;
-  return noun.endsWith('s') ? `${singular}s` : singular;
+  return /[aeo]s$/.test(noun) ? `${singular}s` : singular;
 }

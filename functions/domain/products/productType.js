@@ -1,6 +1,9 @@
 import { foldText } from '../text.js';
 import { getLexicon } from './lexiconIndex.js';
 
+// `BATATA 2KG` is a bag of potatoes and `BATATA 90G` a snack.
+const MIN_LOOSE_GRAMS = 500;
+
 /** Among the type names that start with `stems[0]`, prefers the nearest qualifier and then the longest name. */
 function findTypeRule(stems, family) {
   let bestRule = null;
@@ -23,12 +26,13 @@ function findHeadWordIndex(words, family) {
 }
 
 /** Narrows an unqualified product word by its brand (`LEITE MOCA`) or its size unit (`LEITE 400G`). */
-function narrowType(type, { headStem, brandTypes, sizeUnit }) {
+function narrowType(type, { headStem, brandTypes, measure }) {
   const brandType = brandTypes.includes(type)
     ? type
     : brandTypes.find(({ headStems }) => headStems.includes(headStem));
   const namedType = brandType ?? type;
-  const nameForUnit = namedType?.typeByUnit[sizeUnit];
+  const isLooseAmount = namedType?.isWeighed && measure?.amount >= MIN_LOOSE_GRAMS;
+  const nameForUnit = !isLooseAmount && namedType?.typeByUnit[measure?.unit];
   return nameForUnit ? getLexicon().typesById.get(foldText(nameForUnit)) : namedType;
 }
 
@@ -36,18 +40,23 @@ function narrowType(type, { headStem, brandTypes, sizeUnit }) {
  * Resolves the lexicon type of a description from its content `words`.
  * `isImplied` means that only a brand names it; `consumedStems` are the words that its name accounts for.
  */
-export function resolveProductType(words, family, sizeUnit) {
+export function resolveProductType(words, family, measure) {
   const brandTypes = words.flatMap(({ term }) => (term?.kind === 'brand' ? term.impliedTypes : []));
   const headWordIndex = findHeadWordIndex(words, family);
   if (headWordIndex === -1) {
     const impliedType = words[0]?.term?.kind === 'brand' && brandTypes.find((type) => type.family === family);
-    const type = impliedType ? narrowType(impliedType, { brandTypes, sizeUnit }) : null;
+    const type = impliedType ? narrowType(impliedType, { brandTypes, measure }) : null;
     return { type, isImplied: type !== null, consumedStems: [] };
   }
   const stems = words.slice(headWordIndex).map(({ stem }) => stem);
   const rule = findTypeRule(stems, family);
   const usableBrandTypes = rule?.qualifiers.length > 0 ? [] : brandTypes;
-  const type = narrowType(rule?.type, { headStem: stems[0], brandTypes: usableBrandTypes, sizeUnit }) ?? null;
+  const type = narrowType(rule?.type, { headStem: stems[0], brandTypes: usableBrandTypes, measure }) ?? null;
+  // A packaged-food brand marks a processed product: `BATATA SADIA` is no fresh potato.
+  const isOtherFamilyBrand = ({ term }) =>
+    term?.kind === 'brand' && !term.rankByFamily.has(family) && !term.rankByFamily.has(null);
+  if (type?.aisle === 'produce' && !stems.includes('kg') && words.some(isOtherFamilyBrand))
+    return { type: null, isImplied: false, consumedStems: [] };
   return {
     type,
     isImplied: false,

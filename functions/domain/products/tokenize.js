@@ -39,10 +39,11 @@ function createPromotionToken([, takenText, takenUnit, paidText, paidUnit]) {
 }
 
 const LETTER = '[a-zà-öø-ÿ]';
-const isLastMatch = (match) => match.index + match[0].length === match.input.length;
+const isLastMatch = (match) => ['', ' un'].includes(match.input.slice(match.index + match[0].length));
 
 /** Pairs of a pattern and a token factory, tried in order at each index. */
 const TOKEN_RULES = [
+  ['ref[:-]', () => ({ kind: 'literal', text: 'Ref.' })],
   [
     `(?:leve|lv|l)\\.? ?(\\d+)(${UNIT_SOURCE})?[ /]?(?:pague|pag|pg|p)(?!${LETTER})\\.? ?(\\d*)(${UNIT_SOURCE})?`,
     createPromotionToken,
@@ -78,7 +79,7 @@ const TOKEN_RULES = [
       }),
   ],
   [
-    `(?:c/ ?|com |c ?)0*([1-9]\\d{0,2})(?: ?(?=u|r)(${UNIT_SOURCE})|(?![.,]?\\d|%| ?${UNIT_SOURCE}|x))`,
+    `(?:c/ ?|com |c ?)0*([1-9]\\d{0,2})(?: ?(?=u|r)(${UNIT_SOURCE})|(?= [gm]$)|(?![.,]?\\d|%| ?${UNIT_SOURCE}|x))`,
     ([, countText, spelling]) => ({
       kind: 'count',
       text: `com ${countText}${spelling ? ` ${findMeasureUnit(spelling).symbol}` : ''}`,
@@ -93,6 +94,7 @@ const TOKEN_RULES = [
     `(?:tipo|tp|t)[ .-]?([12])(?![.,]?\\d| ?${UNIT_SOURCE})`,
     ([, grade]) => ({ kind: 'literal', text: `Tipo ${grade}` }),
   ],
+  ['s[/.] ?coxa', () => createWordToken('sobrecoxa')],
   ['([csp])/', ([, initial]) => createWordToken(PREPOSITION_BY_INITIAL[initial])],
   ['\\+', () => ({ kind: 'literal', text: '+' })],
   [

@@ -6,14 +6,14 @@ export const BAKERY_FAMILIES = [
     types: [
       {
         name: 'Pão',
-        subtypes:
-          'Pão de Hambúrguer, Pão Hot Dog|Pão de Cachorro-Quente, Pão Sírio, Pão Delícia, Pão Bisnaguinha, Bisnaguinha, Baguete',
+        subtypes: `Pão de Hambúrguer, Pão Hot Dog|Pão de Cachorro-Quente, Pão Sírio, Pão Delícia, Pão Bisnaguinha,
+            Bisnaguinha, Baguete`,
       },
       {
         name: 'Pão de Forma',
         synonyms: 'Pão de Sanduíche',
         parents: 'Pão',
-        brands: 'Pullman, Wickbold, Visconti, Plus Vita, Seven Boys, Nutrella, Bauducco',
+        brands: 'Pullman, Wickbold|Wick Bold, Visconti, Plus Vita, Seven Boys, Nutrella, Bauducco',
       },
       {
         name: 'Pão Francês',
@@ -25,18 +25,20 @@ export const BAKERY_FAMILIES = [
       { name: 'Panetone', synonyms: 'Panettone', subtypes: 'Chocotone|Chocottone' },
       'Pão de Alho, Pão de Mel, Torrada',
     ],
-    variants: `Integral, Multigrãos, Grãos, Artesanal, Artesano, Australiano, Sovado, Brioche, Centeio, Leite, Milho, Batata, Gergelim, sem Casca,
-      Manteiga, Recheado/a, Recheio, Coco, Creme, Catupiry, Assado/a, Coquetel`,
+    variants: `Integral, Multigrãos, Grãos, Artesanal, Artesano, Australiano, Sovado, Brioche, Centeio,
+      Leite, Milho, Batata, Gergelim, sem Casca, Manteiga, Recheado/a, Recheio, Coco, Creme, Catupiry,
+      Assado/a, Coquetel, Chocolate, Gotas, Frutas`,
     brands: 'Panco, Adria, Vitarella, Marilan, Kim, Charlotte, Santa Massa, Zinho, Rap 10',
   },
   {
     aisle: 'bakery',
     types: [
-      `Bolo, Bolinho, Torta, Sonho, Cuca, Broa, Rosca, Rocambole, Croissant, Folhado, Sanduíche, Coxinha, Pastel, Pastelão, Empada, Esfiha,
-      Enroladinho, Quiche, Salgado, Brownie, Churros`,
+      `Bolo, Bolinho, Torta, Sonho, Cuca, Broa, Rosca, Rocambole, Croissant, Folhado, Sanduíche, Coxinha,
+        Pastel, Pastelão, Empada, Esfiha, Enroladinho, Quiche, Salgado, Brownie, Churros`,
       { name: 'Quibe', synonyms: 'Kibe' },
     ],
-    variants: `${FLAVORS}, ${SAVORY_FLAVORS}, Cenoura, Fubá, Milho, Cobertura, Doce de Leite, Leite Condensado, Goiabada, Catupiry, Salsicha, Camarão`,
+    variants: `${FLAVORS}, ${SAVORY_FLAVORS}, Cenoura, Fubá, Milho, Cobertura, Doce de Leite,
+      Leite Condensado, Goiabada, Catupiry, Salsicha, Camarão`,
     brands: 'Bauducco, Ana Maria, Pullman, Panco',
   },
 ];

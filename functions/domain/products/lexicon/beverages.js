@@ -13,8 +13,8 @@ export const BEVERAGE_FAMILIES = [
       { name: 'Energético', synonyms: 'Bebida Energética', brands: 'Red Bull, Monster, Baly' },
       { name: 'Isotônico', brands: 'Gatorade, Powerade' },
     ],
-    variants:
-      'Zero|Zero Açúcar|sem Açúcar, Guaraná, Laranja, Uva, Limão, Cola, Tônica, Citrus, Twist, Retornável, Tropical, Melancia, Açaí',
+    variants: `Zero|Zero Açúcar|sem Açúcar, Guaraná, Laranja, Uva, Limão, Cola, Tônica, Citrus, Twist, Retornável,
+        Tropical, Melancia, Açaí`,
     brands: 'Antarctica, Schin, Charrua, Indaiá',
   },
   {
@@ -26,6 +26,7 @@ export const BEVERAGE_FAMILIES = [
         brands: 'Crystal, Indaiá, Minalba, Bonafont, Lindoya, Santa Joana, São Lourenço',
       },
       { name: 'Água de Coco', brands: 'Kero Coco, Sococo' },
+      'Água Saborizada',
       { name: 'Gelo', aisle: 'frozen' },
     ],
     variants: 'com Gás|Gaseificada',
@@ -48,9 +49,10 @@ export const BEVERAGE_FAMILIES = [
       { name: 'Polpa', synonyms: 'Polpa de Fruta', aisle: 'frozen' },
       'Bebida, Xarope, Groselha',
     ],
-    variants: `Integral, Natural, Concentrado/a, ${FLAVORS}, Acerola, Cajá, Graviola, Cupuaçu, Limonada, Frutas Cítricas, Tinto, Fresh, Groselha`,
-    brands:
-      'Aurora, Aliança, Salton, Garibaldi, Campo Largo, Pérgola, Casa Madeira, Purity, Ades, Brasfrut, De Marchi, Demarchi',
+    variants: `Integral, Natural, Concentrado/a, ${FLAVORS}, Acerola, Cajá, Graviola, Cupuaçu, Limonada,
+      Frutas Cítricas, Tinto, Fresh, Groselha`,
+    brands: `Aurora, Aliança, Salton, Garibaldi, Campo Largo, Pérgola, Casa Madeira, Purity, Ades, Brasfrut,
+        De Marchi, Demarchi`,
   },
   {
     aisle: 'beverages',
@@ -58,8 +60,8 @@ export const BEVERAGE_FAMILIES = [
       {
         name: 'Cerveja',
         subtypes: 'Chopp',
-        brands: `Skol, Brahma, Heineken, Itaipava, Budweiser, Amstel, Stella Artois|Stella, Corona, Eisenbahn, Bohemia, Petra, Spaten,
-          Devassa, Kaiser, Patagonia, Michelob, Baden Baden`,
+        brands: `Skol, Brahma, Heineken, Itaipava, Budweiser, Amstel, Stella Artois|Stella, Corona,
+          Eisenbahn, Bohemia, Petra, Spaten, Devassa, Kaiser, Patagonia, Michelob, Baden Baden`,
       },
     ],
     variants: 'Malzbier, IPA, Weiss, Amber, Zero|sem Álcool|Zero Álcool, Duplo Malte, Latão',
@@ -73,8 +75,9 @@ export const BEVERAGE_FAMILIES = [
       'Espumante',
       { name: 'Sidra', brands: 'Cereser' },
     ],
-    variants: `Tinto, Branco/a, Rosé, Seco/a, Suave, Brut, Moscatel, Moscato, Frisante, Cabernet, Sauvignon, Blanc, Merlot, Malbec, Carménère,
-      Chardonnay, Lambrusco, Bordô, Reserva, Reservado, Chileno, Argentino, Português, Italiano/a`,
+    variants: `Tinto, Branco/a, Rosé, Seco/a, Suave, Brut, Moscatel, Moscato, Frisante, Cabernet, Sauvignon,
+      Blanc, Merlot, Malbec, Carménère, Chardonnay, Lambrusco, Bordô, Reserva, Reservado, Chileno,
+      Argentino, Português, Italiano/a`,
     brands: 'Miolo, Salton, Aurora, Pérgola, Garibaldi, Chandon, Santa Helena, Quinta do Morgado',
   },
   {
@@ -93,8 +96,8 @@ export const BEVERAGE_FAMILIES = [
       { name: 'Chá', subtypes: 'Mate|Matte' },
       { name: 'Erva-Mate', synonyms: 'Chimarrão, Tereré' },
     ],
-    variants: `Camomila, Cidreira, Erva-Doce, Hortelã, Boldo, Mate|Matte, Preto/a, Verde, Hibisco, Capim, Canela, Limão, Maçã, Pêssego,
-      Frutas Vermelhas, Gengibre, Mel`,
+    variants: `Camomila, Cidreira, Erva-Doce, Hortelã, Boldo, Mate|Matte, Preto/a, Verde, Hibisco, Capim,
+      Canela, Limão, Maçã, Pêssego, Frutas Vermelhas, Gengibre, Mel`,
     brands: 'Leão, Dr. Oetker|Oetker, Madrugada, Real, Twinings, Lipton, Barão, Maratá',
   },
 ];

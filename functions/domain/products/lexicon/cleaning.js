@@ -1,7 +1,7 @@
 import { SCENTS } from './commonWords.js';
 
-const CLEANING_BRANDS =
-  'Ypê, Minuano, Brilux, Girando Sol, Suprema, Urca, Triex, Barbarex, Candura, Dragão, Bombril, Limpol, Búfalo, Zupp';
+const CLEANING_BRANDS = `Ypê, Minuano, Brilux, Girando Sol, Suprema, Urca, Triex, Barbarex, Candura, Dragão, Bombril, Limpol,
+    Búfalo, Zupp`;
 
 export const CLEANING_FAMILIES = [
   {
@@ -27,10 +27,13 @@ export const CLEANING_FAMILIES = [
       {
         name: 'Sabão em Barra',
         synonyms: 'Sabão em Pedra, Sabão em Pedaço, Sabão Glicerinado',
+        subtypes: 'Sabão Neutro',
         parents: 'Sabão',
+        typeByUnit: { ml: 'Sabão Líquido' },
       },
     ],
-    variants: `${SCENTS}, Pó, Neutro/a, Multiação, Lavagem Perfeita, Puro Cuidado, Maciez, Hortênsia, Bicarbonato, Concentrado/a`,
+    variants: `${SCENTS}, Pó, Neutro/a, Multiação, Lavagem Perfeita, Puro Cuidado, Maciez, Hortênsia,
+      Bicarbonato, Concentrado/a`,
     descriptors: 'Líquido/a, Glicerinado',
     brands: `${CLEANING_BRANDS}, Bem-Te-Vi, Absoluto, Sonho, Apyce, Razzo, Assolan, Gota Limpa`,
   },
@@ -69,10 +72,12 @@ export const CLEANING_FAMILIES = [
         synonyms: 'Pedra Sanitária, Pastilha Sanitária, Pastilha Adesiva, Desodorizador',
         brands: 'Pato, Harpic',
       },
-      'Álcool, Lustra Móveis, Removedor, Cera, Soda Cáustica, Querosene, Naftalina',
+      `Álcool, Lustra Móveis, Removedor, Cera, Soda Cáustica, Querosene, Água Perfumada, Água de Passar,
+        Água para Tecidos, Água Destilada, Gel Adesivo, Naftalina`,
     ],
-    variants: `${SCENTS}, Multiuso|Multi Uso, Desengordurante, Pinho, Violeta, Campestre, Citronela, Sanitário/a, Banheiro, Piso, Vidros, Alumínio, Pesada,
-      Gel, Cloro, Ativo, Ambiente, Uso Geral, Limpeza`,
+    variants: `${SCENTS}, Multiuso|Multi Uso, Desengordurante, Pinho, Silvestre, Violeta, Campestre,
+      Citronela, Sanitário/a, Banheiro, Piso, Vidros, Alumínio, Pesada, Gel, Cloro, Ativo, Ambiente,
+      Uso Geral, Limpeza`,
     brands: `${CLEANING_BRANDS}, Zulu, Coperalcool, Vim, Bravo, Poliflor, Coala`,
   },
   {
@@ -86,11 +91,12 @@ export const CLEANING_FAMILIES = [
       {
         name: 'Lã de Aço',
         synonyms: 'Esponja de Aço, Esponja de Lã de Aço, Palha de Aço',
-        parents: 'Esponja',
+
         brands: 'Bombril, Assolan',
       },
       { name: 'Pano', brands: 'Perfex' },
-      'Flanela, Vassoura, Rodo, Balde, Luva, Esfregão, Mop, Pá, Prendedor, Espanador, Escova Sanitária, Escova de Roupa',
+      `Flanela, Vassoura, Rodo, Balde, Luva, Esfregão, Mop, Pá, Prendedor, Espanador, Escova Sanitária,
+        Escova de Roupa`,
     ],
     variants:
       'Multiuso|Multi Uso, Dupla Face, Metálico/a, Chão, Prato, Microfibra, Cabo, Látex, Madeira, Limpeza',

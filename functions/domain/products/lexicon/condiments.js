@@ -1,6 +1,7 @@
 import { SAVORY_FLAVORS } from './commonWords.js';
 
-const CANNED_BRANDS = `Quero, Fugini, Predilecta, Heinz, Olé, Oderich, Knorr, Stella d'Oro, Bonare, Hemmer, Ekma, Tambaú, Cepêra, Arisco`;
+const CANNED_BRANDS = `Quero, Fugini, Predilecta, Heinz, Olé, Oderich, Knorr, Stella d'Oro, Bonare, Hemmer,
+  Ekma, Tambaú, Cepêra, Arisco`;
 
 export const CONDIMENT_FAMILIES = [
   {
@@ -8,8 +9,9 @@ export const CONDIMENT_FAMILIES = [
     types: [
       {
         name: 'Molho',
-        subtypes: `Molho de Pimenta, Molho Inglês, Molho Shoyu|Molho de Soja, Shoyu, Molho de Alho, Molho Barbecue, Barbecue,
-          Molho Branco, Molho para Salada, Molho Madeira`,
+        subtypes: `Molho de Pimenta, Molho Inglês, Molho Shoyu|Molho de Soja, Shoyu, Molho de Alho,
+          Molho Barbecue, Barbecue, Molho Branco, Molho para Salada, Molho Madeira, Molho Pesto, Molho Tarê,
+          Molho de Queijo, Molho de Mostarda, Molho Agridoce, Molho Teriyaki`,
       },
       {
         name: 'Molho de Tomate',
@@ -21,8 +23,8 @@ export const CONDIMENT_FAMILIES = [
       { name: 'Ketchup', synonyms: 'Catchup' },
       'Mostarda, Passata, Polpa de Tomate, Tomate Pelado, Tomate Seco, Extrato de Soja, Extrato de Própolis',
     ],
-    variants:
-      'Tomate, Manjericão, Bolonhesa, Refogado, Pronto, Pizza, Picante, Pimenta, Parmegiana, Picles, Teriyaki, Só',
+    variants: `Tomate, Manjericão, Bolonhesa, Refogado, Pronto, Pizza, Picante, Pimenta, Parmegiana, Picles,
+        Teriyaki, Só`,
     brands: `${CANNED_BRANDS}, Sakura, Kenko, Palmeiron, Liza, Soya, Suavit, Campo Belo, Julieta`,
   },
   {
@@ -61,9 +63,10 @@ export const CONDIMENT_FAMILIES = [
       {
         name: 'Tempero',
         synonyms: 'Condimento, Especiaria',
-        subtypes: `Orégano, Canela, Cominho, Colorau|Colorífico, Páprica, Açafrão|Cúrcuma, Louro, Cravo, Chimichurri, Curry,
-          Noz-Moscada, Pimenta do Reino, Pimenta Calabresa, Erva-Doce, Alho Triturado, Alho Frito, Alho Picado, Alho em Pó, Alho em Pasta,
-          Alho Granulado, Alho Desidratado, Cebola em Pó, Cebola Desidratada, Cebola Crispy`,
+        subtypes: `Orégano, Canela, Cominho, Colorau|Colorífico, Páprica, Açafrão|Cúrcuma, Louro, Cravo,
+          Chimichurri, Curry, Noz-Moscada, Pimenta do Reino, Pimenta Calabresa, Erva-Doce, Alho Triturado,
+          Alho Frito, Alho Picado, Alho em Pó, Alho em Pasta, Alho Granulado, Alho Desidratado,
+          Cebola em Pó, Cebola Desidratada, Cebola Crispy`,
         brands: 'Sazón, Sabor Ami',
       },
       { name: 'Caldo', brands: 'Knorr, Maggi' },
@@ -72,7 +75,7 @@ export const CONDIMENT_FAMILIES = [
       'Creme de Cebola',
     ],
     variants: `Completo, ${SAVORY_FLAVORS}, Manjericão, Alecrim, Feijão, Casca, Índia, Vermelho/a`,
-    brands:
-      'Kitano, Arisco, Hikari, Sanjer, Kisabor, Ponzan, Kinino, Kodilar, Siamar, Castelo, Verdão, Ajinomoto, BR Spices',
+    brands: `Kitano, Arisco, Hikari, Sanjer, Kisabor, Ponzan, Kinino, Kodilar, Siamar, Castelo, Verdão, Ajinomoto,
+        BR Spices`,
   },
 ];

@@ -1,9 +1,9 @@
 import { FLAVORS } from './commonWords.js';
 
-const DAIRY_BRANDS = `
-  Italac, Piracanjuba, Itambé, Nestlé, Tirol, Elegê, Betânia, Parmalat, Batavo, Frimesa, Vigor, Danone, Jussara, Shefa,
-  Líder, Quatá, Paulista, Camponesa, Dália, CCGL, Languiru, Piá, Santa Clara, Mococa, Verde Campo, Bom Leite, Cemil,
-  Porto Alegre, Aviação, Président, Tirolez, Scala, Polenghi, Davaca, Valelac, Regina, Leco, Matilat, Triângulo, Aurora`;
+const DAIRY_BRANDS = `Italac, Piracanjuba, Itambé, Nestlé, Tirol, Elegê, Betânia, Parmalat, Batavo, Frimesa,
+  Vigor, Danone, Jussara, Shefa, Líder, Quatá, Paulista, Camponesa, Dália, CCGL, Languiru, Piá, Santa Clara,
+  Mococa, Verde Campo, Bom Leite, Cemil, Porto Alegre, Aviação, Président, Tirolez, Scala, Polenghi, Davaca,
+  Valelac, Regina, Leco, Matilat, Triângulo, Aurora`;
 
 export const DAIRY_FAMILIES = [
   {
@@ -32,8 +32,8 @@ export const DAIRY_FAMILIES = [
       { name: 'Sobremesa', brands: 'Danette, Chandelle' },
       'Coalhada, Petit Suisse',
     ],
-    variants: `Natural, Integral, Desnatado/a, Parcialmente, Grego, Fermentado/a, sem Lactose|Zero Lactose, ${FLAVORS},
-      Vitamina, Cereal, Aveia, Flocos, Salada, Cenoura, Pedaços, Frutas Amarelas, Polpa`,
+    variants: `Natural, Integral, Desnatado/a, Parcialmente, Grego, Fermentado/a, sem Lactose|Zero Lactose,
+      ${FLAVORS}, Vitamina, Cereal, Aveia, Flocos, Salada, Cenoura, Pedaços, Frutas Amarelas, Polpa`,
     descriptors: 'Líquido/a',
     brands: `${DAIRY_BRANDS}, Carolina, Ninho, Molico, Neston, Isis`,
   },
@@ -65,11 +65,11 @@ export const DAIRY_FAMILIES = [
         brands: 'Polenguinho',
       },
     ],
-    variants: `Mussarela, Parmesão, Ralado/a, Prato, Coalho, Minas Frescal, Minas Padrão, Minas, Frescal, Fresco/a, Padrão,
-      Meia Cura, Provolone, Gorgonzola, Ricota, Cheddar, Cottage, Reino, Colonial, Gouda, Búfala, Fatiado/a|Fatia, Lanche,
-      Artesanal, Interfolhado/a, Processado/a, Canastra, Uruguaio/a`,
-    brands: `${DAIRY_BRANDS}, Faixa Azul, Teixeira, Gran Mestri, Natville, Cruzília, Três Marias, Bom Destino, Faco,
-      São Francisco, Mestre Cuca, Três Barras, Ipanema`,
+    variants: `Mussarela, Parmesão, Ralado/a, Prato, Coalho, Minas Frescal, Minas Padrão, Minas, Frescal,
+      Fresco/a, Padrão, Meia Cura, Provolone, Gorgonzola, Ricota, Cheddar, Cottage, Reino, Colonial, Gouda,
+      Búfala, Fatiado/a|Fatia, Lanche, Artesanal, Interfolhado/a, Processado/a, Canastra, Uruguaio/a`,
+    brands: `${DAIRY_BRANDS}, Faixa Azul, Teixeira, Gran Mestri, Natville, Cruzília, Três Marias,
+      Bom Destino, Faco, São Francisco, Mestre Cuca, Três Barras, Ipanema`,
   },
   {
     aisle: 'dairy',

@@ -1,6 +1,7 @@
 import { SAVORY_FLAVORS } from './commonWords.js';
 
-const MEAT_BRANDS = `Sadia, Perdigão, Seara, Aurora, Frimesa, Friboi, Pamplona, Copacol, Nobre, Swift, Rezende, Pif Paf, Natto, Dália, Lar`;
+const MEAT_BRANDS = `Sadia, Perdigão, Seara, Aurora, Frimesa, Friboi, Pamplona, Copacol, Nobre, Swift,
+  Rezende, Pif Paf, Natto, Dália, Lar`;
 
 export const MEAT_FAMILIES = [
   {
@@ -10,26 +11,30 @@ export const MEAT_FAMILIES = [
       {
         name: 'Carne Bovina',
         synonyms: 'Carne, Bovino, Carne de Boi',
-        subtypes: `Picanha, Alcatra, Patinho, Acém, Contra Filé, Contrafilé, Coxão Mole, Coxão Duro, Maminha, Fraldinha, Músculo, Cupim, Lagarto,
-          Costela, Paleta, Filé Mignon, Bife, Fígado, Rabada, Miolo de Alcatra, Miolo de Acém, Capa de Filé, Peito Bovino, Cubos Bovino, Bisteca Bovino, Chã`,
+        subtypes: `Picanha, Alcatra, Patinho, Acém, Contra Filé, Contrafilé, Coxão Mole, Coxão Duro,
+          Maminha, Fraldinha, Músculo, Cupim, Lagarto, Costela, Paleta, Filé Mignon, Bife, Fígado, Rabada,
+          Miolo de Alcatra, Miolo de Acém, Capa de Filé, Peito Bovino, Cubos Bovino, Bisteca Bovino,
+          Chã de Dentro, Chã de Fora`,
       },
       {
         name: 'Frango',
         synonyms: 'Galinha',
-        subtypes: `Peito de Frango, Filé de Peito, Filé de Frango, Filé de Sobrecoxa, Filé de Coxa, Filezinho, Sassami, Peito, Coxa, Sobrecoxa, Asa,
-          Coxinha da Asa, Meio da Asa, Coração, Moela, Fígado de Frango, Pé de Frango, Bife de Frango, Galeto`,
+        subtypes: `Peito de Frango, Filé de Peito, Filé de Frango, Filé de Sobrecoxa, Filé de Coxa,
+          Filezinho, Sassami, Peito, Coxa, Sobrecoxa, Asa, Coxinha da Asa, Meio da Asa, Coração, Moela,
+          Fígado de Frango, Pé de Frango, Bife de Frango, Galeto`,
       },
       {
         name: 'Carne Suína',
         synonyms: 'Carne Suíno, Carne de Porco, Suíno, Porco',
-        subtypes:
-          'Pernil, Lombo, Bisteca, Costelinha, Costela Suíno|Costela de Porco, Paleta Suíno, Picanha Suíno, Filé Mignon Suíno, Panceta, Toucinho',
+        subtypes: `Pernil, Lombo, Bisteca, Costelinha, Costela Suíno|Costela de Porco, Paleta Suíno, Picanha Suíno,
+            Alcatra Suíno, Filé Mignon Suíno, Panceta, Toucinho`,
       },
       { name: 'Carne Seca', synonyms: 'Charque, Jerked Beef, Jerked, Carne de Sol' },
       'Filé, Peru, Tender, Chester, Cordeiro',
     ],
-    variants: `Frango, Bovino/a, Suíno/a, Moído/a, Peito, Filé, Sobrecoxa, sem Osso|Desossado/a, com Osso, sem Pele, Cubos, Tiras, Bifes, Dianteiro/a,
-      Traseiro/a, Ponta de Agulha, Temperado/a, Desfiado/a, Cozido/a, Passarinho, Maturado/a, Reserva, Primeira, Segunda`,
+    variants: `Frango, Bovino/a, Suíno/a, Moído/a, Peito, Filé, Sobrecoxa, sem Osso|Desossado/a, com Osso,
+      sem Pele, Couro, Cubos, Tiras, Bifes, Dianteiro/a, Traseiro/a, Ponta de Agulha, Temperado/a,
+      Desfiado/a, Cozido/a, Passarinho, Maturado/a, Reserva, Primeira, Segunda`,
     brands: `${MEAT_BRANDS}, Maturatta, Masterboi, Minerva, Frangosul, C.Vale`,
   },
   {
@@ -38,8 +43,9 @@ export const MEAT_FAMILIES = [
     types: [
       {
         name: 'Peixe',
-        subtypes: `Tilápia, Salmão, Merluza, Bacalhau, Pescada, Cação, Tambaqui, Tainha, Corvina, Posta, Filé de Peixe, Filé de Tilápia,
-          Filé de Merluza, Filé de Salmão, Filé de Pescada, Filé de Panga, Filé de Polaca, Lombo de Bacalhau`,
+        subtypes: `Tilápia, Salmão, Merluza, Bacalhau, Pescada, Cação, Tambaqui, Tainha, Corvina, Posta,
+          Filé de Peixe, Filé de Tilápia, Filé de Merluza, Filé de Salmão, Filé de Pescada, Filé de Panga,
+          Filé de Polaca, Lombo de Bacalhau`,
       },
       'Camarão, Lula, Polvo, Mexilhão, Caranguejo, Kani',
     ],
@@ -56,8 +62,8 @@ export const MEAT_FAMILIES = [
       { name: 'Salame', synonyms: 'Salaminho' },
       'Presunto, Apresuntado, Mortadela, Peito de Peru, Pepperoni, Copa, Blanquet',
     ],
-    variants: `Calabresa, Toscana, Defumado/a, Fatiado/a|Fatia, Frango, Suíno/a, Pernil, Misto/a, Fino/a, Magro/a, Hot Dog, Bologna, Hamburguês,
-      Italiano/a, Manta, Cubos, Pimenta, Churrasco`,
+    variants: `Calabresa, Toscana, Defumado/a, Fatiado/a|Fatia, Frango, Suíno/a, Pernil, Misto/a, Fino/a,
+      Magro/a, Hot Dog, Bologna, Hamburguês, Italiano/a, Manta, Cubos, Pimenta, Churrasco`,
     descriptors: 'Cozido/a',
     brands: `${MEAT_BRANDS}, Ceratti, Marba, Peperi, Excelsior, Haciendas`,
   },
@@ -65,11 +71,15 @@ export const MEAT_FAMILIES = [
     aisle: 'frozen',
     types: [
       { name: 'Hambúrguer', synonyms: 'Burger, Carne de Hambúrguer' },
-      { name: 'Empanado', subtypes: 'Nuggets, Steak', brands: 'Tekitos' },
+      {
+        name: 'Empanado',
+        subtypes: 'Nuggets, Steak, Filezinho Empanado, Frango Empanado, Filé Empanado',
+        brands: 'Tekitos',
+      },
       {
         name: 'Batata Congelada',
         synonyms: 'Batata Congelado, Batata Palito, Batata Pré-Frita',
-        brands: 'McCain, Bem Brasil',
+        brands: 'McCain|Mc Cain, Bem Brasil',
       },
       'Pizza, Lasanha, Almôndega, Escondidinho, Yakisoba',
     ],

@@ -1,7 +1,7 @@
 import { FLAVORS, SAVORY_FLAVORS } from './commonWords.js';
 
-const GRAIN_BRANDS =
-  'Yoki, Hikari, Sanjer, Kisabor, Kinino, Kodilar, Ponzan, Zaeli, Sinhá, Kicaldo, Pachá, Amafil, Fritz & Frida';
+const GRAIN_BRANDS = `Yoki, Hikari, Sanjer, Kisabor, Kinino, Kodilar, Ponzan, Zaeli, Sinhá, Kicaldo, Pachá, Amafil,
+    Fritz & Frida`;
 
 export const PANTRY_FAMILIES = [
   {
@@ -15,8 +15,8 @@ export const PANTRY_FAMILIES = [
     variants: 'Parboilizado, Integral, Arbóreo, Cateto, Japonês',
     descriptors: 'Branco|Agulhinha|Polido',
     neutralWords: 'Longo Fino',
-    brands:
-      'Camil, Urbano, Biju, Meu Biju, Panela de Ferro, Máximo, Buriti, Sepé, Emoções, Solito, Codil, Sobradinho, Kiarroz, Pop',
+    brands: `Camil, Urbano, Biju, Meu Biju, Panela de Ferro, Máximo, Buriti, Sepé, Emoções, Solito, Codil,
+        Sobradinho, Kiarroz, Pop`,
   },
   {
     aisle: 'pantry',
@@ -24,8 +24,8 @@ export const PANTRY_FAMILIES = [
       { name: 'Feijão', brands: 'Kicaldo, Caldo Bom, Caldo Nobre, Combrasil' },
       'Lentilha, Grão-de-Bico, Soja',
     ],
-    variants:
-      'Carioca|Carioquinha, Preto/a, Branco/a, Vermelho/a, Fradinho, Corda, Macassar, Rajado/a, Jalo, Mulatinho, Grãos',
+    variants: `Carioca|Carioquinha, Preto/a, Branco/a, Vermelho/a, Fradinho, Corda, Macassar, Rajado/a, Jalo,
+        Mulatinho, Grãos`,
     brands: `Camil, Urbano, Biju, Meu Biju, Turquesa, Broto Legal, Tio João, Máximo, ${GRAIN_BRANDS}`,
   },
   {
@@ -48,17 +48,17 @@ export const PANTRY_FAMILIES = [
       {
         name: 'Cápsula de Café',
         synonyms: 'Cápsula, Café em Cápsula',
-        parents: 'Café',
+
         brands: 'Dolce Gusto, Nespresso',
       },
       { name: 'Filtro de Café', synonyms: 'Filtro de Papel, Filtro, Coador', isCounted: true },
       'Cappuccino, Porta Filtro',
     ],
-    variants:
-      'Solúvel, Extra Forte, Extraforte, Forte, Descafeinado, Espresso|Expresso, Grão, Intenso, Colômbia, Café, Leite',
+    variants: `Solúvel, Extra Forte, Extraforte, Forte, Descafeinado, Espresso|Expresso, Grão, Intenso, Colômbia,
+        Café, Leite`,
     neutralWords: 'Almofada, Vácuo, a Vácuo, Torrado, Moído, Pó',
-    brands:
-      'Santa Clara, Maratá, Pacaembu, São Braz, Brasileiro, Petinho, Iguaçu, Bom Jesus, Damasco, Kimimo, Fort',
+    brands: `Santa Clara, Maratá, Pacaembu, São Braz, Brasileiro, Petinho, Iguaçu, Bom Jesus, Damasco, Kimimo,
+        Fort`,
   },
   {
     aisle: 'pantry',
@@ -72,17 +72,17 @@ export const PANTRY_FAMILIES = [
       {
         name: 'Macarrão Instantâneo',
         synonyms: 'Miojo, Lámen, Macarrão Lámen, Massa Instantânea',
-        parents: 'Macarrão',
         brands: 'Nissin, Cup Noodles',
       },
       { name: 'Massa de Pastel', aisle: 'dairy' },
       { name: 'Massa de Lasanha', synonyms: 'Macarrão Lasanha', parents: 'Macarrão' },
       'Massa de Pizza, Massa Folhada, Nhoque, Capeletti, Ravióli',
     ],
-    variants: `Espaguete, Parafuso|Fusilli, Penne|Pena, Ovos, Sêmola, Semolado/a, Ninho, Padre Nosso, Ave Maria, Talharim,
-      Fettuccine, Linguine, Gravata|Farfalle, Argolinha, Conchinha, Grano Duro, Instantâneo/a, Caipira, ${SAVORY_FLAVORS}`,
-    brands: `Renata, Adria, Dona Benta, Vitarella, Isabela, Todeschini, Orquídea, Flor de Lis, Fortaleza, Brandini, Urbano, Vilma,
-      Piraquê, Parati, Mezzani, Aricanduva, Massa Leve, Romanha`,
+    variants: `Espaguete, Parafuso|Fusilli, Penne|Pena, Ovos, Sêmola, Semolado/a, Ninho, Padre Nosso,
+      Ave Maria, Talharim, Fettuccine, Linguine, Gravata|Farfalle, Argolinha, Conchinha, Grano Duro,
+      Instantâneo/a, Caipira, ${SAVORY_FLAVORS}`,
+    brands: `Renata, Adria, Dona Benta, Vitarella, Isabela, Todeschini, Orquídea, Flor de Lis, Fortaleza,
+      Brandini, Urbano, Vilma, Piraquê, Parati, Mezzani, Aricanduva, Massa Leve, Romanha`,
   },
   {
     aisle: 'pantry',
@@ -104,10 +104,11 @@ export const PANTRY_FAMILIES = [
       { name: 'Trigo para Quibe', synonyms: 'Trigo para Kibe' },
       'Farofa, Fubá, Polvilho, Canjica, Canjiquinha, Sagu, Polenta, Couscous, Farinha Láctea',
     ],
-    variants: `Mandioca, Milho, Trigo, Mimoso, Pronto/a, Torrado/a, Cru, Crua, Flocada, Azedo, Fermento, Bacon, Costela, Apimentado/a,
-      Temperado/a, Amarelo/a, Branco/a, Italiano/a, Cristal, Biju`,
-    brands: `${GRAIN_BRANDS}, Sol, Santa Clara, Dona Clara, São Braz, Orquídea, Nordestino, Maratá, Coringa, Deusa, Da Terrinha,
-      Qualimax, Quero, Apti, Angélica, Paganini, Quaker, Primor, Boa Sorte, Santo Antônio`,
+    variants: `Mandioca, Milho, Trigo, Mimoso, Pronto/a, Torrado/a, Cru, Crua, Flocada, Azedo, Fermento,
+      Bacon, Costela, Apimentado/a, Temperado/a, Amarelo/a, Branco/a, Italiano/a, Cristal, Biju`,
+    brands: `${GRAIN_BRANDS}, Sol, Santa Clara, Dona Clara, São Braz, Orquídea, Nordestino, Maratá, Coringa,
+      Deusa, Da Terrinha, Qualimax, Quero, Apti, Angélica, Paganini, Quaker, Primor, Boa Sorte,
+      Santo Antônio`,
   },
   {
     aisle: 'pantry',
@@ -150,7 +151,8 @@ export const PANTRY_FAMILIES = [
     ],
     variants: 'Flocos Finos, Flocos, Regular, Farelo, Chocolate, Banana, Abóbora, Girassol',
     descriptors: 'Pó, Matinal',
-    brands: `Nestlé, Jasmine, Nutry, Kellogg's, Tia Sônia, Mãe Terra, Vitao, Naturale, Alcafoods, Apti, Italac, Dr. Oetker|Oetker, ${GRAIN_BRANDS}`,
+    brands: `Nestlé, Jasmine, Nutry, Kellogg's, Tia Sônia, Mãe Terra, Vitao, Naturale, Alcafoods, Apti,
+      Italac, Dr. Oetker|Oetker, ${GRAIN_BRANDS}`,
   },
   {
     aisle: 'pantry',
@@ -161,10 +163,11 @@ export const PANTRY_FAMILIES = [
       { name: 'Coco Ralado', subtypes: 'Coco em Flocos', brands: 'Sococo, Ducoco, Menina' },
       'Fermento, Mistura, Pudim, Essência, Aroma, Corante, Granulado, Confeito, Cobertura, Maria Mole',
     ],
-    variants: `${FLAVORS}, Biológico, Químico, Incolor, sem Sabor, Úmido, Adoçado, Cenoura, Fubá, Milho, Brownie`,
+    variants: `${FLAVORS}, Biológico, Químico, Incolor, sem Sabor, Úmido, Adoçado, Cenoura, Fubá, Milho,
+      Brownie`,
     descriptors: 'Pó',
-    brands:
-      'Dr. Oetker|Oetker, Royal, Fleischmann, Dona Benta, Apti, Qualimax, Sol, Italac, Orquídea, Renata, Bom Coco, Fredão, Mavalério',
+    brands: `Dr. Oetker|Oetker, Royal, Fleischmann, Dona Benta, Apti, Qualimax, Sol, Italac, Orquídea, Renata,
+        Bom Coco, Fredão, Mavalério`,
   },
   {
     aisle: 'pantry',
@@ -172,9 +175,10 @@ export const PANTRY_FAMILIES = [
       { name: 'Creme de Avelã', brands: 'Nutella' },
       { name: 'Pasta de Amendoim', brands: 'Amendocrem' },
       { name: 'Uva Passa', synonyms: 'Passas' },
-      'Geleia, Goiabada, Doce de Leite, Doce, Pêssego em Calda, Abacaxi em Calda, Figo em Calda, Ameixa em Calda, Ameixa Seca',
+      `Geleia, Goiabada, Doce de Leite, Doce, Fruta em Calda, Pêssego em Calda, Abacaxi em Calda,
+        Figo em Calda, Ameixa em Calda, Ameixa Seca`,
     ],
-    variants: `${FLAVORS}, Mocotó, Damasco, Cascão, Escuro/a, sem Caroço, sem Semente`,
+    variants: `${FLAVORS}, Calda, Mocotó, Damasco, Cascão, Escuro/a, sem Caroço, sem Semente`,
     brands: 'Queensberry, Predilecta, Olé, Ritter, Schramm, Viçosa, Itambé, Tirol, Kukamar',
   },
 ];

@@ -1,0 +1,105 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import fc from 'fast-check';
+import { parseListLine } from './listLine.js';
+import { parseListText } from './listText.js';
+
+for (const [text, label, quantity = 1, unit = 'un'] of [
+  ['  leite ', 'leite'],
+  ['2 leite', 'leite', 2],
+  ['2leite', 'leite', 2],
+  ['2x leite', 'leite', 2],
+  ['2 × Leite', 'Leite', 2],
+  ['leite x3', 'leite', 3],
+  ['leite (3)', 'leite', 3],
+  ['leite - 12', 'leite', 12],
+  ['leite 3 caixas', 'leite', 3],
+  ['leite 3 un', 'leite', 3],
+  ['duas caixas de leite', 'caixas de leite', 2],
+  ['2 litros de leite', 'leite', 2, 'l'],
+  ['1,5 kg tomate', 'tomate', 1.5, 'kg'],
+  ['1.5kg de tomate', 'tomate', 1.5, 'kg'],
+  ['tomate 1,5 kg', 'tomate', 1.5, 'kg'],
+  ['300g de presunto', 'presunto', 0.3, 'kg'],
+  ['meio quilo de carne moída', 'carne moída', 0.5, 'kg'],
+  ['1/2 kg cebola', 'cebola', 0.5, 'kg'],
+  ['um quilo e meio de acém', 'acém', 1.5, 'kg'],
+  ['arroz 5kg', 'arroz 5kg'],
+  ['2 coca 2l', 'coca 2l', 2],
+  ['meia dúzia de ovos', 'ovos 6 un'],
+  ['2 dúzias de ovos', 'ovos 24 un'],
+  ['12 ovos', 'ovos 12 un'],
+  ['ovos 30', 'ovos 30 un'],
+  ['2 bandejas de ovos', 'bandejas de ovos', 2],
+  ['2x ovos', 'ovos', 2],
+  ['dúzia de bananas', 'bananas', 12],
+  ['papel higiênico 12 rolos', 'papel higiênico 12 rolos'],
+  ['Esponja com 4', 'Esponja com 4'],
+  ['Chocolate Leve 3 Pague 2', 'Chocolate Leve 3 Pague 2'],
+  ['3 corações', '3 corações'],
+  ['meio da asa', 'meio da asa'],
+  ['arroz tipo 1', 'arroz tipo 1'],
+  ['álcool 70', 'álcool 70'],
+  ['5 m de corda', '5 m de corda'],
+  ['- [x] 2 leite', 'leite', 2],
+  ['• *café*;', 'café'],
+  ['☑️ 🍌 banana', 'banana'],
+  ['3. feijão', 'feijão'],
+  ['[10:32, 07/01/2027] Ana: 2 pão', 'pão', 2],
+]) {
+  test(`parseListLine(${JSON.stringify(text)})`, () =>
+    assert.deepEqual(parseListLine(text), { label, quantity, unit }));
+}
+
+test('names the cause of a rejected line', () => {
+  const errorByText = {
+    '': 'missingLabel',
+    '2 kg': 'missingLabel',
+    12: 'missingLabel',
+    '0 leite': 'quantityOutOfRange',
+    '10000 leite': 'quantityOutOfRange',
+    ['a'.repeat(121)]: 'labelTooLong',
+  };
+  for (const [text, error] of Object.entries(errorByText))
+    assert.deepEqual(parseListLine(text), { error }, text);
+});
+
+test('every accepted line has a label, a unit and a quantity in range', () => {
+  const wordArbitrary = fc.constantFrom(
+    ...'2 0 1,5 1/2 meia x kg g m dz de ovos tomate leite - ( )'.split(' '),
+  );
+  fc.assert(
+    fc.property(fc.array(wordArbitrary, { maxLength: 5 }), (words) => {
+      const { error, label, quantity, unit } = parseListLine(words.join(' '));
+      return (
+        Boolean(error) ||
+        (label !== '' && quantity > 0 && quantity <= 9999 && ['un', 'kg', 'l'].includes(unit))
+      );
+    }),
+    { seed: 1, numRuns: 3000 },
+  );
+});
+
+for (const [text, expectedLines] of [
+  ['Feira:\r\n- 2 leite\n\n- 1,5 kg tomate', ['2 leite', '1.5 tomate']],
+  ['arroz, 2 feijão e leite', ['1 arroz', '2 feijão', '1 leite']],
+  ['leite, sem lactose; biscoito água e sal', ['1 leite, sem lactose', '1 biscoito água e sal']],
+  ['1 - arroz\n2 - feijão', ['1 arroz', '1 feijão']],
+  ['2 - arroz\n2 - feijão', ['2 arroz', '2 feijão']],
+]) {
+  test(`parseListText(${JSON.stringify(text)})`, () => {
+    assert.deepEqual(
+      parseListText(text).items.map(({ quantity, label }) => `${quantity} ${label}`),
+      expectedLines,
+    );
+  });
+}
+
+test('returns rejected lines beside the accepted ones', () => {
+  assert.deepEqual(parseListText('café\n0 leite'), {
+    items: [{ label: 'café', quantity: 1, unit: 'un' }],
+    rejectedLines: [{ text: '0 leite', error: 'quantityOutOfRange' }],
+  });
+  const text = 'café\n'.repeat(201);
+  assert.deepEqual(parseListText(text), { items: [], rejectedLines: [{ text, error: 'tooManyItems' }] });
+});

@@ -1,0 +1,70 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { cleanProductName } from './cleanName.js';
+import { getLabelIndexKeys, getProductIndexKeys, matchesListItem } from './matching.js';
+
+// Label, matching descriptions, other descriptions.
+const CASES = [
+  [
+    'leite',
+    'LTE UHT ITALAC INT 1L|LEITE DESN ELEGE',
+    'CR LEITE ITALAC 200G|LEITE MOCA 395G|LEITE NINHO 380G|DOCE DE LEITE',
+  ],
+  [
+    'Leite Italac Integral 1 L',
+    'LTE UHT ITALAC INT 1L|LEITE L VIDA INTEG ITALAC TP 1000ML',
+    'LTE ITALAC DESN 1L|LEITE TIROL INT 1L',
+  ],
+  ['leite sem lactose', 'LEITE TIROL Z/LACT 1L|LEITE S/LACTOSE ITALAC', 'LEITE TIROL INT 1L'],
+  ['arroz 5kg', 'ARR CAMIL T1 5KG|TIO JOAO 5KG PARB|ARROZ TIO JOAO PARB 5', 'ARROZ CAMIL 1KG|ARROZ CAMIL'],
+  ['coca zero', 'REFRIG COCA COLA S/ACUCAR 2L|COCA-COLA ZERO LT', 'COCA COLA 2L|PEPSI ZERO 2L'],
+  ['água com gás', 'AG MIN CRYSTAL C/GAS 1,5L', 'AGUA MIN CRYSTAL S/GAS|AGUA SANIT YPE 2L'],
+  [
+    'sabão em pó',
+    'DET PO OMO 800G|LAVA ROUPAS TIXAN 1KG|OMO LAV PERF 1,6KG',
+    'SABAO LIQ OMO 3L|SAB LUX 85G|DET YPE 500ML',
+  ],
+  ['muçarela', 'QJO MUSS TIROLEZ FAT|MOZZARELLA SCALA KG', 'PIZZA MUSSARELA SADIA|QJO PRATO KG'],
+  ['laranjas', 'LARANJA BAHIA KG|HF LARANJA LIMA', 'FANTA LARANJA 2L|SUCO LARANJA 1L'],
+  [
+    'batata',
+    'BATATA ASTERIX KG|BATATA PCT 2KG',
+    'BATATA DOCE KG|BATATA RUFFLES|BATATA ZORBA 90G|BATATA SADIA 2KG',
+  ],
+  ['pães', 'PAO FRANCES KG|PAO FORMA PANCO', 'PAO DE QUEIJO KG'],
+  ['ovos 6 un', 'OVO BCO C/6|OVOS VERM C/30', 'OVO LACTA 170G|MAC OVOS ADRIA 500G'],
+  ['kombucha', 'KOMBUCHA ZORBA 300ML|BEB KOMBUC LIMAO', 'CHA LEAO 16G'],
+  ['café zorba', 'CAFE ZORB 500G', 'CAFE PILAO 500G'],
+  ['PERA WILLIAMS CRFO KG', 'PERA WILLIAMS KG', 'LARANJA PERA KG'],
+].map(([label, matches, nonMatches]) => ({
+  label,
+  matches: matches.split('|'),
+  nonMatches: nonMatches.split('|'),
+}));
+
+for (const { label, matches, nonMatches } of CASES) {
+  test(label, () => {
+    assert.deepEqual(
+      [...matches, ...nonMatches].filter((rawName) => matchesListItem(label, rawName)),
+      matches,
+    );
+    for (const rawName of matches) {
+      assert.ok(
+        getLabelIndexKeys(label).some((key) => getProductIndexKeys(rawName).includes(key)),
+        rawName,
+      );
+    }
+  });
+}
+
+test('a description matches itself and its clean name', () => {
+  for (const rawName of CASES.flatMap(({ matches, nonMatches }) => [...matches, ...nonMatches])) {
+    assert.ok(matchesListItem(rawName, rawName), rawName);
+    assert.ok(matchesListItem(cleanProductName(rawName), rawName), cleanProductName(rawName));
+  }
+});
+
+test('a label without a word matches nothing', () => {
+  for (const label of ['', '1kg', '???', 'de'])
+    assert.equal(matchesListItem(label, 'ARROZ DE FESTA 1KG'), false);
+});
