@@ -43,6 +43,8 @@ export function isSafeExpansion(candidate, position) {
   if (!term.rankByFamily.has(reading.family) && !term.rankByFamily.has(null))
     return isSafeInOtherFamily(candidate);
   if (matchedWords.length > 1) return true;
+  // An abbreviation that starts a description is no qualifier: `FT MORANGO`.
+  if (index === 0 && token.length < 3 && term.kind !== 'neutral') return false;
 
   const isRepetition = (other) => other.term.text === term.text && isSpelledOut(other);
   if (candidatesByIndex.some((candidates) => candidates.some(isRepetition))) return false;

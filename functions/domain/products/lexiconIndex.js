@@ -121,6 +121,7 @@ function addType(
   const getContentStems = (term) => term.stems.filter((stem) => !isMinorWord(stem));
   const nameTerms = addTerms(lexicon, 'type', `${name},${synonyms ?? ''}`, family);
   type.nameStems = getContentStems(nameTerms[0]);
+
   type.headStems = nameTerms.map((term) => term.stems[0]);
   for (const term of [...nameTerms, ...addTerms(lexicon, 'type', subtypes, family)]) {
     const stems = getContentStems(term);

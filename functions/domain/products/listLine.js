@@ -113,7 +113,8 @@ export function parseListLine(line) {
   const { label, quantity, unit } = readLeadingQuantity(text) ??
     readTrailingCount(text) ??
     readTrailingAmount(text) ?? { label: text, quantity: 1, unit: 'un' };
-  if (/^[\d.,]*$/.test(parseProductAttributes(label).firstWord ?? '')) return { error: 'missingLabel' };
+  if (findMeasureUnit(label) || /^[\d.,]*$/.test(parseProductAttributes(label).firstWord ?? ''))
+    return { error: 'missingLabel' };
   if (label.length > LABEL_FIELD.maxLength) return { error: 'labelTooLong' };
   if (quantity < QUANTITY_FIELD.min || quantity > QUANTITY_FIELD.max) return { error: 'quantityOutOfRange' };
   return { label, quantity: roundToThousandths(quantity), unit };

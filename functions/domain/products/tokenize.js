@@ -43,13 +43,13 @@ const isLastMatch = (match) => ['', ' un'].includes(match.input.slice(match.inde
 
 /** Pairs of a pattern and a token factory, tried in order at each index. */
 const TOKEN_RULES = [
-  ['ref[:-]', () => ({ kind: 'literal', text: 'Ref.' })],
+  ['ref(?:[:-]|\\.(?= [a-z]{0,3}-?\\d))', () => ({ kind: 'literal', text: 'Ref.' })],
   [
-    `(?:leve|lv|l)\\.? ?(\\d+)(${UNIT_SOURCE})?[ /]?(?:pague|pag|pg|p)(?!${LETTER})\\.? ?(\\d*)(${UNIT_SOURCE})?`,
+    `(?:leve|lv|l)\\.? ?(\\d+)(?: ?(${UNIT_SOURCE}))?[ /]?(?:pague|pag|pg|p)(?!${LETTER})\\.? ?(\\d*)(?: ?(${UNIT_SOURCE}))?`,
     createPromotionToken,
   ],
   [
-    `(?:leve|lv|l) ?\\+ ?(?:pague|pg|p)(?!${LETTER}) ?-?`,
+    `(?:leve|lv|l) ?(?:\\+|mais) ?(?:pague|pg|p)(?!${LETTER}) ?(?:-|menos)?`,
     () => ({ kind: 'literal', text: 'Leve Mais Pague Menos' }),
   ],
   [
