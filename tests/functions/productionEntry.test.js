@@ -1,0 +1,42 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { callFunction, createAccount } from '../../dev/accounts.js';
+import { createFakePurchaseToken } from '../../dev/fakePurchaseToken.js';
+import { createReceipt } from '../../dev/portal/receiptFactory.js';
+import { CALLABLES, createFunctions } from '../../functions/createFunctions.js';
+import * as productionFunctions from '../../functions/index.js';
+import { assertRefused } from '../support/isolatedBackend.js';
+
+const { uid } = await createAccount();
+const callProduction = (name, data) => productionFunctions[name].run({ auth: { uid }, data });
+
+test('exports every function with the region, a timeout and an instance limit', () => {
+  assert.deepEqual(Object.keys(productionFunctions), Object.keys(createFunctions({})).sort());
+  for (const [name, { __endpoint: endpoint }] of Object.entries(productionFunctions)) {
+    assert.deepEqual(endpoint.region, ['southamerica-east1'], name);
+    assert.ok(endpoint.timeoutSeconds > 0 && endpoint.maxInstances > 0, name);
+  }
+});
+
+test("rejects the fake store's purchases", async () => {
+  const purchaseToken = createFakePurchaseToken({
+    storeTransactionId: uid,
+    productId: 'scan_pack_1',
+    purchasedAt: 1,
+  });
+  await assertRefused(callProduction('verifyPurchase', { purchaseToken }), 'purchase_rejected');
+});
+
+test('confirmReceipt is bound to the hash secret and fails without it', async () => {
+  assert.deepEqual(productionFunctions.confirmReceipt.__endpoint.secretEnvironmentVariables, [
+    { key: 'RECEIPT_HASH_SECRET' },
+  ]);
+  const input = { accessKey: createReceipt().accessKey, transactionId: 'expense' };
+  await assert.rejects(callProduction('confirmReceipt', input), /RECEIPT_HASH_SECRET is not set/);
+});
+
+for (const name of Object.keys(CALLABLES)) {
+  test(`${name} refuses a signed-out HTTP request`, async () => {
+    await assertRefused(callFunction(name), 'unauthenticated');
+  });
+}
