@@ -8,7 +8,12 @@ export const APP_DATA_DIRECTORY = path.join(PROJECT_DIRECTORY, 'assets/geo');
 export const SERVER_DATA_DIRECTORY = path.join(PROJECT_DIRECTORY, 'functions/stores');
 
 export function readJson(...segments) {
-  return JSON.parse(readFileSync(path.join(...segments), 'utf8'));
+  const filePath = path.join(...segments);
+  try {
+    return JSON.parse(readFileSync(filePath, 'utf8'));
+  } catch (error) {
+    throw new Error(`Cannot read ${filePath}: ${error.message}`, { cause: error });
+  }
 }
 
 export function writeJson(filePath, value) {

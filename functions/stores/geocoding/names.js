@@ -46,21 +46,27 @@ export function tokenizeStreet(street) {
   return { type, tokens };
 }
 
-function isWithinOneEdit(left, right) {
-  if (Math.abs(left.length - right.length) > 1) return false;
+/** Tells whether the Damerau-Levenshtein distance of two words is at most `maxEdits`. */
+function isWithinEdits(left, right, maxEdits) {
+  if (left === right) return true;
+  if (maxEdits === 0 || Math.abs(left.length - right.length) > maxEdits) return false;
   let index = 0;
-  while (index < left.length && left[index] === right[index]) index += 1;
-  const suffixLength = Math.max(left.length, right.length) - index - 1;
-  return suffixLength <= 0 || left.slice(-suffixLength) === right.slice(-suffixLength);
+  while (left[index] === right[index]) index += 1;
+  const matchesAfter = (leftSkip, rightSkip) =>
+    isWithinEdits(left.slice(index + leftSkip), right.slice(index + rightSkip), maxEdits - 1);
+  const isTransposed = left[index] === right[index + 1] && left[index + 1] === right[index];
+  return (
+    matchesAfter(1, 1) || matchesAfter(1, 0) || matchesAfter(0, 1) || (isTransposed && matchesAfter(2, 2))
+  );
 }
 
 function scoreToken(printed, official) {
   if (printed === official) return 1;
   if (/\d/.test(printed[0])) return 0;
-  if (Math.max(printed.length, official.length) >= 5 && isWithinOneEdit(printed, official)) {
-    return 0.85;
-  }
+  const length = Math.max(printed.length, official.length);
+  if (length >= 5 && isWithinEdits(printed, official, 1)) return 0.85;
   if (official.startsWith(printed)) return printed.length >= 4 ? 0.8 : 0.7;
+  if (length >= 7 && printed[0] === official[0] && isWithinEdits(printed, official, 2)) return 0.65;
   return printed === 'st' && /^(sant[oa]|setor)$/.test(official) ? 0.9 : 0;
 }
 

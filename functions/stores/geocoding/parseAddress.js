@@ -22,11 +22,12 @@ function extractState(text) {
   return uf in getCityTable().stateNames ? { uf, remainder } : { uf: null, remainder: text };
 }
 
-function parseStreetFields([street = '', numberField = '']) {
+function parseStreetFields([streetField = '', numberField = '']) {
+  const street = streetField.replace(/ s\/?n$/, '');
   const number = Number(numberField.match(LEADING_NUMBER)?.[1].replace('.', ''));
-  if (number) return { street, number };
-  const [, name, trailingNumber] = (!numberField && street.match(TRAILING_NUMBER)) || [];
-  return name ? { street: name, number: Number(trailingNumber) } : { street, number: null };
+  const [, name, trailingNumber] = (!number && street.match(TRAILING_NUMBER)) || [];
+  if (name) return { street: name, number: Number(trailingNumber) };
+  return { street, number: number || null };
 }
 
 /**
