@@ -4,9 +4,10 @@ import { callFunction, createAccount } from '../../dev/accounts.js';
 import { createFakePurchaseToken } from '../../dev/fakePurchaseToken.js';
 import { createReceipt } from '../../dev/portal/receiptFactory.js';
 import { CALLABLES, createFunctions } from '../../functions/createFunctions.js';
-import * as productionFunctions from '../../functions/index.js';
 import { assertRefused } from '../support/isolatedBackend.js';
 
+// Loaded after dev/accounts.js has pointed the Admin SDK at the emulators.
+const productionFunctions = await import('../../functions/index.js');
 const { uid } = await createAccount();
 const callProduction = (name, data) => productionFunctions[name].run({ auth: { uid }, data });
 
