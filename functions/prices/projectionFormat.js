@@ -2,7 +2,7 @@
 // line, the price histories whose index keys hash to it. A comparison reads only its items' buckets.
 import { crc32 } from 'node:zlib';
 import { groupBy } from '@sobrou/domain/comparison/groupBy';
-import { getMatchText } from '@sobrou/domain/comparison/offers';
+import { deriveNameFields, getMatchText } from '@sobrou/domain/comparison/offers';
 import { buildPriceHistory, compareText } from '@sobrou/domain/comparison/priceHistory';
 import { getLabelIndexKeys, getProductIndexKeys } from '@sobrou/domain/products/matching';
 import { isGtinProductId } from './productId.js';
@@ -40,29 +40,33 @@ function getHistoryBuckets(history) {
   return buckets;
 }
 
-/** A point omits its name and unit when they equal those of the first point. */
+/** A point ends with its name and the fields derived from it, unless they equal those of the first point. */
 function encodeHistory(history) {
-  const [{ productId, rawName, unit }] = history;
-  const points = history.map((point) => [
-    point.observedAt,
-    point.unitPrice,
-    Number(point.verified),
-    ...(point.rawName === rawName && point.unit === unit ? [] : [point.rawName, point.unit]),
-  ]);
-  return JSON.stringify([productId, rawName, unit, points]);
+  const points = history.map(({ observedAt, unitPrice, verified, rawName, unit }, index) => {
+    const price = [observedAt, unitPrice, Number(verified)];
+    if (index > 0 && rawName === history[0].rawName && unit === history[0].unit) return price;
+    const { indexKeys, size } = deriveNameFields(rawName);
+    return [...price, [rawName, unit, indexKeys, size]];
+  });
+  return JSON.stringify([history[0].productId, points]);
 }
 
 function decodeHistory(storeId, line) {
-  const [productId, firstRawName, firstUnit, points] = JSON.parse(line);
-  return points.map(([observedAt, unitPrice, verified, rawName = firstRawName, unit = firstUnit]) => ({
-    productId,
-    storeId,
-    rawName,
-    unit,
-    unitPrice,
-    observedAt,
-    verified: verified === 1,
-  }));
+  const [productId, points] = JSON.parse(line);
+  return points.map(([observedAt, unitPrice, verified, nameFields = points[0].at(-1)]) => {
+    const [rawName, unit, indexKeys, size] = nameFields;
+    return {
+      productId,
+      storeId,
+      rawName,
+      unit,
+      unitPrice,
+      observedAt,
+      verified: verified === 1,
+      indexKeys,
+      size,
+    };
+  });
 }
 
 /** Returns the price histories in `page`, which may hold only some of its buckets. */

@@ -52,7 +52,8 @@ test('names with separators and quotes survive encoding', () => {
   const pricePoints = createPricePoints({
     items: [{ rawName: 'PÃO "A"\n[1],\\', unit: 'KG', unitPrice: 1.2345 }],
   });
-  assert.deepEqual(decodePages('0', encodePages(pricePoints)), [pricePoints]);
+  const [[{ indexKeys, size, ...decodedPoint }]] = decodePages('0', encodePages(pricePoints));
+  assert.deepEqual([decodedPoint], pricePoints);
 });
 
 test('the history of a popular product is bounded', () => {

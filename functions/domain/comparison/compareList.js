@@ -52,7 +52,8 @@ function compareByRank(left, right) {
 
 /**
  * Ranks `stores` (those in range) for the ListItems in `items`, by coverage and then by total.
- * `histories` are their price histories, from `buildPriceHistory`. Stores that price no item are left out.
+ * `histories` are their price histories (see `buildPriceHistory` and `deriveNameFields`). Stores that price
+ * no item are left out.
  */
 export function compareList({ items, stores, histories, today }) {
   const selectOffers = createOfferSelector(findOffers(histories, today));

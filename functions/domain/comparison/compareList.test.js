@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { createListItem } from '../../../tests/support/prices/listItems.js';
 import { compareList } from './compareList.js';
+import { deriveNameFields } from './offers.js';
 
 /** `pricesByStore` maps a store id to `{ [rawName]: unitPrice }`. A name ending in ` KG` is sold by weight. */
 function compare(itemInputs, pricesByStore) {
@@ -9,7 +10,16 @@ function compare(itemInputs, pricesByStore) {
     Object.entries(prices).map(([rawName, unitPrice]) => {
       const unit = rawName.endsWith(' KG') ? 'kg' : 'un';
       return [
-        { productId: rawName, storeId, rawName, unit, unitPrice, observedAt: '2027-03-12', verified: true },
+        {
+          productId: rawName,
+          storeId,
+          rawName,
+          unit,
+          unitPrice,
+          observedAt: '2027-03-12',
+          verified: true,
+          ...deriveNameFields(rawName),
+        },
       ];
     }),
   );

@@ -1,7 +1,6 @@
 // Prices one list item at the same amount in every store. A size is `{ amount, unit: 'g'|'ml'|'un' }`.
-import { parseProductAttributes } from '../products/attributes.js';
 import { groupBy } from './groupBy.js';
-import { getMatchText } from './offers.js';
+import { getMatchText, readSize } from './offers.js';
 import { compareText, toMicros } from './priceHistory.js';
 
 const SIZE_BY_BULK_UNIT = { kg: { amount: 1000, unit: 'g' }, l: { amount: 1000, unit: 'ml' } };
@@ -11,12 +10,7 @@ const PACK_COUNT_TOLERANCE = 1e-9;
 
 function createCandidate(offer) {
   const bulkSize = SIZE_BY_BULK_UNIT[offer.unit];
-  return { offer, isBulk: Boolean(bulkSize), size: bulkSize ?? readSize(offer.rawName) };
-}
-
-function readSize(text) {
-  const { size } = parseProductAttributes(text);
-  return size?.amount > 0 ? { amount: size.amount, unit: size.unit } : null;
+  return { offer, isBulk: Boolean(bulkSize), size: bulkSize ?? offer.size };
 }
 
 /**
