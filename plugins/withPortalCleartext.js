@@ -3,7 +3,7 @@ import path from 'node:path';
 import configPlugins from 'expo/config-plugins.js';
 import { CLEARTEXT_HOSTS } from '@sobrou/domain/nfce/portals';
 
-const { AndroidConfig, withAndroidManifest, withDangerousMod, withInfoPlist, withPlugins } = configPlugins;
+const { AndroidConfig, withAndroidManifest, withDangerousMod, withInfoPlist } = configPlugins;
 
 const RESOURCE_NAME = 'network_security_config';
 // A network security config overrides the manifest flag that lets a debug build load its bundle from Metro.
@@ -49,9 +49,7 @@ function addTransportSecurityExceptions(config) {
 
 /** Expo config plugin that allows cleartext HTTP to the portals in `CLEARTEXT_HOSTS` and to no other host. */
 export default function withPortalCleartext(config) {
-  return withPlugins(config, [
-    [withDangerousMod, ['android', writeNetworkSecurityConfigs]],
-    [withAndroidManifest, referenceNetworkSecurityConfig],
-    [withInfoPlist, addTransportSecurityExceptions],
-  ]);
+  const configWithResources = withDangerousMod(config, ['android', writeNetworkSecurityConfigs]);
+  const configWithManifest = withAndroidManifest(configWithResources, referenceNetworkSecurityConfig);
+  return withInfoPlist(configWithManifest, addTransportSecurityExceptions);
 }

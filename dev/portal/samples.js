@@ -19,7 +19,7 @@ const SAMPLES = [
   {
     note: 'The same products, cheaper',
     uf: 'SP',
-    name: 'ATACADO IPE AMARELO S/A',
+    name: 'ATACADO IPÊ AMARELO S/A',
     address: 'Rua Vergueiro, 900, Liberdade, São Paulo, SP',
     ageDays: 2,
     itemCount: 24,

@@ -14,10 +14,10 @@ const POLL_FUNCTION_SOURCE = String.raw`(servesXml) => {
   window.isSobrouPolling = true;
 
   const ITEM_SELECTOR = [
-    '.Rqtd', // tabresult, and escaped once it has rendered
+    '.Rqtd', // tabresult
     '#myTable td:first-child', // portalsped
     '.list-group-item p small', // decvisualizador
-    '[id*="lblTbItensDescricao"]', // mdadosnfce
+    '#tbItensList tr + tr', // mdadosnfce
     'td.NFCDetalhe_Item:last-child', // nfcdetalhe
     '.fixo-prod-serv-descricao span', // completa
   ].join();
@@ -47,9 +47,16 @@ const POLL_FUNCTION_SOURCE = String.raw`(servesXml) => {
     return root && { root, mediaType: 'text/xml', signature: 'xml:' + itemCount };
   }
 
+  function countItems(root) {
+    // The escaped layout holds tabresult markup as text until the portal's script has rendered it.
+    const isEscaped = /DanfeNFCe\(|DANFE_NFCE_HTML/.test(root.textContent);
+    const escapedItems = isEscaped && root.textContent.match(/class=\\?"Rqtd/g);
+    return (escapedItems || root.querySelectorAll(ITEM_SELECTOR)).length;
+  }
+
   function findHtmlReceipt(candidate) {
     const root = candidate.documentElement;
-    const itemCount = root.querySelectorAll(ITEM_SELECTOR).length;
+    const itemCount = countItems(root);
     const keyMatch = itemCount > 0 && ACCESS_KEY_PATTERN.exec(root.textContent.replace(/[\s./-]/g, ''));
     return keyMatch && { root, mediaType: 'text/html', signature: keyMatch[0] + ':' + itemCount };
   }

@@ -6,6 +6,9 @@ import { decodePercentEncoding, findQrPayload } from './qrPayload.js';
 
 // Whitespace, control characters, the soft hyphen, and zero-width and directional marks.
 const INVISIBLE_CHARACTER_PATTERN = /[\s\u0000-\u001f\u007f\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069]/g;
+// The words or punctuation of a message around a pasted link. A wrapped link's own parts contain digits.
+const LEADING_TEXT_PATTERN = /^[^/]*?[\s"'“<(](?=https?:\/\/)/i;
+const TRAILING_TEXT_PATTERN = /([\d=][a-f]*)(?:[.,!"'”>)]|\s+[^\s\d|=]*?[g-z])[^\d|=]*$/i;
 const PIX_PATTERN = /^000201.*br\.gov\.bcb\.pix/i;
 const SCHEMELESS_URL_PATTERN = /^[a-z0-9-]+\.[a-z0-9.-]+(?::\d+)?(?:[/?#]|$)/i;
 const REASONS_BY_MODEL = { 55: 'nfe', 59: 'cfe_sat' };
@@ -14,6 +17,13 @@ const HOMOLOGATION_ENVIRONMENT = '2';
 
 function removeInvisibleCharacters(text) {
   return text.replace(INVISIBLE_CHARACTER_PATTERN, '');
+}
+
+function extractUrl(text) {
+  const url = removeInvisibleCharacters(
+    text.replace(LEADING_TEXT_PATTERN, '').replace(TRAILING_TEXT_PATTERN, '$1'),
+  );
+  return SCHEMELESS_URL_PATTERN.test(url) ? `http://${url}` : url;
 }
 
 function findRejectionReason({ isUrl, host, portal, payload }) {
@@ -35,7 +45,7 @@ function findRejectionReason({ isUrl, host, portal, payload }) {
 /**
  * Parses the text of a QR code or a pasted link.
  *
- * A valid result has `accessKey`, `uf`, `url` (`text` without invisible characters, with a scheme), `version`
+ * A valid result has `accessKey`, `uf`, `url` (the link in `text`, cleaned and with a scheme), `version`
  * (null for a link with only a key), `isOffline` (the store issued the receipt without reaching the portal),
  * `totalCents` and `date` (null unless the code carries them) and `parameters`, for `buildPortalUrl`.
  * `url` and `parameters` can contain the buyer's CPF.
@@ -50,7 +60,7 @@ export function parseQrCode(text) {
   if (visibleText === '') return { valid: false, reason: 'empty' };
   if (PIX_PATTERN.test(visibleText)) return { valid: false, reason: 'pix' };
 
-  const url = SCHEMELESS_URL_PATTERN.test(visibleText) ? `http://${visibleText}` : visibleText;
+  const url = extractUrl(text);
   const address = splitHttpUrl(url);
   const portal = address && findPortalByHost(address.host);
   const payload = findQrPayload(removeInvisibleCharacters(decodePercentEncoding(address?.resource ?? url)));

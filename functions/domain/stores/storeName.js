@@ -48,12 +48,9 @@ function restoreSpelling(word) {
 
 /** Returns a chain's trade name, or else the legal `name` without its company type, in title case. */
 export function getReadableStoreName({ cnpj, name }) {
-  const legalName = collapseWhitespace(name);
+  const legalName = collapseWhitespace(name).replace(BRANCH_PATTERN, '$1');
   if (legalName === '') return `CNPJ ${cnpj}`;
-  const shortName = removeCorporateSuffixes(legalName.replace(BRANCH_PATTERN, '$1')).replace(
-    TAX_ID_PATTERN,
-    '',
-  );
+  const shortName = removeCorporateSuffixes(legalName).replace(TAX_ID_PATTERN, '');
   return (
     findTradeName(legalName) ??
     toTitleCase(shortName || legalName)
