@@ -1,0 +1,49 @@
+import { StatusBar } from 'expo-status-bar';
+import { useMemo } from 'react';
+import { KeyboardAvoidingView, useColorScheme } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { ThemeProvider as PaperThemeProvider } from 'react-native-paper';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { ErrorBoundary } from './components/common/ErrorBoundary.js';
+import { ClockProvider } from './contexts/ClockContext.js';
+import { ServicesContext } from './contexts/ServicesContext.js';
+import { ThemeContext } from './hooks/useTheme.js';
+import { SessionRouter } from './navigation/SessionRouter.js';
+import RecoveryScreen from './screens/RecoveryScreen.js';
+import { createSessionManager } from './services/session/sessionManager.js';
+import { createPaperTheme } from './utils/libraryThemes.js';
+import { THEMES } from './utils/theme.js';
+
+/** Returns the root component for `entryServices`, and starts restoring the session before the first render. */
+export function createApp(entryServices) {
+  const services = { ...entryServices, sessionManager: createSessionManager(entryServices) };
+  services.sessionManager.restore();
+
+  return function App() {
+    const theme = THEMES[useColorScheme()] ?? THEMES.light;
+    const paperTheme = useMemo(() => createPaperTheme(theme), [theme]);
+    return (
+      <ServicesContext value={services}>
+        <ThemeContext value={theme}>
+          <PaperThemeProvider theme={paperTheme}>
+            <GestureHandlerRootView>
+              <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+                <StatusBar style="light" />
+                <KeyboardAvoidingView
+                  behavior="padding"
+                  style={{ flex: 1, backgroundColor: theme.colors.page }}
+                >
+                  <ErrorBoundary fallback={RecoveryScreen}>
+                    <ClockProvider>
+                      <SessionRouter />
+                    </ClockProvider>
+                  </ErrorBoundary>
+                </KeyboardAvoidingView>
+              </SafeAreaProvider>
+            </GestureHandlerRootView>
+          </PaperThemeProvider>
+        </ThemeContext>
+      </ServicesContext>
+    );
+  };
+}

@@ -1,0 +1,20 @@
+import { Button } from '../buttons/Button.js';
+import { AppText } from '../common/AppText.js';
+import { Row } from '../common/Layout.js';
+import { Card } from './Card.js';
+
+/** A titled card. `accessory` sits beside the title; `action` holds the props of a closing tinted button. */
+export function SectionCard({ title, accessory, action, testID, children }) {
+  return (
+    <Card testID={testID}>
+      <Row justify="space-between">
+        <AppText role="heading" variant="title">
+          {title}
+        </AppText>
+        {accessory}
+      </Row>
+      {children}
+      {action ? <Button variant="tinted" {...action} /> : null}
+    </Card>
+  );
+}

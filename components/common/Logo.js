@@ -1,0 +1,6 @@
+import { Image } from 'react-native';
+import logoImage from '../../assets/logo.png';
+
+export function Logo({ size }) {
+  return <Image aria-hidden alt="" source={logoImage} style={{ width: size, height: size }} />;
+}

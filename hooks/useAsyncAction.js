@@ -1,0 +1,25 @@
+import { useRef, useState } from 'react';
+
+const IDLE_STATE = { isPending: false, error: null };
+
+/** Tracks `action`. `run` never rejects and ignores calls while one is pending, so a double tap runs it once. */
+export function useAsyncAction(action) {
+  const isRunningRef = useRef(false);
+  const [state, setState] = useState(IDLE_STATE);
+
+  async function run(...args) {
+    if (isRunningRef.current) return;
+    isRunningRef.current = true;
+    setState({ isPending: true, error: null });
+    try {
+      await action(...args);
+      setState(IDLE_STATE);
+    } catch (error) {
+      setState({ isPending: false, error });
+    } finally {
+      isRunningRef.current = false;
+    }
+  }
+
+  return { ...state, run };
+}

@@ -1,0 +1,28 @@
+export default {
+  months: [
+    'January',
+    'February',
+    'March',
+    'April',
+    'May',
+    'June',
+    'July',
+    'August',
+    'September',
+    'October',
+    'November',
+    'December',
+  ],
+  weekdays: ['Sunday', 'Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday'],
+  today: 'Today',
+  yesterday: 'Yesterday',
+  tomorrow: 'Tomorrow',
+  patterns: {
+    date: '%{shortMonth} %{day}, %{year}',
+    day: '%{month} %{day}',
+    weekday: '%{weekday}, %{month} %{day}',
+    monthAndYear: '%{month} %{year}',
+    month: '%{month}',
+    shortMonth: '%{shortMonth}',
+  },
+};

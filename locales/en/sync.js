@@ -1,0 +1,23 @@
+export default {
+  offline: 'Offline. Everything is saved on this device.',
+  downloading: 'Downloading your data',
+  downloadedRows: {
+    one: '%{count} record downloaded',
+    other: '%{count} records downloaded',
+  },
+  downloadInterrupted: 'Your data has not downloaded yet',
+  refused: {
+    one: '%{count} change was refused by the server.',
+    other: '%{count} changes were refused by the server.',
+  },
+  discardTitle: 'Discard what was refused?',
+  discardMessage: 'This device goes back to what is saved in your account.',
+  status: {
+    synced: 'All synced',
+    pending: {
+      one: '%{count} change to send',
+      other: '%{count} changes to send',
+    },
+    unreachable: 'Not syncing',
+  },
+};

@@ -1,0 +1,28 @@
+export default {
+  months: [
+    'janeiro',
+    'fevereiro',
+    'março',
+    'abril',
+    'maio',
+    'junho',
+    'julho',
+    'agosto',
+    'setembro',
+    'outubro',
+    'novembro',
+    'dezembro',
+  ],
+  weekdays: ['Domingo', 'Segunda', 'Terça', 'Quarta', 'Quinta', 'Sexta', 'Sábado'],
+  today: 'Hoje',
+  yesterday: 'Ontem',
+  tomorrow: 'Amanhã',
+  patterns: {
+    date: '%{paddedDay}/%{paddedMonth}/%{year}',
+    day: '%{day} de %{month}',
+    weekday: '%{weekday}, %{day} de %{month}',
+    monthAndYear: '%{month} de %{year}',
+    month: '%{month}',
+    shortMonth: '%{shortMonth}',
+  },
+};

@@ -1,0 +1,23 @@
+export default {
+  offline: 'Sem internet. Tudo fica salvo neste aparelho.',
+  downloading: 'Baixando seus dados',
+  downloadedRows: {
+    one: '%{count} registro baixado',
+    other: '%{count} registros baixados',
+  },
+  downloadInterrupted: 'Ainda não baixamos seus dados',
+  refused: {
+    one: '%{count} alteração não foi aceita pelo servidor.',
+    other: '%{count} alterações não foram aceitas pelo servidor.',
+  },
+  discardTitle: 'Descartar o que não foi aceito?',
+  discardMessage: 'Este aparelho volta a mostrar o que está salvo na sua conta.',
+  status: {
+    synced: 'Tudo sincronizado',
+    pending: {
+      one: '%{count} alteração a enviar',
+      other: '%{count} alterações a enviar',
+    },
+    unreachable: 'Sem sincronizar',
+  },
+};

@@ -1,0 +1,36 @@
+import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { useMemo } from 'react';
+import { useReducedMotion } from '../hooks/useReducedMotion.js';
+import { useTheme } from '../hooks/useTheme.js';
+import { createNavigationTheme } from '../utils/libraryThemes.js';
+import { BACKGROUND_TASKS, STACK_ROUTES } from './routes.js';
+import { TabNavigator } from './TabNavigator.js';
+
+const Stack = createStackNavigator();
+
+export const navigationRef = createNavigationContainerRef();
+
+export function RootNavigator() {
+  const theme = useTheme();
+  const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
+  const screenOptions = {
+    headerShown: false,
+    animation: useReducedMotion() ? 'none' : 'slide_from_right',
+    // A card of bounded height lets FlashList virtualize its rows on web.
+    cardStyle: { flex: 1 },
+  };
+  return (
+    <NavigationContainer ref={navigationRef} theme={navigationTheme} documentTitle={{ enabled: false }}>
+      <Stack.Navigator screenOptions={screenOptions}>
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        {Object.entries(STACK_ROUTES).map(([name, getComponent]) => (
+          <Stack.Screen key={name} name={name} getComponent={getComponent} />
+        ))}
+      </Stack.Navigator>
+      {BACKGROUND_TASKS.map((Task, taskIndex) => (
+        <Task key={taskIndex} />
+      ))}
+    </NavigationContainer>
+  );
+}

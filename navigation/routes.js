@@ -1,0 +1,34 @@
+// Each screen is required on first use, which keeps it and its libraries off the start-up path.
+export const TAB_ROUTES = [
+  { name: 'Home', icon: 'home', getComponent: () => require('../screens/HomeScreen.js').default },
+  {
+    name: 'Transactions',
+    icon: 'receipt',
+    getComponent: () => require('../screens/TransactionsScreen.js').default,
+  },
+  { name: 'Shopping', icon: 'cart', getComponent: () => require('../screens/ShoppingScreen.js').default },
+  { name: 'Dreams', icon: 'star', getComponent: () => require('../screens/DreamsScreen.js').default },
+  { name: 'More', icon: 'person', getComponent: () => require('../screens/MoreScreen.js').default },
+];
+
+/** The `getComponent` function of each pushed screen, by route name. */
+export const STACK_ROUTES = {
+  // Income and expenses
+
+  // Receipts
+
+  // Dreams
+
+  // Shopping lists
+
+  // Price comparison
+
+  // Map
+
+  // Reports, investments and purchase history
+
+  // Account
+};
+
+/** Components that render nothing and run background work while an account is open. */
+export const BACKGROUND_TASKS = [];

@@ -1,0 +1,8 @@
+import { Screen } from '../components/common/Screen.js';
+import { ScreenHeader } from '../components/common/ScreenHeader.js';
+import { useTranslation } from '../hooks/useTranslation.js';
+
+export default function ShoppingScreen() {
+  const { t } = useTranslation();
+  return <Screen header={<ScreenHeader icon="cart" title={t('common.tabs.Shopping')} />} />;
+}

@@ -1,0 +1,51 @@
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { BrandScreen } from '../components/auth/BrandScreen.js';
+import { PasswordResetForm } from '../components/auth/PasswordResetForm.js';
+import { SignInForm } from '../components/auth/SignInForm.js';
+import { SignUpForm } from '../components/auth/SignUpForm.js';
+import { Button } from '../components/buttons/Button.js';
+import { Notice } from '../components/common/Notice.js';
+import { useTranslation } from '../hooks/useTranslation.js';
+
+const FORM_COMPONENTS = { signIn: SignInForm, signUp: SignUpForm, passwordReset: PasswordResetForm };
+
+function WelcomeForm({ formName, email, isSessionExpired, onSwitchForm }) {
+  const { t } = useTranslation();
+  const form = useForm({
+    defaultValues: { email, password: '', newPassword: '', displayName: '', isAdult: false },
+  });
+  const Form = FORM_COMPONENTS[formName];
+  const switchForm = (nextFormName) =>
+    onSwitchForm({ formName: nextFormName, email: form.getValues('email') });
+  const switchButton = (
+    <Button
+      variant="text"
+      label={t(`auth.${formName}.switchForm`)}
+      onPress={() => switchForm(formName === 'signIn' ? 'signUp' : 'signIn')}
+    />
+  );
+  return (
+    <BrandScreen
+      title={t(`auth.${formName}.title`)}
+      subtitle={t(`auth.${formName}.subtitle`)}
+      secondaryAction={switchButton}
+    >
+      {isSessionExpired ? <Notice tone="warning" message={t('auth.sessionExpired')} /> : null}
+      <Form form={form} onForgotPassword={() => switchForm('passwordReset')} />
+    </BrandScreen>
+  );
+}
+
+export default function WelcomeScreen({ isSessionExpired }) {
+  const [{ formName, email }, setSelection] = useState({ formName: 'signIn', email: '' });
+  return (
+    <WelcomeForm
+      key={formName}
+      formName={formName}
+      email={email}
+      isSessionExpired={isSessionExpired}
+      onSwitchForm={setSelection}
+    />
+  );
+}
