@@ -4,7 +4,9 @@ const NETWORK_ERROR_CODES = [
   'functions/unavailable',
   // The Functions SDK reports a request that got no response as `internal`.
   'functions/internal',
-  'sync/unreachable',
+  // The Firestore SDK reports the same as `unknown`.
+  'unknown',
+  'unavailable',
 ];
 
 /** True when `error` means that the server was not reached or did not answer, so a retry can succeed. */

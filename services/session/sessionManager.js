@@ -1,5 +1,5 @@
 import { createObservable } from '../../utils/createObservable.js';
-import { RECONCILERS } from '../sync/reconcilers.js';
+import { reconcilers } from '../sync/reconcilers.js';
 import { createSyncEngine } from '../sync/syncEngine.js';
 
 /**
@@ -32,7 +32,7 @@ export function createSessionManager({
     try {
       const store = await openStore(account.uid);
       const getRemote = async () => (await loadBackend()).createRemote(account.uid);
-      const syncEngine = createSyncEngine({ store, getRemote, reconcilers: RECONCILERS, getNowMs });
+      const syncEngine = createSyncEngine({ store, getRemote, reconcilers, getNowMs });
       syncEngine.setOnline(connectivity.getState());
       await syncEngine.start();
       setState({ status: 'signedIn', account, store, syncEngine, callFunction });
