@@ -48,9 +48,9 @@ const POLL_FUNCTION_SOURCE = String.raw`(servesXml) => {
   }
 
   function countItems(root) {
-    // The escaped layout holds tabresult markup as text until the portal's script has rendered it.
-    const isEscaped = /DanfeNFCe\(|DANFE_NFCE_HTML/.test(root.textContent);
-    const escapedItems = isEscaped && root.textContent.match(/class=\\?"Rqtd/g);
+    // The escaped layout holds another layout as text until the portal's script has rendered it.
+    const isEscaped = root.querySelector('DANFE_NFCE_HTML') || /(DanfeNFCe|XmlNFE)\(/.test(root.textContent);
+    const escapedItems = isEscaped && root.textContent.match(/class=\\?"(Rqtd|fixo-prod-serv-descricao)/g);
     return (escapedItems || root.querySelectorAll(ITEM_SELECTOR)).length;
   }
 
