@@ -18,6 +18,9 @@ const MISSING_SEATS = {
   2410009: { lat: -6.27, lng: -38.04 },
   2507705: { lat: -7.07, lng: -36.58 },
   2513653: { lat: -6.48, lng: -38.48 },
+  2513901: { lat: -6.49, lng: -37.45 },
+  2607109: { lat: -7.68, lng: -37.46 },
+  2701506: { lat: -9.96, lng: -36.79 },
   2702108: { lat: -8.91, lng: -35.72 },
   2706307: { lat: -9.41, lng: -36.63 },
   3151107: { lat: -21.66, lng: -42.34 },
@@ -61,7 +64,7 @@ function findSeat({ code, name, stateCode }) {
   const namesakes = places.filter((place) => place.key === key);
   const seat =
     MISSING_SEATS[code] ??
-    namesakes.find(({ admin2 }) => admin2 === code) ??
+    namesakes.findLast(({ admin2 }) => admin2 === code) ??
     namesakes.find(({ uf }) => uf === stateCode) ??
     places.find(({ admin2 }) => admin2 === code);
   if (!seat) exitWithError(`No coordinates for ${name} (${code}); add them to MISSING_SEATS`);

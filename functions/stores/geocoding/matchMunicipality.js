@@ -16,8 +16,23 @@ function getInitials(tokens) {
   return tokens.map((token) => token[0]).join('');
 }
 
+/** Finds the municipality that ends `text`, for an address printed without separators. */
+function findLongestSuffix(text, municipalities) {
+  const matches = municipalities.filter((place) => text.endsWith(` ${foldText(place.name)}`));
+  const maxLength = Math.max(...matches.map(({ name }) => name.length));
+  return matches.filter(({ name }) => name.length === maxLength);
+}
+
+/** Compares folded names. U+FFFD stands for one accented letter that the portal encoded wrongly. */
+function isSameName(printed, official) {
+  return (
+    printed.length === official.length &&
+    [...printed].every((letter, index) => letter === official[index] || letter === '\ufffd')
+  );
+}
+
 /** Returns the IBGE code that `city` identifies unambiguously within `uf` (or Brazil), or null. */
-function matchCityName(city, uf) {
+function matchCityName({ street, city, uf }) {
   const municipalities = selectPlaces(getCityTable().municipalities, uf);
   // The Federal District has one municipality, and receipts name its administrative regions.
   if (municipalities.length === 1) return municipalities[0].municipalityCode;
@@ -27,7 +42,7 @@ function matchCityName(city, uf) {
   const tokens = tokenizeName(Object.hasOwn(aliases, letters) ? aliases[letters] : city);
   const prefix = tokens.join('');
   const strategies = [
-    () => municipalities.filter((place) => foldText(place.name) === city),
+    () => municipalities.filter((place) => isSameName(city, foldText(place.name))),
     () => findBestMatches(tokens, municipalities, 1),
     () => findBestMatches(tokens, selectPlaces(getCityTable().localities, uf), 1),
     () =>
@@ -41,6 +56,7 @@ function matchCityName(city, uf) {
         MIN_CITY_SCORE,
       ),
     () => municipalities.filter((place) => letters.length > 1 && getInitials(place.tokens) === letters),
+    () => (street ? [] : findLongestSuffix(city, municipalities)),
   ];
   for (const findMatches of strategies) {
     const codes = new Set(findMatches().map((place) => place.municipalityCode));
@@ -50,7 +66,7 @@ function matchCityName(city, uf) {
 }
 
 /** Returns the city table's municipality for the fields of a parsed address, or null. */
-export function matchMunicipality({ municipalityCode, city, uf }) {
+export function matchMunicipality(fields) {
   const findByCode = (code) => getCityTable().municipalities.find((place) => place.municipalityCode === code);
-  return findByCode(municipalityCode) ?? findByCode(matchCityName(city, uf)) ?? null;
+  return findByCode(fields.municipalityCode) ?? findByCode(matchCityName(fields)) ?? null;
 }

@@ -5,21 +5,31 @@ import { getCityTable } from './cityTable.js';
 const ACCENT_ENTITY = /&([a-z])(?:acute|grave|tilde|cedil|circ|uml);/gi;
 const CEP = /(?:\bcep:? ?|\b)(\d{2})\.?(\d{3})-?(\d{3})\b/;
 const MUNICIPALITY_CODE = /\b(\d{7}) ?-/;
+const FIELD_SEPARATOR = /,| - /;
 const LEADING_NUMBER = /^(?:n[o.º°]* ?|numero )?(\d{1,2}\.\d{3}|\d+)/;
 const TRAILING_NUMBER = /^(\S+ .*[a-z]{3}.*?) (?:n[o.º°]* ?)?(\d+)$/;
 
 function splitFields(text, separator) {
   return text
     .split(separator)
-    .map((field) => field.replace(/^[^a-z0-9]+|[^a-z0-9)]+$/g, ''))
+    .map((field) => field.replace(/^[^a-z0-9]+|[^a-z0-9)\ufffd]+$/g, ''))
     .filter(Boolean);
 }
 
-/** Splits "CITY - UF", "CITY/UF" or "CITY, UF" off the end of `text`. */
+/** Splits the state, as a UF or in full, off the end of `text`. */
 function extractState(text) {
-  const [, remainder, suffix] = text.match(/^(.*)[ ,/-]([a-z]{2})[^a-z0-9]*$/) ?? [];
-  const uf = suffix?.toUpperCase();
-  return uf in getCityTable().stateNames ? { uf, remainder } : { uf: null, remainder: text };
+  const { stateNames } = getCityTable();
+  const [, remainder, suffix] = text.match(/^(.*?) ?[ ,/-] ?([a-z]{2})[^a-z0-9]*$/) ?? [];
+  if (suffix?.toUpperCase() in stateNames) return { uf: suffix.toUpperCase(), remainder };
+
+  // São Paulo is also a city, so a full name is the state only after one of its municipalities.
+  const [city, stateName] = splitFields(text, FIELD_SEPARATOR).slice(-2);
+  const uf = Object.keys(stateNames).find((key) => foldText(stateNames[key]) === stateName);
+  const isState = getCityTable().municipalities.some(
+    (place) => place.uf === uf && foldText(place.name) === city,
+  );
+  if (!isState) return { uf: null, remainder: text.replace(/\W+$/, '') };
+  return { uf, remainder: text.slice(0, text.lastIndexOf(stateName)).replace(/\W+$/, '') };
 }
 
 function parseStreetFields([streetField = '', numberField = '']) {
@@ -42,9 +52,12 @@ export function parseAddress(address) {
       .replace(MUNICIPALITY_CODE, '')
       .replace(/[,-] ?brasil\W*$/, ''),
   );
-  const commaFields = splitFields(remainder, ',');
-  const fields = commaFields.length >= 4 ? commaFields : splitFields(remainder, /,| - /);
-  const city = fields.pop() ?? '';
+  // A dash separates fields only in the last one, or where commas do not: "BR 101 - KM 5" is one name.
+  const commaFields = remainder.split(',');
+  const lastFields = splitFields(commaFields.pop(), FIELD_SEPARATOR);
+  const city = lastFields.pop() ?? '';
+  const separator = commaFields.length >= 3 ? ',' : FIELD_SEPARATOR;
+  const fields = [...splitFields(commaFields.join(), separator), ...lastFields];
   const hasNeighborhood = fields.length > 2 || /[a-z]{3}/.test(fields[1] ?? '');
   const neighborhood = hasNeighborhood ? fields.pop() : '';
   return {
