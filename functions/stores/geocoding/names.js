@@ -18,6 +18,7 @@ const OPTIONAL_TOKEN_WEIGHT = 0.25;
 function normalizeSpelling(word) {
   return word
     .replace(/ph|th|[yzwk]/g, (variant) => SPELLING_VARIANTS[variant])
+    .replace(/g(?=[ei])/g, 'j')
     .replace(/([a-z])\1/g, '$1')
     .replace(/^0+(?=\d)/, '');
 }
