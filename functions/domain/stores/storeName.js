@@ -2,6 +2,8 @@ import { collapseWhitespace, foldText } from '../text.js';
 import { isMinorWord, toTitleCase } from '../titleCase.js';
 import { TRADE_NAMES } from './tradeNames.js';
 
+// Twice the NF-e schema maximum. It bounds the backtracking of the suffix pattern on a forged name.
+const MAX_NAME_LENGTH = 120;
 const EXPANSIONS = new Map([
   ['cia', 'companhia'],
   ['com', 'comercio'],
@@ -48,7 +50,7 @@ function restoreSpelling(word) {
 
 /** Returns a chain's trade name, or else the legal `name` without its company type, in title case. */
 export function getReadableStoreName({ cnpj, name }) {
-  const legalName = collapseWhitespace(name).replace(BRANCH_PATTERN, '$1');
+  const legalName = collapseWhitespace(name).slice(0, MAX_NAME_LENGTH).replace(BRANCH_PATTERN, '$1');
   if (legalName === '') return `CNPJ ${cnpj}`;
   const shortName = removeCorporateSuffixes(legalName).replace(TAX_ID_PATTERN, '');
   return (

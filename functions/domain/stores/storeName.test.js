@@ -37,3 +37,7 @@ test('every prefix in the table selects its own trade name', () => {
       assert.equal(getReadableStoreName({ cnpj: CNPJ, name: `${name} filial` }), tradeName);
   }
 });
+
+test('an oversized name is truncated', () => {
+  assert.equal(getReadableStoreName({ cnpj: CNPJ, name: `A${'-.'.repeat(500_000)}Z` }).length, 120);
+});
