@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { parseShp } from 'shpjs';
-import { MAP_BOUNDS } from '@sobrou/domain/geo/tiles';
+import { isInMapBounds } from '@sobrou/domain/geo/tiles';
 import { readJson } from './files.js';
 
 /** About 1 km². The source reduces smaller lakes to misplaced triangles. */
@@ -13,13 +13,8 @@ const SHAPEFILES = {
   roads: 'cultural/ne_10m_roads.shp',
 };
 
-function isInBounds([lng, lat]) {
-  const { north, south, west, east } = MAP_BOUNDS;
-  return lng >= west && lng <= east && lat >= south && lat <= north;
-}
-
 function hasPointInBounds(node) {
-  return Array.isArray(node[0]) ? node.some(hasPointInBounds) : isInBounds(node);
+  return Array.isArray(node[0]) ? node.some(hasPointInBounds) : isInMapBounds({ lng: node[0], lat: node[1] });
 }
 
 /** One pass of Chaikin's algorithm. A ring stays closed, and a line keeps its end points. */

@@ -3,13 +3,12 @@
  * A locality is a district, a village or another spelling of a municipality's seat.
  */
 export function decodeCityTable({ stateNames, municipalities, localities }) {
+  const decodePlace = ([municipalityCode, name, uf, lat, lng]) => {
+    return { municipalityCode, name, uf, stateName: stateNames[uf], lat, lng };
+  };
   return {
     stateNames,
     municipalities: municipalities.map(decodePlace),
     localities: localities.map(decodePlace),
   };
-}
-
-function decodePlace([municipalityCode, name, uf, lat, lng]) {
-  return { municipalityCode, name, uf, lat, lng };
 }

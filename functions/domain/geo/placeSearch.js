@@ -19,11 +19,11 @@ function splitWords(text) {
   );
 }
 
-function indexMunicipality(place, stateNames) {
+function indexMunicipality(place, stateKeys) {
   const words = splitWords(place.name);
   const key = words.join('');
   const uf = place.uf.toLowerCase();
-  return { place, words, uf, key, fullKeys: [key + uf, key + stateNames[place.uf]] };
+  return { place, words, uf, key, fullKeys: [key + uf, key + stateKeys[place.uf]] };
 }
 
 /** Returns how well a city fits a query, 0 being best, or null if it does not. */
@@ -70,7 +70,7 @@ function locateCep(digits, cepPrefixes) {
   return lat === undefined ? { municipalityCode } : { municipalityCode, lat, lng };
 }
 
-function searchCep(digits, municipalities, cepPrefixes) {
+function searchCep(digits, { municipalities, stateNames }, cepPrefixes) {
   if (digits.length < CEP_LENGTH) return { outcome: 'incomplete_cep', places: [] };
   const prefix = digits.slice(0, 5);
   const state = STATE_CEP_RANGES.find(([first, last]) => first <= prefix && prefix <= last);
@@ -78,7 +78,7 @@ function searchCep(digits, municipalities, cepPrefixes) {
 
   const match = locateCep(digits, cepPrefixes);
   const city = municipalities.find((place) => place.municipalityCode === match?.municipalityCode);
-  if (!city) return { outcome: 'state_only', places: [], uf: state[2] };
+  if (!city) return { outcome: 'state_only', places: [], uf: state[2], stateName: stateNames[state[2]] };
   // The CEP is reported only when the position is its own rather than the city's seat.
   const cep = match.lat === undefined ? null : `${prefix}-${digits.slice(5)}`;
   return { outcome: 'found', places: [{ ...city, ...match, cep }] };
@@ -98,7 +98,7 @@ export function createPlaceSearch({ municipalities, stateNames }, cepPrefixes = 
   return function searchPlaces(query, preferredUf) {
     if (!query.trim()) return { outcome: 'empty', places: [] };
     const digits = query.replace(/\D/g, '');
-    if (digits) return searchCep(digits, municipalities, cepPrefixes);
+    if (digits) return searchCep(digits, { municipalities, stateNames }, cepPrefixes);
     const places = searchCities(cities, query, preferredUf);
     return { outcome: places.length > 0 ? 'found' : 'not_found', places };
   };

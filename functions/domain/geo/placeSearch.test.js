@@ -39,7 +39,12 @@ test('names the cause when there is no result', () => {
     (query) => searchPlaces(query).outcome,
   );
   assert.deepEqual(outcomes, ['empty', 'not_found', 'incomplete_cep', 'invalid_cep', 'invalid_cep']);
-  assert.deepEqual(searchPlaces('37140-000'), { outcome: 'state_only', places: [], uf: 'MG' });
+  assert.deepEqual(searchPlaces('37140-000'), {
+    outcome: 'state_only',
+    places: [],
+    uf: 'MG',
+    stateName: 'Minas Gerais',
+  });
 });
 
 test('the imported prefix table gives a CEP its own position or its town', () => {

@@ -40,3 +40,8 @@ export function listTiles(topLeft, bottomRight, zoom) {
   }
   return tiles;
 }
+
+export function isInMapBounds({ lat, lng }) {
+  const { north, south, west, east } = MAP_BOUNDS;
+  return lng >= west && lng <= east && lat >= south && lat <= north;
+}

@@ -1,0 +1,27 @@
+export default {
+  current: 'Your location',
+  locating: 'Finding your location',
+  typeInstead: 'Enter a city or CEP',
+  promptTitle: 'Where do you shop?',
+  promptMessage: 'Enter a city or postcode (CEP) to see the stores there.',
+  searchLabel: 'City or CEP',
+  cep: 'CEP %{cep}',
+  useDevice: 'Use my location',
+  change: 'Change location: %{label}',
+  radius: '%{radiusKm} km',
+  decreaseRadius: 'Decrease radius',
+  increaseRadius: 'Increase radius',
+  directions: 'Directions',
+  directionsFailed: 'No maps app could be opened on this device.',
+  failures: {
+    denied: 'Sobrou has no access to your location. You can allow it in the device settings.',
+    unavailable: 'We could not find your position. Check that location is turned on.',
+    abroad: 'You seem to be outside Brazil. Enter a Brazilian city.',
+  },
+  searchOutcomes: {
+    not_found: 'No city has that name. Check the spelling or enter a CEP.',
+    incomplete_cep: 'Keep typing: a CEP has 8 digits.',
+    invalid_cep: 'That CEP does not exist. Check its 8 digits.',
+    state_only: 'That CEP is in the state of %{stateName}. Enter the name of the city.',
+  },
+};

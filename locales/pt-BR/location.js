@@ -1,0 +1,27 @@
+export default {
+  current: 'Sua localização',
+  locating: 'Buscando sua localização',
+  typeInstead: 'Informar cidade ou CEP',
+  promptTitle: 'Onde você faz compras?',
+  promptMessage: 'Informe uma cidade ou um CEP para ver as lojas de lá.',
+  searchLabel: 'Cidade ou CEP',
+  cep: 'CEP %{cep}',
+  useDevice: 'Usar minha localização',
+  change: 'Alterar local: %{label}',
+  radius: '%{radiusKm} km',
+  decreaseRadius: 'Diminuir o raio',
+  increaseRadius: 'Aumentar o raio',
+  directions: 'Como chegar',
+  directionsFailed: 'Não foi possível abrir um app de mapas neste aparelho.',
+  failures: {
+    denied: 'O Sobrou não tem acesso à sua localização. Você pode permitir nos ajustes do aparelho.',
+    unavailable: 'Não encontramos sua posição. Veja se a localização está ativada.',
+    abroad: 'Você parece estar fora do Brasil. Informe uma cidade brasileira.',
+  },
+  searchOutcomes: {
+    not_found: 'Nenhuma cidade com esse nome. Confira a grafia ou informe um CEP.',
+    incomplete_cep: 'Continue digitando: o CEP tem 8 dígitos.',
+    invalid_cep: 'Esse CEP não existe. Confira os 8 dígitos.',
+    state_only: 'Esse CEP só indica o estado: %{stateName}. Digite o nome da cidade.',
+  },
+};
