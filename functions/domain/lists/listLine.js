@@ -1,8 +1,8 @@
 import { COLLECTIONS } from '../collections.js';
 import { collapseWhitespace, foldText } from '../text.js';
-import { parseProductAttributes } from './attributes.js';
-import { findMeasureUnit, NUMBER_SOURCE, parseDecimal, roundToThousandths, UNIT_SOURCE } from './measures.js';
-import { getTypeDefinition } from './productType.js';
+import { parseProductAttributes } from '../products/attributes.js';
+import { findMeasureUnit, NUMBER_SOURCE, parseDecimal, roundToThousandths, UNIT_SOURCE } from '../products/measures.js';
+import { getTypeDefinition } from '../products/productType.js';
 
 const { label: LABEL_FIELD, quantity: QUANTITY_FIELD } = COLLECTIONS.listItems.fields;
 

@@ -1,4 +1,4 @@
-import { parseProductAttributes } from './attributes.js';
+import { parseProductAttributes } from '../products/attributes.js';
 import { parseListLine, stripListMarkers } from './listLine.js';
 
 export const MAX_PASTED_ITEM_COUNT = 200;

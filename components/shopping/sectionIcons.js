@@ -1,0 +1,17 @@
+export const SECTION_ICONS = {
+  produce: 'nutrition',
+  bakery: 'cafe',
+  meat: 'fish',
+  dairy: 'egg',
+  pantry: 'basket',
+  snacks: 'ice-cream',
+  beverages: 'wine',
+  frozen: 'snow',
+  cleaning: 'sparkles',
+  personalCare: 'water',
+  baby: 'happy',
+  pets: 'paw',
+  household: 'home',
+  other: 'pricetag',
+  checked: 'cart',
+};
