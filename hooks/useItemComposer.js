@@ -15,7 +15,9 @@ export function useItemComposer(list) {
   const { items: typedItems, rejectedLines } = useMemo(() => parseListText(text), [text]);
 
   // The store is already closed when the screen unmounts at sign-out.
-  const saveDraft = useEffectEvent(() => text !== list.draftText && saveListDraft(store, list.id, text).catch(() => {}));
+  const saveDraft = useEffectEvent(
+    () => text !== list.draftText && saveListDraft(store, list.id, text).catch(() => {}),
+  );
   useEffect(() => () => void saveDraft(), []);
 
   /** Clears the input before the write, so that the next item can be typed at once. */

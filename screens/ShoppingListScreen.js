@@ -14,7 +14,13 @@ export default function ShoppingListScreen({ route }) {
   return (
     <Screen header={<ScreenHeader title={t('shopping.featureName')} />}>
       <QueryBoundary query={listQuery}>
-        {() => <EmptyState icon="trash-outline" title={t('shopping.missing.title')} message={t('shopping.missing.message')} />}
+        {() => (
+          <EmptyState
+            icon="trash-outline"
+            title={t('shopping.missing.title')}
+            message={t('shopping.missing.message')}
+          />
+        )}
       </QueryBoundary>
     </Screen>
   );

@@ -21,7 +21,13 @@ export function CreateListFromReceiptButton({ receiptId }) {
   return (
     <>
       <ErrorNotice error={creation.error} />
-      <Button variant="tinted" icon="list" label={t('shopping.fromReceipt.action')} isLoading={creation.isPending} onPress={canCreate ? creation.run : () => setIsUpgradeOpen(true)} />
+      <Button
+        variant="tinted"
+        icon="list"
+        label={t('shopping.fromReceipt.action')}
+        isLoading={creation.isPending}
+        onPress={canCreate ? creation.run : () => setIsUpgradeOpen(true)}
+      />
       {isUpgradeOpen ? <ListUpgradeSheet onClose={() => setIsUpgradeOpen(false)} /> : null}
     </>
   );

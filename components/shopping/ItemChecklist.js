@@ -21,7 +21,13 @@ const SCROLL_ANCHORING = { disabled: true };
 function buildRows(items) {
   return groupByAisle(items).flatMap((section) => [
     { key: section.name, type: 'heading' },
-    ...section.items.map((item, index) => ({ key: item.id, type: 'item', item, isFirst: index === 0, isLast: index === section.items.length - 1 })),
+    ...section.items.map((item, index) => ({
+      key: item.id,
+      type: 'item',
+      item,
+      isFirst: index === 0,
+      isLast: index === section.items.length - 1,
+    })),
   ]);
 }
 
@@ -44,7 +50,9 @@ export function ItemChecklist({ items, emptyState }) {
     return (
       <Row gap="sm" style={styles.heading}>
         <Icon name={SECTION_ICONS[key]} size={16} color={key === 'checked' ? 'success' : 'primary'} />
-        <AppText role="heading" variant="label" color="textSecondary">{t(`shopping.sections.${key}`)}</AppText>
+        <AppText role="heading" variant="label" color="textSecondary">
+          {t(`shopping.sections.${key}`)}
+        </AppText>
       </Row>
     );
   }

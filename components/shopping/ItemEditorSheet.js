@@ -1,4 +1,9 @@
-import { formatQuantityNumber, LIST_UNITS, MAX_LABEL_LENGTH, parseQuantity } from '@sobrou/domain/lists/listItems';
+import {
+  formatQuantityNumber,
+  LIST_UNITS,
+  MAX_LABEL_LENGTH,
+  parseQuantity,
+} from '@sobrou/domain/lists/listItems';
 import { collapseWhitespace } from '@sobrou/domain/text';
 import { useForm, useWatch } from 'react-hook-form';
 import { useSession } from '../../contexts/SessionContext.js';
@@ -17,12 +22,21 @@ export function ItemEditorSheet({ item, onClose }) {
   const { t } = useTranslation();
   const removeWithUndo = useUndoableRemoval();
   const form = useForm({
-    defaultValues: { label: item.label, quantity: formatQuantityNumber(item.quantity), unit: item.unit, keepsPin: true, keepsExclusions: true },
+    defaultValues: {
+      label: item.label,
+      quantity: formatQuantityNumber(item.quantity),
+      unit: item.unit,
+      keepsPin: true,
+      keepsExclusions: true,
+    },
   });
   const { control } = form;
   const selectedUnit = useWatch({ control, name: 'unit' });
   // A pinned product replaces the label in comparisons, so a new label unpins it.
-  const labelRules = { ...createRequiredRules(t('shopping.item.labelRequired')), onChange: ({ target }) => form.setValue('keepsPin', target.value === item.label) };
+  const labelRules = {
+    ...createRequiredRules(t('shopping.item.labelRequired')),
+    onChange: ({ target }) => form.setValue('keepsPin', target.value === item.label),
+  };
 
   const saveItem = ({ label, quantity, unit, keepsPin, keepsExclusions }) =>
     updateListItems(store, item.id, {
@@ -32,10 +46,19 @@ export function ItemEditorSheet({ item, onClose }) {
       ...(!keepsPin && { productId: null, productRawName: null }),
       ...(!keepsExclusions && { excludedProductIds: [] }),
     });
-  const removeItem = () => removeWithUndo(t('shopping.itemsRemoved', { count: 1 }), (undoToken) => removeListItems(store, item.id, undoToken));
+  const removeItem = () =>
+    removeWithUndo(t('shopping.itemsRemoved', { count: 1 }), (undoToken) =>
+      removeListItems(store, item.id, undoToken),
+    );
 
   return (
-    <FormSheet form={form} title={t('shopping.item.title')} onSubmit={saveItem} onDelete={removeItem} onClose={onClose}>
+    <FormSheet
+      form={form}
+      title={t('shopping.item.title')}
+      onSubmit={saveItem}
+      onDelete={removeItem}
+      onClose={onClose}
+    >
       <FormField
         component={TextField}
         control={control}
@@ -61,9 +84,21 @@ export function ItemEditorSheet({ item, onClose }) {
         label={t('shopping.item.unit')}
         options={LIST_UNITS.map((value) => ({ value, label: t(`shopping.item.units.${value}`) }))}
       />
-      {item.productId ? <FormField component={CheckboxField} control={control} name="keepsPin" label={t('shopping.item.keepPin')} /> : null}
+      {item.productId ? (
+        <FormField
+          component={CheckboxField}
+          control={control}
+          name="keepsPin"
+          label={t('shopping.item.keepPin')}
+        />
+      ) : null}
       {item.excludedProductIds.length > 0 ? (
-        <FormField component={CheckboxField} control={control} name="keepsExclusions" label={t('shopping.item.keepExclusions', { count: item.excludedProductIds.length })} />
+        <FormField
+          component={CheckboxField}
+          control={control}
+          name="keepsExclusions"
+          label={t('shopping.item.keepExclusions', { count: item.excludedProductIds.length })}
+        />
       ) : null}
     </FormSheet>
   );

@@ -21,7 +21,10 @@ export function ItemInput({ composer, isHistoryOpen, onToggleHistory }) {
   const { addedItems = [], rejectedLines: [rejectedLine] = [], error } = outcome;
   const rejectionMessage =
     rejectedLine &&
-    t(`shopping.input.errors.${rejectedLine.error}`, { text: truncateText(rejectedLine.text, MAX_QUOTED_LENGTH), maxCount: MAX_PASTED_ITEM_COUNT });
+    t(`shopping.input.errors.${rejectedLine.error}`, {
+      text: truncateText(rejectedLine.text, MAX_QUOTED_LENGTH),
+      maxCount: MAX_PASTED_ITEM_COUNT,
+    });
 
   // react-native-web ignores `submitBehavior` and does not grow a multiline input.
   const webProps = {
@@ -35,7 +38,12 @@ export function ItemInput({ composer, isHistoryOpen, onToggleHistory }) {
 
   const buttons = text ? (
     <>
-      <IconOnlyButton icon="close-circle" tone="textSecondary" label={t('common.clear')} onPress={() => changeText('')} />
+      <IconOnlyButton
+        icon="close-circle"
+        tone="textSecondary"
+        label={t('common.clear')}
+        onPress={() => changeText('')}
+      />
       <IconOnlyButton icon="add" label={t('common.add')} onPress={submitText} />
     </>
   ) : (

@@ -14,16 +14,42 @@ export function ItemRow({ item, isFirst, isLast, onToggle, onEdit }) {
   const quantity = formatItemQuantity(item);
   const quantityColor = checked ? 'textSecondary' : 'primary';
   return (
-    <Row gap="none" align="stretch" testID="list-item" style={[styles.row, isFirst && styles.firstRow, isLast && styles.lastRow]}>
-      <Touchable role="checkbox" aria-label={label} aria-checked={checked} style={styles.checkbox} onPress={() => onToggle(item)}>
+    <Row
+      gap="none"
+      align="stretch"
+      testID="list-item"
+      style={[styles.row, isFirst && styles.firstRow, isLast && styles.lastRow]}
+    >
+      <Touchable
+        role="checkbox"
+        aria-label={label}
+        aria-checked={checked}
+        style={styles.checkbox}
+        onPress={() => onToggle(item)}
+      >
         <Row>
-          <Icon name={checked ? 'checkmark-circle' : 'ellipse-outline'} size={28} color={checked ? 'success' : 'textSecondary'} />
-          <AppText color={checked ? 'textSecondary' : 'text'} style={[styles.label, checked && styles.checkedLabel]}>{label}</AppText>
+          <Icon
+            name={checked ? 'checkmark-circle' : 'ellipse-outline'}
+            size={28}
+            color={checked ? 'success' : 'textSecondary'}
+          />
+          <AppText
+            color={checked ? 'textSecondary' : 'text'}
+            style={[styles.label, checked && styles.checkedLabel]}
+          >
+            {label}
+          </AppText>
         </Row>
       </Touchable>
-      <Touchable aria-label={t('shopping.item.open', { label, quantity })} style={styles.editButton} onPress={() => onEdit(item)}>
+      <Touchable
+        aria-label={t('shopping.item.open', { label, quantity })}
+        style={styles.editButton}
+        onPress={() => onEdit(item)}
+      >
         <Row gap="xs" style={[styles.quantity, checked && styles.checkedQuantity]}>
-          <AppText variant="label" color={quantityColor}>{quantity}</AppText>
+          <AppText variant="label" color={quantityColor}>
+            {quantity}
+          </AppText>
           <Icon name="chevron-down" size={14} color={quantityColor} />
         </Row>
       </Touchable>
@@ -34,11 +60,21 @@ export function ItemRow({ item, isFirst, isLast, onToggle, onEdit }) {
 const useStyles = createStyleHook(({ colors, spacing, radius }) => ({
   row: { borderWidth: 1, borderBottomWidth: 0, borderColor: colors.divider, backgroundColor: colors.card },
   firstRow: { borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
-  lastRow: { borderBottomWidth: 1, borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
+  lastRow: {
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: radius.card,
+    borderBottomRightRadius: radius.card,
+  },
   checkbox: { flex: 1, minHeight: 54, paddingVertical: spacing.sm, paddingLeft: spacing.md },
   label: { fontSize: 16 },
   checkedLabel: { textDecorationLine: 'line-through' },
   editButton: { paddingHorizontal: spacing.md },
-  quantity: { paddingVertical: 6, paddingLeft: spacing.md, paddingRight: spacing.sm, borderRadius: radius.round, backgroundColor: colors.primaryTint },
+  quantity: {
+    paddingVertical: 6,
+    paddingLeft: spacing.md,
+    paddingRight: spacing.sm,
+    borderRadius: radius.round,
+    backgroundColor: colors.primaryTint,
+  },
   checkedQuantity: { backgroundColor: colors.chip },
 }));

@@ -32,7 +32,9 @@ function SuggestionRow({ item, date, onAdd }) {
       onPress={onAdd && (() => onAdd([item]))}
       trailing={
         <Row gap="sm">
-          <AppText variant="label" color="textSecondary">{formatItemQuantity(item)}</AppText>
+          <AppText variant="label" color="textSecondary">
+            {formatItemQuantity(item)}
+          </AppText>
           {onAdd ? <Icon name="add-circle" size={26} color="primary" /> : null}
         </Row>
       }
@@ -65,12 +67,20 @@ export function PastePreview({ items, onSubmit }) {
 /** Offers `typedItem` as typed, then matching past purchases, then product names from the lexicon. */
 export function SearchSuggestions({ typedItem, onAdd }) {
   const { label: searchText, quantity, unit } = typedItem;
-  const { data: purchases = [] } = useLiveQuery(purchaseSuggestionsQuery, { searchText, limit: SEARCH_RESULT_COUNT });
+  const { data: purchases = [] } = useLiveQuery(purchaseSuggestionsQuery, {
+    searchText,
+    limit: SEARCH_RESULT_COUNT,
+  });
   const hasTypedQuantity = quantity !== 1 || unit !== 'un';
-  const completions = completeProductName(searchText, COMPLETION_COUNT).filter((label) => label.toLowerCase() !== searchText.toLowerCase());
+  const completions = completeProductName(searchText, COMPLETION_COUNT).filter(
+    (label) => label.toLowerCase() !== searchText.toLowerCase(),
+  );
   const suggestions = [
     { item: typedItem },
-    ...purchases.map(({ item, date }) => ({ item: hasTypedQuantity ? { ...item, quantity, unit } : item, date })),
+    ...purchases.map(({ item, date }) => ({
+      item: hasTypedQuantity ? { ...item, quantity, unit } : item,
+      date,
+    })),
     ...completions.map((label) => ({ item: { ...typedItem, label } })),
   ];
   return <SuggestionCard suggestions={suggestions} onAdd={onAdd} />;
@@ -86,7 +96,13 @@ export function HistorySuggestions({ listItems, onAdd }) {
       {(purchases) => {
         const suggestions = purchases.filter(({ item }) => !listedLabels.has(item.label));
         if (suggestions.length > 0) return <SuggestionCard suggestions={suggestions} onAdd={onAdd} />;
-        return <EmptyState icon="time-outline" title={t('shopping.noHistory.title')} message={t('shopping.noHistory.message')} />;
+        return (
+          <EmptyState
+            icon="time-outline"
+            title={t('shopping.noHistory.title')}
+            message={t('shopping.noHistory.message')}
+          />
+        );
       }}
     </QueryBoundary>
   );

@@ -13,8 +13,17 @@ export function ListCard({ list, onPress }) {
   const tone = isComplete ? 'success' : 'primary';
   return (
     <Card testID="shopping-list-card" onPress={onPress}>
-      <ListRow icon={isComplete ? 'checkmark' : 'list'} tone={tone} title={name} subtitle={describeProgress(list, t)} trailing={<Icon name="chevron-forward" />} style={ROW_STYLE} />
-      {checkedCount > 0 ? <ListProgress itemCount={itemCount} checkedCount={checkedCount} tone={tone} /> : null}
+      <ListRow
+        icon={isComplete ? 'checkmark' : 'list'}
+        tone={tone}
+        title={name}
+        subtitle={describeProgress(list, t)}
+        trailing={<Icon name="chevron-forward" />}
+        style={ROW_STYLE}
+      />
+      {checkedCount > 0 ? (
+        <ListProgress itemCount={itemCount} checkedCount={checkedCount} tone={tone} />
+      ) : null}
     </Card>
   );
 }

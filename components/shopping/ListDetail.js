@@ -35,25 +35,62 @@ export function ListDetail({ list }) {
   const suggestions = canAddItems && renderSuggestions();
 
   function renderFooter() {
-    if (suggestions) return !composer.text && <Button label={t('shopping.backToList')} onPress={toggleHistory} />;
+    if (suggestions)
+      return !composer.text && <Button label={t('shopping.backToList')} onPress={toggleHistory} />;
     const openComparison = () => navigation.navigate('PriceComparison', { listId: list.id });
-    return list.items.length > 0 && <Button icon="pricetags" label={t('shopping.compare')} testID="compare-prices-button" onPress={openComparison} />;
+    return (
+      list.items.length > 0 && (
+        <Button
+          icon="pricetags"
+          label={t('shopping.compare')}
+          testID="compare-prices-button"
+          onPress={openComparison}
+        />
+      )
+    );
   }
 
-  const historyAction = { variant: 'tinted', icon: 'time-outline', label: t('shopping.emptyList.action'), onPress: toggleHistory };
-  const emptyState = <EmptyState icon="basket-outline" title={t('shopping.emptyList.title')} message={canAddItems && t('shopping.emptyList.message')} action={canAddItems && historyAction} />;
+  const historyAction = {
+    variant: 'tinted',
+    icon: 'time-outline',
+    label: t('shopping.emptyList.action'),
+    onPress: toggleHistory,
+  };
+  const emptyState = (
+    <EmptyState
+      icon="basket-outline"
+      title={t('shopping.emptyList.title')}
+      message={canAddItems && t('shopping.emptyList.message')}
+      action={canAddItems && historyAction}
+    />
+  );
 
   return (
-    <Screen isScrollable={false} testID="shopping-list-screen" header={<ListHeader list={list} />} footer={renderFooter()}>
+    <Screen
+      isScrollable={false}
+      testID="shopping-list-screen"
+      header={<ListHeader list={list} />}
+      footer={renderFooter()}
+    >
       <View style={styles.input}>
         {canAddItems ? (
           <ItemInput composer={composer} isHistoryOpen={isHistoryOpen} onToggleHistory={toggleHistory} />
         ) : (
-          <Button variant="tinted" icon="lock-closed" label={t('shopping.input.label')} onPress={() => setIsUpgradeOpen(true)} />
+          <Button
+            variant="tinted"
+            icon="lock-closed"
+            label={t('shopping.input.label')}
+            onPress={() => setIsUpgradeOpen(true)}
+          />
         )}
       </View>
       {suggestions ? (
-        <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" style={{ marginBottom: composer.text ? bottom : 0 }} contentContainerStyle={styles.suggestions}>
+        <ScrollView
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          style={{ marginBottom: composer.text ? bottom : 0 }}
+          contentContainerStyle={styles.suggestions}
+        >
           {suggestions}
         </ScrollView>
       ) : (

@@ -8,8 +8,18 @@ import { describeProgress, ListProgress } from './ListProgress.js';
 export function ListHeader({ list }) {
   const { t } = useTranslation();
   const [areOptionsOpen, setAreOptionsOpen] = useState(false);
-  const counts = { itemCount: list.items.length, checkedCount: list.items.filter((item) => item.checked).length };
-  const optionsButton = <IconOnlyButton icon="ellipsis-horizontal" tone="onBrand" label={t('shopping.options.title')} onPress={() => setAreOptionsOpen(true)} />;
+  const counts = {
+    itemCount: list.items.length,
+    checkedCount: list.items.filter((item) => item.checked).length,
+  };
+  const optionsButton = (
+    <IconOnlyButton
+      icon="ellipsis-horizontal"
+      tone="onBrand"
+      label={t('shopping.options.title')}
+      onPress={() => setAreOptionsOpen(true)}
+    />
+  );
   return (
     <>
       <ScreenHeader title={list.name} subtitle={describeProgress(counts, t)} actions={optionsButton}>

@@ -6,6 +6,13 @@ import { TextField } from '../inputs/TextField.js';
 export function ListNameField(fieldProps) {
   const { t } = useTranslation();
   return (
-    <FormField component={TextField} name="name" label={t('shopping.name')} rules={createRequiredRules(t('shopping.nameRequired'))} maxLength={MAX_LIST_NAME_LENGTH} {...fieldProps} />
+    <FormField
+      component={TextField}
+      name="name"
+      label={t('shopping.name')}
+      rules={createRequiredRules(t('shopping.nameRequired'))}
+      maxLength={MAX_LIST_NAME_LENGTH}
+      {...fieldProps}
+    />
   );
 }

@@ -8,7 +8,13 @@ import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useEntitlements } from '../../hooks/useEntitlements.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { useUndoableRemoval } from '../../hooks/useUndoableRemoval.js';
-import { createList, removeList, removeListItems, renameList, updateListItems } from '../../services/repositories/shoppingLists.js';
+import {
+  createList,
+  removeList,
+  removeListItems,
+  renameList,
+  updateListItems,
+} from '../../services/repositories/shoppingLists.js';
 import { shareText } from '../../services/sharing/shareText';
 import { ListRow, RowGroup } from '../cards/ListRow.js';
 import { ErrorNotice } from '../common/Notice.js';
@@ -22,7 +28,12 @@ function RenameSheet({ list, onClose }) {
   const { t } = useTranslation();
   const form = useForm({ defaultValues: { name: list.name } });
   return (
-    <FormSheet form={form} title={t('shopping.options.rename')} onSubmit={({ name }) => renameList(store, list.id, name)} onClose={onClose}>
+    <FormSheet
+      form={form}
+      title={t('shopping.options.rename')}
+      onSubmit={({ name }) => renameList(store, list.id, name)}
+      onClose={onClose}
+    >
       <ListNameField control={form.control} autoFocus selectTextOnFocus />
     </FormSheet>
   );
@@ -58,7 +69,9 @@ export function ListOptionsSheet({ list, onClose }) {
   }
   const uncheckItems = () => updateListItems(store, checkedIds, { checked: false });
   const removeCheckedItems = () =>
-    removeWithUndo(t('shopping.itemsRemoved', { count: checkedIds.length }), (undoToken) => removeListItems(store, checkedIds, undoToken));
+    removeWithUndo(t('shopping.itemsRemoved', { count: checkedIds.length }), (undoToken) =>
+      removeListItems(store, checkedIds, undoToken),
+    );
 
   const options = [
     list.items.length > 0 && { name: 'share', icon: 'share-social', operation: shareList },
@@ -74,7 +87,14 @@ export function ListOptionsSheet({ list, onClose }) {
       <ErrorNotice error={action.error} />
       <RowGroup>
         {options.map(({ name, icon, tone, operation, sheetName }) => (
-          <ListRow key={name} icon={icon} tone={tone} title={t(`shopping.options.${name}`)} trailing={false} onPress={() => (sheetName ? setOpenSheetName(sheetName) : action.run(operation))} />
+          <ListRow
+            key={name}
+            icon={icon}
+            tone={tone}
+            title={t(`shopping.options.${name}`)}
+            trailing={false}
+            onPress={() => (sheetName ? setOpenSheetName(sheetName) : action.run(operation))}
+          />
         ))}
       </RowGroup>
       {openSheetName === 'rename' ? <RenameSheet list={list} onClose={onClose} /> : null}

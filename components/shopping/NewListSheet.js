@@ -35,14 +35,27 @@ export function NewListSheet({ onCreated, onClose }) {
       <ListNameField control={form.control} />
       <Row wrap gap="sm">
         {t('shopping.suggestedNames').map((name) => (
-          <Chip key={name} label={name} onPress={() => form.setValue('name', name, { shouldValidate: true })} />
+          <Chip
+            key={name}
+            label={name}
+            onPress={() => form.setValue('name', name, { shouldValidate: true })}
+          />
         ))}
       </Row>
       {receipts.length > 0 ? (
-        <Field label={t('shopping.fromReceipt.heading')} error={receiptCopy.error && describeError(receiptCopy.error)}>
+        <Field
+          label={t('shopping.fromReceipt.heading')}
+          error={receiptCopy.error && describeError(receiptCopy.error)}
+        >
           <RowGroup>
             {receipts.map(({ id, storeName, date, itemCount }) => (
-              <ListRow key={id} icon="receipt" title={storeName} subtitle={[formatDate(date), t('common.itemCount', { count: itemCount })].join(' · ')} onPress={() => receiptCopy.run(id)} />
+              <ListRow
+                key={id}
+                icon="receipt"
+                title={storeName}
+                subtitle={[formatDate(date), t('common.itemCount', { count: itemCount })].join(' · ')}
+                onPress={() => receiptCopy.run(id)}
+              />
             ))}
           </RowGroup>
         </Field>

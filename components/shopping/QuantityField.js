@@ -6,7 +6,8 @@ import { TextField } from '../inputs/TextField.js';
 /** `value` is the text as typed; the buttons step it by the usual amount of `unit`. */
 export function QuantityField({ unit, value, onChange, ...fieldProps }) {
   const { t } = useTranslation();
-  const stepValue = (direction) => onChange(formatQuantityNumber(stepQuantity(parseQuantity(value) ?? 0, unit, direction)));
+  const stepValue = (direction) =>
+    onChange(formatQuantityNumber(stepQuantity(parseQuantity(value) ?? 0, unit, direction)));
   return (
     <TextField
       label={t('shopping.item.quantity')}

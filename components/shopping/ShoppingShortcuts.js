@@ -22,7 +22,12 @@ export function ShoppingShortcuts() {
   return (
     <Row align="stretch">
       {SHORTCUTS.map(({ routeName, feature, icon, color }) => (
-        <Card key={routeName} testID={`open-${routeName}`} style={CARD_STYLE} onPress={() => navigation.navigate(routeName)}>
+        <Card
+          key={routeName}
+          testID={`open-${routeName}`}
+          style={CARD_STYLE}
+          onPress={() => navigation.navigate(routeName)}
+        >
           <Row justify="space-between">
             <IconDisc icon={icon} color={color} />
             <Icon name={canUse(feature) ? 'chevron-forward' : 'lock-closed-outline'} />
@@ -32,7 +37,9 @@ export function ShoppingShortcuts() {
             <AppText variant="small" color="textSecondary">
               {canUse(feature)
                 ? t(`shopping.shortcuts.${feature}.message`)
-                : t('shopping.shortcuts.plan', { plan: t(`common.plans.${MINIMUM_PLAN_BY_FEATURE[feature]}`) })}
+                : t('shopping.shortcuts.plan', {
+                    plan: t(`common.plans.${MINIMUM_PLAN_BY_FEATURE[feature]}`),
+                  })}
             </AppText>
           </Column>
         </Card>

@@ -1,4 +1,9 @@
-import { createItemFromPurchase, MAX_LIST_NAME_LENGTH, mergeItems, truncateText } from '@sobrou/domain/lists/listItems';
+import {
+  createItemFromPurchase,
+  MAX_LIST_NAME_LENGTH,
+  mergeItems,
+  truncateText,
+} from '@sobrou/domain/lists/listItems';
 import { collapseWhitespace } from '@sobrou/domain/text';
 
 const getDraftKey = (listId) => `listDraft:${listId}`;
@@ -33,7 +38,13 @@ export const shoppingListQuery = {
 function insertItems(transaction, listId, items, firstCreatedAt) {
   return transaction.insert(
     'listItems',
-    items.map(({ id: _sourceId, ...item }, index) => ({ excludedProductIds: [], ...item, listId, checked: false, createdAt: firstCreatedAt + index })),
+    items.map(({ id: _sourceId, ...item }, index) => ({
+      excludedProductIds: [],
+      ...item,
+      listId,
+      checked: false,
+      createdAt: firstCreatedAt + index,
+    })),
   );
 }
 
@@ -50,11 +61,17 @@ export async function createListFromReceipt(store, receiptId, name) {
   const receipt = await store.get('receipts', receiptId);
   const purchases = await store.find('receiptItems', 'receiptId = ? ORDER BY lineIndex', [receiptId]);
   const nickname = (await store.get('storePreferences', receipt.storeId))?.nickname;
-  return createList(store, name || nickname || receipt.storeName, mergeItems([], purchases.map(createItemFromPurchase)));
+  return createList(
+    store,
+    name || nickname || receipt.storeName,
+    mergeItems([], purchases.map(createItemFromPurchase)),
+  );
 }
 
 export function renameList(store, listId, name) {
-  return store.write((transaction) => transaction.update('shoppingLists', listId, { name: normalizeName(name) }));
+  return store.write((transaction) =>
+    transaction.update('shoppingLists', listId, { name: normalizeName(name) }),
+  );
 }
 
 /** A reconciler removes the items once the deletion is final. */
@@ -70,7 +87,12 @@ export function addListItems(store, listId, newItems) {
       await transaction.update('listItems', id, { quantity, checked });
     }
     const firstCreatedAt = Math.max(store.getNowMs(), (currentItems.at(-1)?.createdAt ?? 0) + 1);
-    await insertItems(transaction, listId, changedItems.filter((item) => !item.id), firstCreatedAt);
+    await insertItems(
+      transaction,
+      listId,
+      changedItems.filter((item) => !item.id),
+      firstCreatedAt,
+    );
   });
 }
 

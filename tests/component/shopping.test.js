@@ -5,7 +5,17 @@ import { navigateTo, renderApp } from './renderApp.js';
 
 const ROWS = {
   shoppingLists: [{ id: 'list', name: 'Feira' }],
-  listItems: [{ id: 'item', listId: 'list', label: 'Tomate', quantity: 1.5, unit: 'kg', checked: false, excludedProductIds: [] }],
+  listItems: [
+    {
+      id: 'item',
+      listId: 'list',
+      label: 'Tomate',
+      quantity: 1.5,
+      unit: 'kg',
+      checked: false,
+      excludedProductIds: [],
+    },
+  ],
   ...createPurchaseRows([['LTE ITALAC INT 1L', 6]]),
 };
 
@@ -44,7 +54,10 @@ test('sharing opens the system share sheet with the list as text', async () => {
   fireEvent.press(screen.getByLabelText('List options'));
   fireEvent.press(screen.getByText('Share as text'));
   await waitFor(() => expect(screen.queryByText('Share as text')).toBeNull());
-  expect(share).toHaveBeenCalledWith({ title: 'Feira', message: 'Feira:\n\nFruit and vegetables:\n☐ 1,5 kg Tomate' });
+  expect(share).toHaveBeenCalledWith({
+    title: 'Feira',
+    message: 'Feira:\n\nFruit and vegetables:\n☐ 1,5 kg Tomate',
+  });
 });
 
 test('an expired plan cannot add items', async () => {

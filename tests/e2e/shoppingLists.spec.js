@@ -1,6 +1,11 @@
 import { createAccount } from '../../dev/accounts.js';
 import { firestore } from '../../dev/admin.js';
-import { contributeReceipt, createIsolatedOrigin, createList, createStore } from '../support/prices/fixtures.js';
+import {
+  contributeReceipt,
+  createIsolatedOrigin,
+  createList,
+  createStore,
+} from '../support/prices/fixtures.js';
 import { createPublishedReceipt, recordReceipt } from '../support/receiptCalls.js';
 import { captureScreen, expect, openTab, setOffline, test } from './fixtures.js';
 
@@ -67,7 +72,9 @@ test.describe('shopping lists', { tag: '@shopping' }, () => {
     await expect(page.getByRole('heading', { name: 'Hortifrúti' })).toBeVisible();
     await captureScreen(page, 'list-rejected-line');
     await expect
-      .poll(async () => (await readServerItems(account)).map(({ quantity, unit, label }) => `${quantity} ${unit} ${label}`))
+      .poll(async () =>
+        (await readServerItems(account)).map(({ quantity, unit, label }) => `${quantity} ${unit} ${label}`),
+      )
       .toEqual(['3 un Leite', '1.5 kg Tomate', '1 un Arroz 5kg', '1 un Ovos 6 un', '3 un Detergente']);
 
     await clickButton(page, 'Voltar');
@@ -77,7 +84,13 @@ test.describe('shopping lists', { tag: '@shopping' }, () => {
   });
 
   test('ticks and quantities survive an offline restart and then sync', async ({ openDevice }) => {
-    const items = ['Banana prata', 'Pão de forma', { label: 'Carne moída', quantity: 0.5, unit: 'kg' }, 'Leite', 'Manteiga'];
+    const items = [
+      'Banana prata',
+      'Pão de forma',
+      { label: 'Carne moída', quantity: 0.5, unit: 'kg' },
+      'Leite',
+      'Manteiga',
+    ];
     const { account, page } = await openExistingList(openDevice, 'visionary', items);
     await getItem(page, 'Banana prata').click();
     await expect(page.getByRole('heading', { name: 'No carrinho' })).toBeVisible();
@@ -98,11 +111,18 @@ test.describe('shopping lists', { tag: '@shopping' }, () => {
     await expect(page.getByTestId('shopping-list-card')).toContainText('2 de 5 no carrinho');
 
     await setOffline(page, false);
-    await expect.poll(() => readServerItems(account)).toMatchObject([{ checked: true }, { checked: true }, { quantity: 1.75 }, {}, {}]);
+    await expect
+      .poll(() => readServerItems(account))
+      .toMatchObject([{ checked: true }, { checked: true }, { quantity: 1.75 }, {}, {}]);
   });
 
   test('a list is renamed, shared, duplicated and deleted with Undo', async ({ openDevice }) => {
-    const { page } = await openExistingList(openDevice, 'strategist', [{ label: 'Leite', quantity: 2 }, 'Café'], { permissions: ['clipboard-read', 'clipboard-write'] });
+    const { page } = await openExistingList(
+      openDevice,
+      'strategist',
+      [{ label: 'Leite', quantity: 2 }, 'Café'],
+      { permissions: ['clipboard-read', 'clipboard-write'] },
+    );
     await getItem(page, 'Café').click();
     await clickButton(page, 'Opções da lista');
     await expect(page.getByText('Desmarcar todos')).toBeVisible();
@@ -112,7 +132,9 @@ test.describe('shopping lists', { tag: '@shopping' }, () => {
     await clickButton(page, 'Salvar');
     await chooseOption(page, 'Compartilhar como texto');
     await expect(page.getByText('Lista copiada')).toBeVisible();
-    expect(await page.evaluate(() => navigator.clipboard.readText())).toBe('<b>Praia</b>:\n\nFrios, laticínios e ovos:\n☐ 2 × Leite\n\nNo carrinho:\n☑ Café');
+    expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(
+      '<b>Praia</b>:\n\nFrios, laticínios e ovos:\n☐ 2 × Leite\n\nNo carrinho:\n☑ Café',
+    );
 
     await chooseOption(page, 'Duplicar');
     await expect(page.getByRole('heading', { name: 'Cópia de <b>Praia</b>' })).toBeVisible();
@@ -130,7 +152,9 @@ test.describe('shopping lists', { tag: '@shopping' }, () => {
     await captureScreen(page, 'shopping');
   });
 
-  test('past purchases fill a list and are priced at a store that spells them differently', async ({ openDevice }) => {
+  test('past purchases fill a list and are priced at a store that spells them differently', async ({
+    openDevice,
+  }) => {
     const account = await createAccount({ plan: 'visionary' });
     await recordReceipt(account, await createPublishedReceipt({ items: PURCHASES }));
     const origin = createIsolatedOrigin();
@@ -173,8 +197,13 @@ test.describe('shopping lists', { tag: '@shopping' }, () => {
     await expect(page.getByRole('checkbox')).toHaveCount(3);
   });
 
-  test('after a downgrade a list stays readable and creating shows the upgrade card', async ({ openDevice }) => {
-    const items = ['Leite', 'Amaciante concentrado de roupas com perfume de lavanda, o do frasco azul grande'];
+  test('after a downgrade a list stays readable and creating shows the upgrade card', async ({
+    openDevice,
+  }) => {
+    const items = [
+      'Leite',
+      'Amaciante concentrado de roupas com perfume de lavanda, o do frasco azul grande',
+    ];
     const { account, page } = await openExistingList(openDevice, 'explorer', items, { colorScheme: 'dark' });
     await getItem(page, 'Leite').click();
     await expect.poll(() => readServerItems(account)).toMatchObject([{ checked: true }, { checked: false }]);

@@ -4,10 +4,32 @@ import { cleanProductName } from '@sobrou/domain/products/cleanName';
 export function createPurchaseRows(...receipts) {
   const getDate = (index) => `2027-01-0${index + 1}`;
   return {
-    receipts: receipts.map((lines, index) => ({ id: `receipt-${index}`, storeId: 'store', storeName: 'Mercado Ipê', date: getDate(index), itemCount: lines.length })),
-    transactions: receipts.map((_, index) => ({ type: 'expense', amountCents: 100, categoryId: 'groceries', note: '', isOpeningBalance: false, date: getDate(index), receiptId: `receipt-${index}` })),
+    receipts: receipts.map((lines, index) => ({
+      id: `receipt-${index}`,
+      storeId: 'store',
+      storeName: 'Mercado Ipê',
+      date: getDate(index),
+      itemCount: lines.length,
+    })),
+    transactions: receipts.map((_, index) => ({
+      type: 'expense',
+      amountCents: 100,
+      categoryId: 'groceries',
+      note: '',
+      isOpeningBalance: false,
+      date: getDate(index),
+      receiptId: `receipt-${index}`,
+    })),
     receiptItems: receipts.flatMap((lines, index) =>
-      lines.map(([rawName, quantity = 1, unit = 'UN'], lineIndex) => ({ receiptId: `receipt-${index}`, lineIndex, rawName, cleanName: cleanProductName(rawName), productId: rawName, quantity, unit })),
+      lines.map(([rawName, quantity = 1, unit = 'UN'], lineIndex) => ({
+        receiptId: `receipt-${index}`,
+        lineIndex,
+        rawName,
+        cleanName: cleanProductName(rawName),
+        productId: rawName,
+        quantity,
+        unit,
+      })),
     ),
   };
 }

@@ -4,7 +4,11 @@ import { normalizeSaleUnit } from '../products/identity.js';
 import { roundToThousandths } from '../products/measures.js';
 import { foldText } from '../text.js';
 
-const { label: LABEL_FIELD, quantity: QUANTITY_FIELD, productRawName: RAW_NAME_FIELD } = COLLECTIONS.listItems.fields;
+const {
+  label: LABEL_FIELD,
+  quantity: QUANTITY_FIELD,
+  productRawName: RAW_NAME_FIELD,
+} = COLLECTIONS.listItems.fields;
 const TRAILING_SALE_UNIT_PATTERN = /(\D)(?: (?:kg|un))+$/;
 const STEP_BY_UNIT = { un: 1, kg: 0.25, l: 0.5 };
 
@@ -14,7 +18,10 @@ export const LIST_UNITS = COLLECTIONS.listItems.fields.unit.values;
 
 /** Cuts `text` to `maxLength` code units without splitting a surrogate pair. */
 export function truncateText(text, maxLength) {
-  return text.slice(0, maxLength).replace(/[\ud800-\udbff]$/, '').trim();
+  return text
+    .slice(0, maxLength)
+    .replace(/[\ud800-\udbff]$/, '')
+    .trim();
 }
 
 function clampQuantity(quantity) {
@@ -63,7 +70,10 @@ export function groupByAisle(items) {
 /** Formats a list for sharing, as text that `parseListText` reads back. */
 export function formatListText({ name, items }, getSectionTitle) {
   const sectionTexts = groupByAisle(items).map((section) =>
-    [`${getSectionTitle(section.name)}:`, ...section.items.map((item) => `${item.checked ? '☑' : '☐'} ${formatItemLine(item)}`)].join('\n'),
+    [
+      `${getSectionTitle(section.name)}:`,
+      ...section.items.map((item) => `${item.checked ? '☑' : '☐'} ${formatItemLine(item)}`),
+    ].join('\n'),
   );
   return [`${name}:`, ...sectionTexts].join('\n\n');
 }

@@ -1,6 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { createItemFromPurchase, formatListText, parseQuantity, stepQuantity, truncateText } from './listItems.js';
+import {
+  createItemFromPurchase,
+  formatListText,
+  parseQuantity,
+  stepQuantity,
+  truncateText,
+} from './listItems.js';
 import { parseListText } from './listText.js';
 
 test('shared text pastes back as the same items, in aisle order', () => {
@@ -12,13 +18,17 @@ test('shared text pastes back as the same items, in aisle order', () => {
     { label: 'Arroz 5kg', quantity: 1, unit: 'un' },
     { label: 'Coca-Cola 1,5 L', quantity: 3, unit: 'un' },
   ];
-  const text = formatListText({ name: 'Feira', items: [{ ...items[5], checked: true }, ...items.slice(0, 5)] }, String);
+  const text = formatListText(
+    { name: 'Feira', items: [{ ...items[5], checked: true }, ...items.slice(0, 5)] },
+    String,
+  );
   assert.deepEqual(parseListText(text), { items, rejectedLines: [] });
 });
 
 test('parses a quantity with either separator', () => {
   assert.deepEqual([' 2 ', '1,5', '0.25', ',5'].map(parseQuantity), [2, 1.5, 0.25, 0.5]);
-  for (const text of ['', ',', '0', '-1', '1e3', '10000', '0,0001', '1,2,3']) assert.equal(parseQuantity(text), null, text);
+  for (const text of ['', ',', '0', '-1', '1e3', '10000', '0,0001', '1,2,3'])
+    assert.equal(parseQuantity(text), null, text);
 });
 
 test('steps to the next multiple and stops above zero', () => {
@@ -30,8 +40,13 @@ test('steps to the next multiple and stops above zero', () => {
 });
 
 test('a purchase loses the sale unit in its name and keeps its size', () => {
-  const getLabel = (cleanName) => createItemFromPurchase({ cleanName, rawName: 'X', quantity: 1, unit: 'UN' }).label;
-  assert.deepEqual(['Cebola kg kg', 'Arroz 5 kg un', 'Ovos 12 un'].map(getLabel), ['Cebola', 'Arroz 5 kg', 'Ovos 12 un']);
+  const getLabel = (cleanName) =>
+    createItemFromPurchase({ cleanName, rawName: 'X', quantity: 1, unit: 'UN' }).label;
+  assert.deepEqual(['Cebola kg kg', 'Arroz 5 kg un', 'Ovos 12 un'].map(getLabel), [
+    'Cebola',
+    'Arroz 5 kg',
+    'Ovos 12 un',
+  ]);
 });
 
 test('truncation does not split an emoji', () => assert.equal(truncateText('ab🍌', 3), 'ab'));

@@ -1,7 +1,16 @@
 import { COLLECTIONS } from '../collections.js';
 import { collapseWhitespace, foldText } from '../text.js';
 import { parseProductAttributes } from '../products/attributes.js';
-import { findMeasureUnit, NUMBER_SOURCE, parseDecimal, roundToThousandths, UNIT_SOURCE } from '../products/measures.js';
+import { toSingular } from '../products/inflection.js';
+import { CONTAINER_WORDS } from '../products/lexicon/commonWords.js';
+import { PIECE_GRAMS } from '../products/lexicon/typicalSizes.js';
+import {
+  findMeasureUnit,
+  NUMBER_SOURCE,
+  parseDecimal,
+  roundToThousandths,
+  UNIT_SOURCE,
+} from '../products/measures.js';
 import { getTypeDefinition } from '../products/productType.js';
 
 const { label: LABEL_FIELD, quantity: QUANTITY_FIELD } = COLLECTIONS.listItems.fields;
@@ -48,6 +57,21 @@ const NUMBERED_WORD_PATTERN = / (?:tipo|tp|n[º°.]?|n[uú]mero|mach|[oô]mega|c
 
 const findType = (label) => getTypeDefinition(parseProductAttributes(label).type) ?? {};
 
+/**
+ * A quantity counts packs or kilograms, so a number of pieces goes into the label: `12 ovos` is not twelve
+ * trays, and `6 bananas` gets an estimated mass instead of 6 kg.
+ */
+function createPieceLine(label, pieceCount, countsPacks) {
+  const { type, size } = parseProductAttributes(label);
+  const leadingWord = toSingular(foldText(label).split(' ')[0]);
+  if (size || (CONTAINER_WORDS.has(leadingWord) && leadingWord !== 'cabeca')) return null;
+  const countedLabel = `${label} ${pieceCount} un`;
+  if (PIECE_GRAMS[type] && Number.isInteger(pieceCount))
+    return { label: countedLabel, quantity: (pieceCount * PIECE_GRAMS[type]) / 1000, unit: 'kg' };
+  const countsPieces = findType(label).isCountedByPiece && !countsPacks && pieceCount > 1;
+  return countsPieces ? { label: countedLabel, quantity: 1, unit: 'un' } : null;
+}
+
 function createLine(label, amountText, { unitSpelling = 'un', hasHalf = false, countsPacks = false } = {}) {
   const unit = findMeasureUnit(unitSpelling);
   if (!unit.baseUnit) return null;
@@ -55,17 +79,7 @@ function createLine(label, amountText, { unitSpelling = 'un', hasHalf = false, c
   const amount = (value + (hasHalf ? 0.5 : 0)) * unit.factor;
   if (unit.baseUnit !== 'un')
     return { label, quantity: amount / 1000, unit: LIST_UNIT_BY_BASE_UNIT[unit.baseUnit] };
-  // A quantity counts packs, so a number of eggs goes into the label: `12 ovos` is not twelve trays.
-  const { firstWord, size } = parseProductAttributes(label);
-  const countsPieces =
-    !countsPacks &&
-    findType(label).isCountedByPiece &&
-    !size &&
-    amount > 1 &&
-    foldText(label).startsWith(firstWord);
-  return countsPieces
-    ? { label: `${label} ${amount} un`, quantity: 1, unit: 'un' }
-    : { label, quantity: amount, unit: 'un' };
+  return createPieceLine(label, amount, countsPacks) ?? { label, quantity: amount, unit: 'un' };
 }
 
 function readLeadingQuantity(text) {

@@ -4,6 +4,9 @@ const PLURAL_ENDINGS = [
   [/[oa]es$/, 'ao'],
   [/([aeo])is$/, '$1l'],
   [/ns$/, 'm'],
+  // `franceses` gets the stem of `frances`.
+  [/eses$/, 'e'],
+  [/^paezinhos$/, 'paozinho'],
   [/([aeiou][rz])es$/, '$1'],
   [/(...)s$/, '$1'],
 ];

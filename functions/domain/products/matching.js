@@ -1,4 +1,5 @@
 import { parseProductAttributes } from './attributes.js';
+import { PIECE_GRAMS, STANDARD_PACK_AMOUNTS } from './lexicon/typicalSizes.js';
 import { memoizeByText } from './memoize.js';
 import { getTypeDefinition } from './productType.js';
 
@@ -30,11 +31,12 @@ function listProductKeys({ type, isTypeImplied, brands, firstWord, tokens }) {
 function hasMatchingSize(item, product) {
   if (!item.size) return true;
   const type = getTypeDefinition(product.type);
-  // A number of eggs or a mass of loose goods is an amount to buy, not a pack size.
-  if (item.size.unit === 'un' && type?.isCountedByPiece) return true;
+  // A number of pieces or a mass of loose goods is an amount to buy, not a pack size.
+  if (item.size.unit === 'un' && (type?.isCountedByPiece || PIECE_GRAMS[product.type])) return true;
   if (!product.size) {
     if (item.size.unit === 'g' && type?.isWeighed) return true;
-    return product.truncatedSize !== null && String(item.size.amount).startsWith(product.truncatedSize);
+    if (product.truncatedSize) return String(item.size.amount).startsWith(product.truncatedSize);
+    return item.size.amount === STANDARD_PACK_AMOUNTS[product.type];
   }
   const { amount, unit } = product.size;
   return unit === item.size.unit && [amount, amount / product.packCount].includes(item.size.amount);
