@@ -20,6 +20,7 @@ export const STACK_ROUTES = {
   // Dreams
 
   // Shopping lists
+  ShoppingList: () => require('../screens/ShoppingListScreen.js').default,
 
   // Price comparison
 

@@ -5,4 +5,5 @@ export { default as common } from './common.js';
 export { default as errors } from './errors.js';
 export { default as location } from './location.js';
 export { default as receipts } from './receipts.js';
+export { default as shopping } from './shopping.js';
 export { default as sync } from './sync.js';

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Share } from 'react-native';
 import { createPurchaseRows } from '../support/shoppingRows.js';
 import { navigateTo, renderApp } from './renderApp.js';
@@ -52,8 +52,8 @@ test('sharing opens the system share sheet with the list as text', async () => {
   const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: Share.sharedAction });
   await openList();
   fireEvent.press(screen.getByLabelText('List options'));
-  fireEvent.press(screen.getByText('Share as text'));
-  await waitFor(() => expect(screen.queryByText('Share as text')).toBeNull());
+  await act(async () => fireEvent.press(screen.getByText('Share as text')));
+  expect(screen.queryByText('Share as text')).toBeNull();
   expect(share).toHaveBeenCalledWith({
     title: 'Feira',
     message: 'Feira:\n\nFruit and vegetables:\n☐ 1,5 kg Tomate',
