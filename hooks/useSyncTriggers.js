@@ -2,19 +2,14 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { useSession } from '../contexts/SessionContext.js';
 import { useForegroundEffect } from './useForegroundEffect.js';
-import { useIsOnline } from './useIsOnline.js';
 
 // A cycle with nothing new costs one document read.
 const POLL_INTERVAL_MS = 60_000;
 
-/** Synchronizes on reconnection, on returning to the app, and periodically while it is in the foreground. */
+/** Synchronizes on returning to the app, and periodically while it is in the foreground. */
 export function useSyncTriggers() {
   const { syncEngine } = useSession();
-  const isOnline = useIsOnline();
 
-  useEffect(() => {
-    syncEngine.setOnline(isOnline);
-  }, [syncEngine, isOnline]);
   useForegroundEffect(() => syncEngine.synchronize());
   useEffect(() => {
     const timerId = setInterval(() => {

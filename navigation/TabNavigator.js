@@ -1,10 +1,11 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import { TAB_ROUTES } from './routes.js';
 import { TabBar } from './TabBar.js';
 
 // Already the default on phones. On web it takes inactive tabs out of the layout and the focus order.
-enableScreens();
+if (Platform.OS === 'web') enableScreens();
 
 const Tab = createBottomTabNavigator();
 

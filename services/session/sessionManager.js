@@ -18,6 +18,9 @@ export function createSessionManager({
   const { getState, setState, subscribe } = createObservable({ status: 'restoring' });
   let backendPromise = null;
 
+  const reportConnectivity = () => getState().syncEngine?.setOnline(connectivity.getState());
+  connectivity.subscribe(reportConnectivity);
+
   function loadBackend() {
     backendPromise ??= createBackend().catch((error) => {
       backendPromise = null;
@@ -36,6 +39,7 @@ export function createSessionManager({
       syncEngine.setOnline(connectivity.getState());
       await syncEngine.start();
       setState({ status: 'signedIn', account, store, syncEngine, callFunction });
+      reportConnectivity();
     } catch (error) {
       setState({ status: 'storageFailed', error });
     }

@@ -1,6 +1,6 @@
 import { listDefaultCategories } from '@sobrou/domain/categories';
 import { addCalendarMonths, getMonthKey, toLocalDate, toSaoPauloDate } from '@sobrou/domain/dates';
-import { act, render, screen } from '@testing-library/react-native';
+import { act, configure, render, screen } from '@testing-library/react-native';
 import { createApp } from '../../App.js';
 import { navigationRef } from '../../navigation/RootNavigator.js';
 import { createDeviceSettings } from '../../services/deviceSettings.js';
@@ -9,6 +9,9 @@ import { createObservable } from '../../utils/createObservable.js';
 import { createTestStore, writeServerRows } from '../support/createTestStore.js';
 
 export const TEST_ACCOUNT = { uid: 'test-uid', email: 'ana@sobrou.test', providerIds: ['password'] };
+
+// A screen's modules are transformed when it first renders, which takes long on a cold cache.
+configure({ asyncUtilTimeout: 30_000 });
 
 const connectivities = [];
 
