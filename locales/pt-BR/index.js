@@ -1,9 +1,12 @@
 export { default as appearance } from './appearance.js';
 export { default as auth } from './auth.js';
 export { default as calendar } from './calendar.js';
+export { default as categories } from './categories.js';
 export { default as common } from './common.js';
 export { default as errors } from './errors.js';
+export { default as home } from './home.js';
 export { default as location } from './location.js';
 export { default as receipts } from './receipts.js';
 export { default as shopping } from './shopping.js';
 export { default as sync } from './sync.js';
+export { default as transactions } from './transactions.js';

@@ -1,0 +1,76 @@
+import { FALLBACK_CATEGORY_IDS, listDefaultCategories } from '@sobrou/domain/categories';
+import { getMonthKey, shiftMonthKey } from '@sobrou/domain/dates';
+import { collapseWhitespace } from '@sobrou/domain/text';
+
+const FREQUENCY_MONTH_COUNT = 3;
+const DEFAULT_CATEGORY_IDS = listDefaultCategories().map(({ id }) => id);
+
+/** Joins the category of the rows of `alias`, or "Other" until an entry of a deleted one has been moved. */
+export function buildCategoryJoin(alias) {
+  return `LEFT JOIN categories AS category ON category.id = coalesce(
+    (SELECT id FROM categories WHERE id = ${alias}.categoryId),
+    iif(${alias}.type = 'income', '${FALLBACK_CATEGORY_IDS.income}', '${FALLBACK_CATEGORY_IDS.expense}'))`;
+}
+
+export const isFallbackCategory = ({ id, kind }) => id === FALLBACK_CATEGORY_IDS[kind];
+
+const compareByName = (first, second) =>
+  isFallbackCategory(first) - isFallbackCategory(second) || first.name.localeCompare(second.name);
+
+/** Every category with its `entryCount`, by name, with "Other" last. */
+export const categoriesQuery = {
+  tables: ['categories', 'monthlyTotals'],
+  async run(store) {
+    const categories = await store.query(
+      `SELECT categories.*, coalesce(usage.entryCount, 0) AS entryCount FROM categories
+       LEFT JOIN (SELECT categoryId, sum(entryCount) AS entryCount FROM monthlyTotals
+                  WHERE NOT isOpeningBalance GROUP BY categoryId) AS usage ON usage.categoryId = id`,
+    );
+    return categories.sort(compareByName);
+  },
+};
+
+/** Every category, the most used in recent months first; ties put the user's own before the defaults. */
+export const frequentCategoriesQuery = {
+  tables: ['categories'],
+  async run(store, { today }) {
+    const monthKey = getMonthKey(today);
+    const categories = await store.query(
+      `SELECT *, (SELECT total(entryCount) FROM monthlyTotals WHERE monthKey BETWEEN ? AND ?
+                  AND categoryId = categories.id AND NOT isOpeningBalance) AS entryCount
+       FROM categories`,
+      [shiftMonthKey(monthKey, -FREQUENCY_MONTH_COUNT), monthKey],
+    );
+    return categories.sort(
+      (first, second) =>
+        second.entryCount - first.entryCount ||
+        DEFAULT_CATEGORY_IDS.indexOf(first.id) - DEFAULT_CATEGORY_IDS.indexOf(second.id) ||
+        compareByName(first, second),
+    );
+  },
+};
+
+/** Updates the category `id`, or creates one when `id` is undefined. Returns its id. */
+export function saveCategory(store, { id, name, kind, color, icon }) {
+  const fields = { name: collapseWhitespace(name), kind, color, icon };
+  return store.write(async (transaction) => {
+    if (!id) return transaction.insert('categories', fields);
+    await transaction.update('categories', id, fields);
+    return id;
+  });
+}
+
+/** Deletes `category` and moves its entries and recurrence rules to "Other". */
+export function deleteCategory(store, category) {
+  return store.write(async (transaction) => {
+    if (isFallbackCategory(category)) throw new Error(`Cannot delete the fallback category ${category.id}`);
+    for (const collection of ['transactions', 'recurrenceRules']) {
+      const rows = await transaction.query(`SELECT id FROM ${collection} WHERE categoryId = ?`, [
+        category.id,
+      ]);
+      const ids = rows.map(({ id }) => id);
+      await transaction.update(collection, ids, { categoryId: FALLBACK_CATEGORY_IDS[category.kind] });
+    }
+    await transaction.remove('categories', category.id);
+  });
+}

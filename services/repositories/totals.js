@@ -1,0 +1,52 @@
+// Sums read `monthlyTotals` and at most one month of entries, so their cost does not follow the history.
+import { buildCategoryJoin } from './categories.js';
+
+/**
+ * A subquery with the columns of `monthlyTotals` that sums to the entries dated up to parameter `?1`
+ * (today): whole months, and a negative row for each upcoming entry of the current one.
+ */
+export const SETTLED_TOTALS_SQL = `(
+  SELECT monthKey, type, categoryId, isOpeningBalance, amountCents, entryCount FROM monthlyTotals
+  WHERE monthKey <= substr(?1, 1, 7)
+  UNION ALL
+  SELECT substr(?1, 1, 7), type, categoryId, isOpeningBalance, -amountCents, -1 FROM transactions
+  WHERE date > ?1 AND date <= substr(?1, 1, 7) || '-31')`;
+
+const SIGNED_SUM_SQL = `total(iif(type = 'income', amountCents, -amountCents))`;
+const CURRENT_MONTH_CONDITION = 'monthKey = substr(?1, 1, 7) AND NOT isOpeningBalance';
+
+/** The balance and the month's figures as of `today`. */
+export const balanceSummaryQuery = {
+  tables: ['monthlyTotals', 'investments', 'profile'],
+  async run(store, { today }) {
+    const { assetsCents, hasOpeningBalance, ...summary } = await store.queryFirst(
+      `SELECT ${SIGNED_SUM_SQL} AS balanceCents,
+         total(amountCents) FILTER (WHERE type = 'income' AND ${CURRENT_MONTH_CONDITION}) AS incomeCents,
+         total(amountCents) FILTER (WHERE type = 'expense' AND ${CURRENT_MONTH_CONDITION}) AS expenseCents,
+         max(isOpeningBalance) AS hasOpeningBalance,
+         (SELECT ${SIGNED_SUM_SQL} FROM monthlyTotals WHERE monthKey <= substr(?1, 1, 7)) AS projectedCents,
+         (SELECT total(currentValueCents) FROM investments)
+           + (SELECT total(availableCapitalCents) FROM profile) AS assetsCents
+       FROM ${SETTLED_TOTALS_SQL}`,
+      [today],
+    );
+    return {
+      ...summary,
+      hasOpeningBalance: Boolean(hasOpeningBalance),
+      netWorthCents: summary.balanceCents + assetsCents,
+    };
+  },
+};
+
+/** Expenses up to `today` in an inclusive month range: `{ id, name, color, icon, amountCents }`, largest first. */
+export const categoryTotalsQuery = {
+  tables: ['monthlyTotals', 'categories'],
+  run: (store, { startMonthKey, endMonthKey, today }) =>
+    store.query(
+      `SELECT category.id, category.name, category.color, category.icon, sum(amountCents) AS amountCents
+       FROM ${SETTLED_TOTALS_SQL} AS settled ${buildCategoryJoin('settled')}
+       WHERE monthKey BETWEEN ?2 AND ?3 AND type = 'expense' AND NOT isOpeningBalance
+       GROUP BY category.id HAVING sum(amountCents) > 0 ORDER BY sum(amountCents) DESC, category.name`,
+      [today, startMonthKey, endMonthKey],
+    ),
+};

@@ -1,0 +1,98 @@
+import { getMonthRange } from '@sobrou/domain/dates';
+import { parseAmountCents } from '@sobrou/domain/money';
+import { foldText } from '@sobrou/domain/text';
+import { buildCategoryJoin } from './categories.js';
+
+const ENTRY_TABLES = ['transactions', 'categories', 'receipts', 'storePreferences'];
+const NEWEST_FIRST = 'ORDER BY date DESC, createdAt DESC';
+const OLDEST_FIRST = 'ORDER BY date, createdAt';
+const FILTER_CONDITION = `(?1 IS NULL OR (type = ?1 AND NOT isOpeningBalance))
+  AND (?2 IS NULL OR (categoryId = ?2 AND NOT isOpeningBalance))`;
+
+/** Returns a query for the transactions that `clausesSql` selects, with their category and store name. */
+export function buildEntriesSql(clausesSql) {
+  return `SELECT entry.*, category.name AS categoryName, category.icon AS categoryIcon,
+      category.color AS categoryColor,
+      (SELECT coalesce(nickname, storeName) FROM receipts
+       LEFT JOIN storePreferences ON storePreferences.id = storeId
+       WHERE receipts.id = entry.receiptId) AS storeName
+    FROM transactions AS entry ${buildCategoryJoin('entry')} ${clausesSql}`;
+}
+
+const concatenateEntriesSql = (...clauses) =>
+  clauses.map((clausesSql) => `SELECT * FROM (${buildEntriesSql(clausesSql)})`).join(' UNION ALL ');
+
+/** The `limit` latest entries up to `today`, and the `limit` next ones. */
+export const nearestEntriesQuery = {
+  tables: ENTRY_TABLES,
+  async run(store, { today, limit }) {
+    const entries = await store.query(
+      concatenateEntriesSql(
+        `WHERE date <= ?1 ${NEWEST_FIRST} LIMIT ?2`,
+        `WHERE date > ?1 ${OLDEST_FIRST} LIMIT ?2`,
+      ),
+      [today, limit],
+    );
+    return {
+      recentEntries: entries.filter(({ date }) => date <= today),
+      upcomingEntries: entries.filter(({ date }) => date > today),
+    };
+  },
+};
+
+async function listMonth(store, { monthKey, type, categoryId, today, limit }) {
+  const { startDate, endDate } = getMonthRange(monthKey);
+  const monthCondition = `${FILTER_CONDITION} AND date BETWEEN ?3 AND ?4`;
+  const params = [type, categoryId, startDate, endDate];
+  const [entries, sums] = await Promise.all([
+    store.query(buildEntriesSql(`WHERE ${monthCondition} ${NEWEST_FIRST} LIMIT ?5`), [...params, limit]),
+    store.query(
+      `SELECT type, sum(amountCents) AS monthCents,
+         (SELECT total(amountCents) FROM transactions
+          WHERE ${FILTER_CONDITION} AND date BETWEEN max(?3, date(?5, '+1 day')) AND ?4
+            AND type = monthlyTotals.type AND NOT isOpeningBalance) AS upcomingCents
+       FROM monthlyTotals WHERE ${FILTER_CONDITION} AND monthKey = ?6 AND NOT isOpeningBalance GROUP BY type`,
+      [...params, today, monthKey],
+    ),
+  ]);
+  const getTotal = (entryType) => {
+    const { monthCents = 0, upcomingCents = 0 } = sums.find((sum) => sum.type === entryType) ?? {};
+    return { settledCents: monthCents - upcomingCents, upcomingCents };
+  };
+  return { entries, totals: { income: getTotal('income'), expense: getTotal('expense') } };
+}
+
+/** `text` and `cents` are the SQL parameters that hold one search term and its value as an amount. */
+function buildTermCondition(text, cents) {
+  return `(instr(entry.searchText, ${text}) OR amountCents = ${cents} OR (receiptId IS NOT NULL AND receiptId IN (
+    SELECT id FROM receipts WHERE instr(searchText, ${text}) OR totalCents = ${cents}
+      OR storeId IN (SELECT id FROM storePreferences WHERE instr(searchText, ${text}))
+    UNION ALL
+    SELECT receiptId FROM receiptItems WHERE instr(searchText, ${text}) OR lineTotalCents = ${cents})))`;
+}
+
+/** Entries that match every term of `searchText`: the past from the newest, then the upcoming ones. */
+async function searchEntries(store, { searchText, type, categoryId, today, limit }) {
+  const foldedText = foldText(searchText);
+  const terms = parseAmountCents(foldedText) ? [foldedText] : foldedText.replace(/r\$ /g, 'r$').split(' ');
+  const params = [type, categoryId, today, limit];
+  const bindParam = (value) => `?${params.push(value)}`;
+  const conditionSql = [
+    FILTER_CONDITION,
+    ...terms.map((term) => buildTermCondition(bindParam(term), bindParam(parseAmountCents(term)))),
+  ].join(' AND ');
+  const entriesSql = concatenateEntriesSql(
+    `WHERE date <= ?3 AND ${conditionSql} ${NEWEST_FIRST} LIMIT ?4`,
+    `WHERE date > ?3 AND ${conditionSql} ${OLDEST_FIRST} LIMIT ?4`,
+  );
+  return { entries: await store.query(`${entriesSql} LIMIT ?4`, params), totals: null };
+}
+
+/** The first `limit` entries of `monthKey` with its totals or, given a `searchText`, the matches of all months. */
+export const transactionListQuery = {
+  tables: [...ENTRY_TABLES, 'receiptItems'],
+  run(store, { type = null, categoryId = null, searchText = '', ...params }) {
+    const listEntries = searchText.trim() ? searchEntries : listMonth;
+    return listEntries(store, { type, categoryId, searchText, ...params });
+  },
+};
