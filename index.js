@@ -1,6 +1,7 @@
 import { registerRootComponent } from 'expo';
 import { createApp } from './App.js';
 import { getFirebaseOptions } from './config/environment.js';
+import { unavailableBilling } from './services/billing/unavailableBilling.js';
 import { createDeviceServices } from './services/createDeviceServices.js';
 
 const firebaseOptions = getFirebaseOptions();
@@ -8,6 +9,7 @@ const firebaseOptions = getFirebaseOptions();
 registerRootComponent(
   createApp({
     ...createDeviceServices(),
+    billing: unavailableBilling,
     createBackend: async () =>
       (await import('./services/firebase/createBackend.js')).createBackend(firebaseOptions),
   }),

@@ -1,3 +1,4 @@
+import { FUNCTIONS_REGION } from '@sobrou/domain/region';
 import { onCall } from 'firebase-functions/https';
 import { onSchedule } from 'firebase-functions/scheduler';
 import { createProfileCallable } from './accounts/createProfile.js';
@@ -25,7 +26,7 @@ export const CALLABLES = {
 };
 
 const DEFAULT_RUNTIME_OPTIONS = {
-  region: 'southamerica-east1',
+  region: FUNCTIONS_REGION,
   memory: '512MiB',
   timeoutSeconds: 60,
   concurrency: 20,

@@ -9,7 +9,7 @@ export function useSessionExpiry() {
   const hasSyncFailed = useSyncState('status') === 'failed';
 
   useEffect(() => {
-    if (accountStatus === 'deleted') sessionManager.signOut();
+    if (accountStatus === 'deleted') sessionManager.closeDeletedAccount();
   }, [accountStatus, sessionManager]);
 
   useEffect(() => {

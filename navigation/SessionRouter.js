@@ -24,7 +24,7 @@ export function SessionRouter() {
   return (
     <OfflineFrame>
       {session.status === 'signedOut' ? (
-        <WelcomeScreen isSessionExpired={session.reason === 'expired'} />
+        <WelcomeScreen signOutReason={session.reason} />
       ) : (
         <SessionContext value={session}>
           <AccountRouter />

@@ -1,3 +1,5 @@
+import { PurchaseMonitor } from '../components/plans/PurchaseMonitor.js';
+
 // Each screen is required on first use, which keeps it and its libraries off the start-up path.
 export const TAB_ROUTES = [
   { name: 'Home', icon: 'home', getComponent: () => require('../screens/HomeScreen.js').default },
@@ -29,7 +31,11 @@ export const STACK_ROUTES = {
   // Reports, investments and purchase history
 
   // Account
+  Plans: () => require('../screens/PlansScreen.js').default,
+  Privacy: () => require('../screens/PrivacyScreen.js').default,
+  DataCredits: () => require('../screens/DataCreditsScreen.js').default,
+  DeleteAccount: () => require('../screens/DeleteAccountScreen.js').default,
 };
 
 /** Components that render nothing and run background work while an account is open. */
-export const BACKGROUND_TASKS = [];
+export const BACKGROUND_TASKS = [PurchaseMonitor];

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { BrandScreen } from '../components/auth/BrandScreen.js';
+import { GoogleSignInButton } from '../components/auth/GoogleSignInButton.js';
 import { PasswordResetForm } from '../components/auth/PasswordResetForm.js';
 import { SignInForm } from '../components/auth/SignInForm.js';
 import { SignUpForm } from '../components/auth/SignUpForm.js';
@@ -10,7 +11,7 @@ import { useTranslation } from '../hooks/useTranslation.js';
 
 const FORM_COMPONENTS = { signIn: SignInForm, signUp: SignUpForm, passwordReset: PasswordResetForm };
 
-function WelcomeForm({ formName, email, isSessionExpired, onSwitchForm }) {
+function WelcomeForm({ formName, email, signOutReason, onSwitchForm }) {
   const { t } = useTranslation();
   const form = useForm({
     defaultValues: { email, password: '', newPassword: '', displayName: '', isAdult: false },
@@ -31,20 +32,22 @@ function WelcomeForm({ formName, email, isSessionExpired, onSwitchForm }) {
       subtitle={t(`auth.${formName}.subtitle`)}
       secondaryAction={switchButton}
     >
-      {isSessionExpired ? <Notice tone="warning" message={t('auth.sessionExpired')} /> : null}
+      {signOutReason === 'deleted' ? <Notice message={t('account.deletion.done')} /> : null}
+      {signOutReason === 'expired' ? <Notice tone="warning" message={t('auth.sessionExpired')} /> : null}
       <Form form={form} onForgotPassword={() => switchForm('passwordReset')} />
+      {formName === 'passwordReset' ? null : <GoogleSignInButton />}
     </BrandScreen>
   );
 }
 
-export default function WelcomeScreen({ isSessionExpired }) {
+export default function WelcomeScreen({ signOutReason }) {
   const [{ formName, email }, setSelection] = useState({ formName: 'signIn', email: '' });
   return (
     <WelcomeForm
       key={formName}
       formName={formName}
       email={email}
-      isSessionExpired={isSessionExpired}
+      signOutReason={signOutReason}
       onSwitchForm={setSelection}
     />
   );

@@ -11,6 +11,11 @@ export default {
   auth_wrong_password: 'Wrong e-mail or password.',
   auth_invalid_email: 'Check the e-mail, as in name@example.com.',
   auth_email_already_in_use: 'This e-mail already has an account. Sign in instead.',
+  auth_user_mismatch: 'Choose the same Google account that you use for Sobrou.',
+  auth_popup_blocked: 'The browser blocked Google’s window. Allow pop-ups and try again.',
+  auth_account_exists_with_different_credential:
+    'This e-mail already has an account. Sign in with its password.',
+  PLAY_SERVICES_NOT_AVAILABLE: 'Update Google Play services, or sign in with e-mail and password.',
   auth_weak_password: 'Choose a stronger password.',
   auth_too_many_requests: 'Too many attempts. Wait a few minutes.',
   auth_user_disabled: 'This account has been disabled.',

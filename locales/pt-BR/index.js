@@ -1,3 +1,4 @@
+export { default as account } from './account.js';
 export { default as appearance } from './appearance.js';
 export { default as auth } from './auth.js';
 export { default as calendar } from './calendar.js';
@@ -6,6 +7,7 @@ export { default as common } from './common.js';
 export { default as errors } from './errors.js';
 export { default as home } from './home.js';
 export { default as location } from './location.js';
+export { default as plans } from './plans.js';
 export { default as receipts } from './receipts.js';
 export { default as shopping } from './shopping.js';
 export { default as sync } from './sync.js';

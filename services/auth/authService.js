@@ -1,5 +1,7 @@
 import {
   createUserWithEmailAndPassword,
+  EmailAuthProvider,
+  reauthenticateWithCredential,
   sendPasswordResetEmail,
   signInWithEmailAndPassword,
   signOut,
@@ -9,8 +11,13 @@ function toAccount({ uid, email, displayName, providerData }) {
   return { uid, email, displayName, providerIds: providerData.map(({ providerId }) => providerId) };
 }
 
-/** Wraps Firebase Authentication. Each sign-in method resolves to a serializable account. */
-export function createAuthService(auth) {
+/** Wraps Firebase Authentication. Each sign-in method resolves to a serializable account, or null if cancelled. */
+export function createAuthService(auth, googleAuth) {
+  async function getCurrentUser() {
+    await auth.authStateReady();
+    return auth.currentUser;
+  }
+
   return {
     async signInWithPassword(email, password) {
       return toAccount((await signInWithEmailAndPassword(auth, email, password)).user);
@@ -18,6 +25,15 @@ export function createAuthService(auth) {
     async signUpWithPassword(email, password) {
       return toAccount((await createUserWithEmailAndPassword(auth, email, password)).user);
     },
+    async signInWithGoogle() {
+      const credential = await googleAuth.signIn(auth);
+      return credential && toAccount(credential.user);
+    },
+    async reauthenticateWithPassword(password) {
+      const user = await getCurrentUser();
+      return reauthenticateWithCredential(user, EmailAuthProvider.credential(user.email, password));
+    },
+    reauthenticateWithGoogle: async () => googleAuth.reauthenticate(await getCurrentUser()),
     async sendPasswordReset(email, language) {
       auth.languageCode = language;
       await sendPasswordResetEmail(auth, email).catch((error) => {
@@ -26,9 +42,6 @@ export function createAuthService(auth) {
       });
     },
     signOut: () => signOut(auth),
-    async getCurrentUid() {
-      await auth.authStateReady();
-      return auth.currentUser?.uid ?? null;
-    },
+    getCurrentUid: async () => (await getCurrentUser())?.uid ?? null,
   };
 }

@@ -6,13 +6,14 @@ import { getFirestore, setLogLevel } from 'firebase/firestore/lite';
 import { getFunctions, httpsCallable } from 'firebase/functions';
 import { authPersistence } from '../auth/authPersistence';
 import { createAuthService } from '../auth/authService.js';
+import { googleAuth as platformGoogleAuth } from '../auth/googleAuth';
 import { createFirestoreRemote } from '../sync/firestoreRemote.js';
 
 // Longer than the 20 s that `fetchReceipt` may wait for a portal, plus a cold start.
 const CALLABLE_TIMEOUT_MS = 35_000;
 
 /** `configureClients({ auth, firestore, functions })` runs before any request and may set their addresses. */
-export function createBackend(firebaseOptions, configureClients) {
+export function createBackend(firebaseOptions, { configureClients, googleAuth = platformGoogleAuth } = {}) {
   const app = initializeApp(firebaseOptions);
   const auth = initializeAuth(app, { persistence: authPersistence });
   const firestore = getFirestore(app);
@@ -27,7 +28,7 @@ export function createBackend(firebaseOptions, configureClients) {
   }
 
   return {
-    auth: createAuthService(auth),
+    auth: createAuthService(auth, googleAuth),
     callFunction,
     createRemote: (uid) => createFirestoreRemote({ firestore, uid, callFunction }),
   };

@@ -75,6 +75,7 @@ export function createSessionManager({
     /** `authenticate(authService)` resolves to the account. `newProfile` is the input of `createProfile`. */
     async signIn(authenticate, newProfile) {
       const account = await authenticate((await loadBackend()).auth);
+      if (!account) return;
       // After a failure here the account has no Profile, so the app asks for the 18+ confirmation again.
       if (newProfile) await callFunction('createProfile', newProfile).catch(() => {});
       await deviceSettings.update({ account });
@@ -83,6 +84,7 @@ export function createSessionManager({
 
     /** Signs out and erases the local database, including unsynced edits. */
     signOut: () => closeSession(),
+    closeDeletedAccount: () => closeSession({ reason: 'deleted' }),
 
     /** Ends a session that the server no longer accepts. Unsynced work is kept for the next sign-in. */
     async expireIfRevoked() {

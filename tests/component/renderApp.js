@@ -3,6 +3,7 @@ import { addCalendarMonths, getMonthKey, toLocalDate, toSaoPauloDate } from '@so
 import { act, configure, render, screen } from '@testing-library/react-native';
 import { createApp } from '../../App.js';
 import { navigationRef } from '../../navigation/RootNavigator.js';
+import { unavailableBilling } from '../../services/billing/unavailableBilling.js';
 import { createDeviceSettings } from '../../services/deviceSettings.js';
 import { INITIAL_SYNC_STATE, writeSyncState } from '../../services/sync/syncState.js';
 import { createObservable } from '../../utils/createObservable.js';
@@ -60,6 +61,7 @@ export async function renderApp({ account = TEST_ACCOUNT, profile, rows, backend
   const App = createApp({
     getNowMs: Date.now,
     connectivity,
+    billing: unavailableBilling,
     deviceLanguage: 'en',
     deviceSettings: createDeviceSettings({
       getItem: async () => JSON.stringify({ account }),

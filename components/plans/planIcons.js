@@ -1,0 +1,1 @@
+export const PLAN_ICONS = { explorer: 'compass', strategist: 'bulb', visionary: 'telescope' };
