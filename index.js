@@ -10,6 +10,7 @@ registerRootComponent(
   createApp({
     ...createDeviceServices(),
     billing: unavailableBilling,
+    getPortalView: () => require('./components/receipts/PortalWebView.js').PortalWebView,
     createBackend: async () =>
       (await import('./services/firebase/createBackend.js')).createBackend(firebaseOptions),
   }),

@@ -13,6 +13,7 @@ registerRootComponent(
     ...createDeviceServices(),
     billing,
     extraSettings: <DevPanel billingControls={controls} />,
+    getPortalView: () => require('./portalView.js').PortalView,
     createBackend: async () => (await import('./emulatorBackend.js')).createEmulatorBackend(),
   }),
 );

@@ -1,4 +1,5 @@
 import { PurchaseMonitor } from '../components/plans/PurchaseMonitor.js';
+import { PendingReceiptsTask } from '../components/receipts/PendingReceiptsTask.js';
 
 // Each screen is required on first use, which keeps it and its libraries off the start-up path.
 export const TAB_ROUTES = [
@@ -18,6 +19,10 @@ export const STACK_ROUTES = {
   // Income and expenses
 
   // Receipts
+  Scanner: () => require('../screens/ScannerScreen.js').default,
+  ReceiptPreview: () => require('../screens/ReceiptPreviewScreen.js').default,
+  ReceiptPortal: () => require('../screens/ReceiptPortalScreen.js').default,
+  Receipt: () => require('../screens/ReceiptScreen.js').default,
 
   // Dreams
 
@@ -38,4 +43,4 @@ export const STACK_ROUTES = {
 };
 
 /** Components that render nothing and run background work while an account is open. */
-export const BACKGROUND_TASKS = [PurchaseMonitor];
+export const BACKGROUND_TASKS = [PurchaseMonitor, PendingReceiptsTask];

@@ -5,6 +5,7 @@ const SHARED_COLORS = {
   onBrandTint: 'rgba(255, 255, 255, 0.16)',
   backdrop: 'rgba(0, 0, 0, 0.55)',
   camera: '#000000',
+  cameraOverlay: 'rgba(0, 0, 0, 0.7)',
   offline: '#f59e0b',
   onOffline: '#333333',
   coin: '#fee140',
