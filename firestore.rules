@@ -72,10 +72,10 @@ service cloud.firestore {
 
     function isRecurrenceRule(row) {
       return hasOnlyFields(row, ['type', 'amountCents', 'categoryId', 'note', 'createdAt', 'frequency',
-          'seriesId', 'startDate', 'endDate'])
+          'dayOfMonth', 'startDate', 'endDate'])
         && hasEntryFields(row)
         && row.frequency in ['weekly', 'monthly', 'yearly']
-        && isId(row.seriesId)
+        && isInteger(row.dayOfMonth, 1, 31)
         && isDate(row.startDate)
         && (row.endDate == null || isDate(row.endDate));
     }

@@ -1,5 +1,6 @@
 import { PurchaseMonitor } from '../components/plans/PurchaseMonitor.js';
 import { PendingReceiptsTask } from '../components/receipts/PendingReceiptsTask.js';
+import { OccurrenceGenerator } from '../components/transactions/OccurrenceGenerator.js';
 
 // Each screen is required on first use, which keeps it and its libraries off the start-up path.
 export const TAB_ROUTES = [
@@ -17,6 +18,8 @@ export const TAB_ROUTES = [
 /** The `getComponent` function of each pushed screen, by route name. */
 export const STACK_ROUTES = {
   // Income and expenses
+  TransactionEditor: () => require('../screens/TransactionEditorScreen.js').default,
+  Categories: () => require('../screens/CategoriesScreen.js').default,
 
   // Receipts
   Scanner: () => require('../screens/ScannerScreen.js').default,
@@ -43,4 +46,4 @@ export const STACK_ROUTES = {
 };
 
 /** Components that render nothing and run background work while an account is open. */
-export const BACKGROUND_TASKS = [PurchaseMonitor, PendingReceiptsTask];
+export const BACKGROUND_TASKS = [PurchaseMonitor, PendingReceiptsTask, OccurrenceGenerator];

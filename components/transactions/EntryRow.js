@@ -18,7 +18,7 @@ function describeEntry(entry, t) {
 }
 
 /** A row of `buildEntriesSql` that opens its editor. `dateLabel` is for lists without day headings. */
-export function EntryRow({ entry, dateLabel, style, testID = 'entry-row' }) {
+export function EntryRow({ entry, dateLabel, testID = 'entry-row' }) {
   const navigation = useNavigation();
   const { t } = useTranslation();
   const [title, ...details] = describeEntry(entry, t);
@@ -29,7 +29,6 @@ export function EntryRow({ entry, dateLabel, style, testID = 'entry-row' }) {
       title={title}
       subtitle={[dateLabel, ...details].filter(Boolean).join(' · ')}
       trailing={<Money cents={entry.amountCents} type={entry.type} />}
-      style={style}
       onPress={() => navigation.navigate('TransactionEditor', { transactionId: entry.id })}
       testID={testID}
     />

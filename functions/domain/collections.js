@@ -50,6 +50,7 @@ export const COLLECTIONS = {
     writer: 'owner',
     fields: { name: defineText(1, 30), kind: ENTRY_TYPE, color: COLOR, icon: ICON },
   },
+  // The id is the `seriesId` of the rule's occurrences.
   recurrenceRules: {
     writer: 'owner',
     fields: {
@@ -58,7 +59,8 @@ export const COLLECTIONS = {
       categoryId: ID,
       note: NOTE,
       frequency: defineEnum('weekly', 'monthly', 'yearly'),
-      seriesId: ID,
+      // The day on which a monthly or yearly rule falls; the month of `startDate` may lack it.
+      dayOfMonth: defineInteger(1, 31),
       startDate: DATE,
       endDate: makeNullable(DATE),
       createdAt: EPOCH_MS,

@@ -27,7 +27,8 @@ export default {
   recurring: 'Recurring',
   scanned: 'Receipt',
   upcoming: 'Upcoming',
-  upcomingAmount: 'Upcoming: %{amount}',
+  projectedAmount: 'Projected\n%{amount}',
+  result: 'Result',
   fields: {
     type: 'Type',
     amount: 'Amount',
@@ -73,9 +74,11 @@ export default {
     following: 'This and later entries',
     all: 'All entries',
   },
-  missing: {
-    title: 'This entry was deleted',
-    notice: 'This entry was deleted on another device.',
+  missing: 'This entry was deleted',
+  receiptLink: {
+    action: 'Link a receipt',
+    remove: 'Do not link this receipt',
+    hint: 'Once saved, the receipt stays linked to this expense.',
   },
   empty: {
     title: 'No entries yet',
@@ -114,7 +117,6 @@ export default {
   },
   export: {
     hint: 'CSV file for spreadsheets',
-    empty: 'There is nothing to export yet.',
     settled: 'Settled',
     transactions: {
       action: 'Export transactions',

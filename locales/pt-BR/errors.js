@@ -1,6 +1,8 @@
 export default {
   unexpected: 'Algo deu errado. Tente de novo.',
   network: 'Não conseguimos falar com o servidor. Confira sua conexão e tente de novo.',
+  entry_deleted: 'Este lançamento foi excluído em outro aparelho.',
+  export_empty: 'Ainda não há nada para exportar.',
   storage_locked: 'O Sobrou já está aberto em outra aba. Feche a outra aba e tente de novo.',
   invalid_total: 'Uma nota com total zero, ou acima de R$ 9.999.999,99, não pode virar despesa.',
   transaction_deleted: 'Essa despesa foi excluída. Confirme de novo para lançar outra.',

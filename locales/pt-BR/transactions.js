@@ -27,7 +27,8 @@ export default {
   recurring: 'Recorrente',
   scanned: 'Nota fiscal',
   upcoming: 'Previsto',
-  upcomingAmount: 'Previsto: %{amount}',
+  projectedAmount: 'Previsto\n%{amount}',
+  result: 'Resultado',
   fields: {
     type: 'Tipo',
     amount: 'Valor',
@@ -73,9 +74,11 @@ export default {
     following: 'Este e os próximos',
     all: 'Todos',
   },
-  missing: {
-    title: 'Este lançamento foi excluído',
-    notice: 'Este lançamento foi excluído em outro aparelho.',
+  missing: 'Este lançamento foi excluído',
+  receiptLink: {
+    action: 'Vincular nota fiscal',
+    remove: 'Não vincular esta nota',
+    hint: 'Depois de salvar, a nota fica ligada a esta despesa.',
   },
   empty: {
     title: 'Nenhum lançamento ainda',
@@ -114,7 +117,6 @@ export default {
   },
   export: {
     hint: 'Arquivo CSV para planilhas',
-    empty: 'Ainda não há nada para exportar.',
     settled: 'Realizado',
     transactions: {
       action: 'Exportar lançamentos',

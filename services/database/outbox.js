@@ -53,6 +53,14 @@ export function findPushableEntries(reader, whereSql, limit) {
   return findEntries(reader, `${PUSHABLE_CONDITION} AND ${whereSql} ORDER BY sequence LIMIT ?`, [limit]);
 }
 
+/** Moves a row's entry, if it has one, behind every other, so that they reach the server before it. */
+export function requeueEntry(transaction, collection, id) {
+  return transaction.execute(
+    'UPDATE outbox SET sequence = (SELECT max(sequence) + 1 FROM outbox) WHERE collection = ? AND id = ?',
+    [collection, id],
+  );
+}
+
 export function summarizeOutbox(reader) {
   return reader.queryFirst(
     `SELECT count(*) - count(refusal) AS pendingCount, count(refusal) AS refusedCount,

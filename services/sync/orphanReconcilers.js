@@ -29,6 +29,7 @@ const CATEGORY_REFERENCES = ['transactions', 'recurrenceRules'].map((collection)
 const CASCADING_REFERENCES = [
   { collection: 'dreamContributions', fieldName: 'dreamId', parentCollection: 'dreams' },
   { collection: 'listItems', fieldName: 'listId', parentCollection: 'shoppingLists' },
+  { collection: 'transactions', fieldName: 'recurrenceRuleId', parentCollection: 'recurrenceRules' },
 ];
 
 export async function moveEntriesOfDeletedCategories(transaction, { changedCollections }) {

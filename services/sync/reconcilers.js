@@ -1,3 +1,4 @@
+import { reconcileOccurrences } from '../repositories/occurrences.js';
 import { moveEntriesOfDeletedCategories, removeChildrenOfDeletedParents } from './orphanReconcilers.js';
 
 /**
@@ -5,4 +6,8 @@ import { moveEntriesOfDeletedCategories, removeChildrenOfDeletedParents } from '
  * complete pull and before each push. `changedCollections` is the Set of collections changed by a pull or
  * a local write since the last run, and holds all of them on the first run.
  */
-export const reconcilers = [moveEntriesOfDeletedCategories, removeChildrenOfDeletedParents];
+export const reconcilers = [
+  moveEntriesOfDeletedCategories,
+  removeChildrenOfDeletedParents,
+  reconcileOccurrences,
+];

@@ -95,7 +95,7 @@ for (const isDeletionFirst of [true, false]) {
     await addingDevice.insert('recurrenceRules', {
       ...income,
       frequency: 'yearly',
-      seriesId: 'series',
+      dayOfMonth: 5,
       startDate: date,
     });
     await addingDevice.insert('dreamContributions', { dreamId, amountCents: 10, date });

@@ -28,7 +28,7 @@ test('the largest push, over every writable collection, passes the rules in one 
   const rowsByCollection = {
     preferences: { value: '' },
     categories: { name: '🍞'.repeat(15), kind: 'expense', ...appearance },
-    recurrenceRules: { ...entryFields, frequency: 'yearly', seriesId: 'series', startDate: '2099-01-01' },
+    recurrenceRules: { ...entryFields, frequency: 'yearly', dayOfMonth: 1, startDate: '2099-01-01' },
     investments: { name: 'CDB', kind: 'fixed_income', currentValueCents: 0, valuationDate: date },
     dreams: { title: 'Praia', targetAmountCents: 1, startDate: date, targetDate: date, ...appearance },
     dreamContributions: { dreamId: 'dream', amountCents: -1, date },

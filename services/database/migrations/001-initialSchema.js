@@ -22,7 +22,7 @@ CREATE TABLE preferences (id TEXT PRIMARY KEY, value TEXT);
 CREATE TABLE categories (id TEXT PRIMARY KEY, name TEXT, kind TEXT, color TEXT, icon TEXT);
 CREATE TABLE recurrenceRules (
   id TEXT PRIMARY KEY, type TEXT, amountCents INTEGER, categoryId TEXT, note TEXT, frequency TEXT,
-  seriesId TEXT, startDate TEXT, endDate TEXT, createdAt INTEGER
+  dayOfMonth INTEGER, startDate TEXT, endDate TEXT, createdAt INTEGER
 );
 
 CREATE TABLE transactions (

@@ -1,0 +1,48 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useLiveQuery } from '../../hooks/useLiveQuery.js';
+import { useTranslation } from '../../hooks/useTranslation.js';
+import { openingBalanceIdQuery } from '../../services/repositories/openingBalance.js';
+import { ListRow, RowGroup } from '../cards/ListRow.js';
+import { Sheet } from '../modals/Sheet.js';
+import { ExportRow } from './ExportRow.js';
+import { OpeningBalanceSheet } from './OpeningBalanceSheet.js';
+
+export function OptionsSheet({ onClose }) {
+  const navigation = useNavigation();
+  const { t } = useTranslation();
+  const { data: openingBalanceId } = useLiveQuery(openingBalanceIdQuery);
+  const [isCreatingBalance, setIsCreatingBalance] = useState(false);
+
+  function openRoute(routeName, params) {
+    onClose();
+    navigation.navigate(routeName, params);
+  }
+
+  function openOpeningBalance() {
+    if (openingBalanceId) openRoute('TransactionEditor', { transactionId: openingBalanceId });
+    else setIsCreatingBalance(true);
+  }
+
+  return (
+    <Sheet title={t('transactions.options.title')} onClose={onClose}>
+      <RowGroup>
+        <ListRow
+          icon="pricetags"
+          title={t('categories.title')}
+          subtitle={t('transactions.options.categoriesHint')}
+          onPress={() => openRoute('Categories')}
+        />
+        <ListRow
+          icon="flag"
+          title={t('transactions.openingBalance.title')}
+          subtitle={t('transactions.options.openingBalanceHint')}
+          onPress={openOpeningBalance}
+        />
+        <ExportRow tableName="transactions" />
+        <ExportRow tableName="receiptItems" />
+      </RowGroup>
+      {isCreatingBalance ? <OpeningBalanceSheet onClose={onClose} /> : null}
+    </Sheet>
+  );
+}

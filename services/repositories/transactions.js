@@ -1,0 +1,92 @@
+import { addCalendarDays, addCalendarMonths, countDaysBetween } from '@sobrou/domain/dates';
+import { splitIntoInstallments } from '@sobrou/domain/transactions/installments';
+import {
+  buildRule,
+  getOccurrenceDate,
+  listOccurrences,
+  rescheduleRule,
+} from '@sobrou/domain/transactions/recurrence';
+import { getSeriesIndex, selectScope } from '@sobrou/domain/transactions/series';
+import { requeueEntry } from '../database/outbox.js';
+
+const listIds = (rows) => rows.map(({ id }) => id);
+
+/** Returns the entries that `schedule` makes of `entry`, and creates the rule of a recurring one. */
+async function expandSchedule(transaction, entry, { schedule, today }) {
+  if (!schedule) return [entry];
+  if (schedule.installmentCount) return splitIntoInstallments(entry, schedule);
+  const rule = buildRule(entry, schedule);
+  await transaction.insert('recurrenceRules', rule);
+  return listOccurrences(rule, today);
+}
+
+/** `schedule` is absent, `{ installmentCount, firstNumber? }`, or `{ frequency, endDate? }` with `today`. */
+export function createTransaction(store, fields, { schedule, today } = {}) {
+  const entry = { id: store.generateId(), createdAt: store.getNowMs(), note: '', ...fields };
+  return store.write(async (transaction) =>
+    transaction.insert('transactions', await expandSchedule(transaction, entry, { schedule, today })),
+  );
+}
+
+/** Returns the entries in `scope` and the rule that it covers, if any, after detaching the earlier entries. */
+async function prepareScope(transaction, entry, scope) {
+  if (scope === 'single' || !entry.seriesId) return { entries: [entry], rule: null };
+  const seriesEntries = await transaction.find('transactions', 'seriesId = ?', [entry.seriesId]);
+  const entries = selectScope(seriesEntries, entry, scope);
+  const earlierEntries = seriesEntries.filter((other) => other.recurrenceRuleId && !entries.includes(other));
+  await transaction.update('transactions', listIds(earlierEntries), { recurrenceRuleId: null });
+  // Another device must never see the changed rule while the earlier entries still follow it.
+  await requeueEntry(transaction, 'recurrenceRules', entry.seriesId);
+  return { entries, rule: await transaction.get('recurrenceRules', entry.seriesId) };
+}
+
+/** Returns the date of `other` once `entry` of the same series moves to `date`. `rule` is already moved. */
+function computeMovedDate(other, { entry, date, rule }) {
+  if (rule) return getOccurrenceDate(rule, getSeriesIndex(other));
+  if (entry.installmentNumber)
+    return addCalendarMonths(date, other.installmentNumber - entry.installmentNumber);
+  return addCalendarDays(other.date, countDaysBetween(entry.date, date));
+}
+
+async function updateSeries(transaction, entry, { date, ...patch }, scope) {
+  const { entries, rule: currentRule } = await prepareScope(transaction, entry, scope);
+  const rule = currentRule && date ? rescheduleRule(currentRule, getSeriesIndex(entry), date) : currentRule;
+  await transaction.update(
+    'transactions',
+    listIds(entries),
+    rule ? patch : { ...patch, recurrenceRuleId: null },
+  );
+  for (const other of date ? entries : []) {
+    await transaction.update('transactions', other.id, {
+      date: computeMovedDate(other, { entry, date, rule }),
+    });
+  }
+  if (rule) await transaction.update('recurrenceRules', rule.id, { ...rule, ...patch });
+}
+
+/** Applies `patch` to the entries in `scope`. A `schedule` turns an entry that has no series into one. */
+export function updateTransaction(store, id, patch, { scope = 'single', schedule, today } = {}) {
+  return store.write(async (transaction) => {
+    const entry = await transaction.get('transactions', id);
+    if (!entry) throw Object.assign(new Error(`Transaction ${id} does not exist`), { code: 'entry_deleted' });
+    if (entry.seriesId) return updateSeries(transaction, entry, patch, scope);
+    const [firstEntry, ...laterEntries] = await expandSchedule(
+      transaction,
+      { ...entry, ...patch },
+      { schedule, today },
+    );
+    await transaction.update('transactions', id, firstEntry);
+    return transaction.insert('transactions', laterEntries);
+  });
+}
+
+/** Deletes the entries in `scope`. A series ends by losing its rule, so that Undo has only rows to restore. */
+export function deleteTransaction(store, id, { scope = 'single', undoToken } = {}) {
+  return store.write(async (transaction) => {
+    const entry = await transaction.get('transactions', id);
+    if (!entry) return;
+    const { entries, rule } = await prepareScope(transaction, entry, scope);
+    await transaction.remove('transactions', listIds(entries), { undoToken });
+    if (rule) await transaction.remove('recurrenceRules', rule.id, { undoToken });
+  });
+}
