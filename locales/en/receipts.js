@@ -31,7 +31,6 @@ export default {
     noCodeInPhoto: 'We found no QR code in this photo',
     photoAdvice: 'Choose a sharp photo that shows the whole code.',
     saveFailed: 'We could not save this scan',
-    noScansLeft: 'You have no scans left. Choose a plan or a scan pack.',
   },
   camera: {
     undetermined: {

@@ -31,7 +31,6 @@ export default {
     noCodeInPhoto: 'Não achamos um QR Code nesta foto',
     photoAdvice: 'Escolha uma foto nítida, com o código inteiro.',
     saveFailed: 'Não conseguimos guardar esta nota',
-    noScansLeft: 'Você está sem leituras. Escolha um plano ou um pacote.',
   },
   camera: {
     undetermined: {
