@@ -1,3 +1,4 @@
+import { CelebrationMonitor } from '../components/dreams/CelebrationMonitor.js';
 import { PurchaseMonitor } from '../components/plans/PurchaseMonitor.js';
 import { PendingReceiptsTask } from '../components/receipts/PendingReceiptsTask.js';
 import { OccurrenceGenerator } from '../components/transactions/OccurrenceGenerator.js';
@@ -28,6 +29,7 @@ export const STACK_ROUTES = {
   Receipt: () => require('../screens/ReceiptScreen.js').default,
 
   // Dreams
+  Dream: () => require('../screens/DreamScreen.js').default,
 
   // Shopping lists
   ShoppingList: () => require('../screens/ShoppingListScreen.js').default,
@@ -45,5 +47,10 @@ export const STACK_ROUTES = {
   DeleteAccount: () => require('../screens/DeleteAccountScreen.js').default,
 };
 
-/** Components that render nothing and run background work while an account is open. */
-export const BACKGROUND_TASKS = [PurchaseMonitor, PendingReceiptsTask, OccurrenceGenerator];
+/** Components that run background work, above every screen, while an account is open. */
+export const BACKGROUND_TASKS = [
+  PurchaseMonitor,
+  PendingReceiptsTask,
+  OccurrenceGenerator,
+  CelebrationMonitor,
+];

@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { FloatingScanButton } from '../components/buttons/FloatingScanButton.js';
 import { QueryBoundary } from '../components/common/QueryBoundary.js';
 import { Screen } from '../components/common/Screen.js';
+import { HomeDreamsSection } from '../components/dreams/HomeDreamsSection.js';
 import { BalanceHeader } from '../components/home/BalanceHeader.js';
 import { MonthFigures } from '../components/home/MonthFigures.js';
 import { NearestEntries } from '../components/home/NearestEntries.js';
@@ -20,6 +21,7 @@ const DetailSections = memo(function DetailSections() {
   return (
     <>
       <NearestEntries />
+      <HomeDreamsSection />
       <SpendingCard />
     </>
   );

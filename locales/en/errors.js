@@ -8,6 +8,7 @@ export default {
   transaction_deleted: 'That expense was deleted. Confirm again to record a new one.',
   transaction_conflict: 'That expense was changed. Review the receipt and confirm again.',
   receipt_changed: 'The tax portal now shows another total. Review the receipt and confirm again.',
+  dream_overdrawn: 'Withdrawals would exceed what is saved. Correct a withdrawal first.',
   auth_invalid_credential: 'Wrong e-mail or password.',
   auth_user_not_found: 'Wrong e-mail or password.',
   auth_wrong_password: 'Wrong e-mail or password.',

@@ -4,6 +4,7 @@ export { default as auth } from './auth.js';
 export { default as calendar } from './calendar.js';
 export { default as categories } from './categories.js';
 export { default as common } from './common.js';
+export { default as dreams } from './dreams.js';
 export { default as errors } from './errors.js';
 export { default as home } from './home.js';
 export { default as location } from './location.js';

@@ -8,6 +8,7 @@ export default {
   transaction_deleted: 'Essa despesa foi excluída. Confirme de novo para lançar outra.',
   transaction_conflict: 'Essa despesa foi alterada. Confira a nota e confirme de novo.',
   receipt_changed: 'A Sefaz agora mostra outro total. Confira a nota e confirme de novo.',
+  dream_overdrawn: 'As retiradas ficariam maiores que o valor guardado. Corrija uma retirada antes.',
   auth_invalid_credential: 'E-mail ou senha incorretos.',
   auth_user_not_found: 'E-mail ou senha incorretos.',
   auth_wrong_password: 'E-mail ou senha incorretos.',

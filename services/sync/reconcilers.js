@@ -1,3 +1,4 @@
+import { queueMergedCelebrations } from '../repositories/dreamsCelebrations.js';
 import { reconcileOccurrences } from '../repositories/occurrences.js';
 import { moveEntriesOfDeletedCategories, removeChildrenOfDeletedParents } from './orphanReconcilers.js';
 
@@ -10,4 +11,5 @@ export const reconcilers = [
   moveEntriesOfDeletedCategories,
   removeChildrenOfDeletedParents,
   reconcileOccurrences,
+  queueMergedCelebrations,
 ];

@@ -1,0 +1,117 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { createTestStore, writeServerRows } from '../../tests/support/createTestStore.js';
+import { buildContribution, buildDream } from '../../tests/support/dreamRows.js';
+import { createDream, dreamDetailQuery, dreamListQuery, removeDream, updateDream } from './dreams.js';
+import { dequeueCelebration, nextCelebrationQuery } from './dreamsCelebrations.js';
+import { removeContribution, saveContribution } from './dreamsContributions.js';
+import { declineLeftoverOffer, emergencyFundQuery, leftoverOfferQuery } from './dreamsProposals.js';
+
+const today = '2027-03-15';
+
+async function createStore(rows) {
+  const store = await createTestStore();
+  await writeServerRows(store, { dreams: [buildDream({ startDate: '2027-01-01' })], ...rows });
+  return store;
+}
+
+const readDream = (store, dreamId = 'trip') =>
+  dreamDetailQuery.run(store, { dreamId, today, contributionLimit: 2 });
+const saveAmount = (store, amountCents, id) =>
+  saveContribution(store, { id, dreamId: 'trip', amountCents, date: today });
+const buildEntry = (type, date, amountCents, isOpeningBalance = false) => ({
+  type,
+  date,
+  amountCents,
+  isOpeningBalance,
+  categoryId: `other-${type}`,
+});
+
+test("the initial amount is saved, but is neither history nor this month's payment", async () => {
+  const store = await createStore();
+  await createDream(store, { ...buildDream({ id: 'car' }), initialAmountCents: 30_000 }, today);
+  const { savedCents, thisMonthCents, lastDepositCents, monthlyTotals } = await readDream(store, 'car');
+  assert.deepEqual([savedCents, thisMonthCents, lastDepositCents, monthlyTotals], [30_000, 0, null, []]);
+});
+
+test('no withdrawal, edit or deletion takes the savings below zero', async () => {
+  const deposit = buildContribution(500, { id: 'deposit' });
+  const store = await createStore({ dreamContributions: [deposit, buildContribution(-200)] });
+  await assert.rejects(saveAmount(store, -301), { code: 'dream_overdrawn' });
+  await assert.rejects(saveAmount(store, 199, 'deposit'), { code: 'dream_overdrawn' });
+  await assert.rejects(removeContribution(store, deposit, 'undo'), { code: 'dream_overdrawn' });
+  await saveAmount(store, -300);
+  assert.equal((await readDream(store)).netCents, 0);
+});
+
+test('an overdrawn Dream can be corrected in steps', async () => {
+  const store = await createStore({
+    dreamContributions: [
+      buildContribution(500),
+      buildContribution(-400),
+      buildContribution(-400, { id: 'second' }),
+    ],
+  });
+  await saveAmount(store, -300, 'second');
+  const { savedCents, overdrawnCents, hasMoreContributions } = await readDream(store);
+  assert.deepEqual([savedCents, overdrawnCents, hasMoreContributions], [0, 200, true]);
+});
+
+test('a target reached by lowering it is celebrated, once', async () => {
+  const store = await createStore({ dreamContributions: [buildContribution(500)] });
+  await updateDream(store, 'trip', { targetAmountCents: 500 }, today);
+  assert.equal((await nextCelebrationQuery.run(store)).id, 'trip');
+  await dequeueCelebration(store, 'trip');
+  await saveAmount(store, -100);
+  await saveAmount(store, 100);
+  assert.equal(await nextCelebrationQuery.run(store), null);
+});
+
+test('only a new target amount or date restarts the plan', async () => {
+  const store = await createStore();
+  await updateDream(store, 'trip', { title: 'Beach', targetDate: null }, today);
+  assert.equal((await readDream(store)).startDate, '2027-01-01');
+  await updateDream(store, 'trip', { targetDate: '2028-01-01' }, today);
+  assert.equal((await readDream(store)).startDate, today);
+});
+
+test('undoing the deletion of a Dream restores its savings', async () => {
+  const store = await createStore({ dreamContributions: [buildContribution(500)] });
+  await removeDream(store, 'trip', 'undo');
+  assert.deepEqual(await dreamListQuery.run(store, { today }), []);
+  await store.undoRemoval('undo');
+  assert.equal((await readDream(store)).savedCents, 500);
+});
+
+test('the emergency fund averages only complete months of expenses', async () => {
+  const transactions = [
+    buildEntry('expense', '2026-11-01', 900_000, true),
+    buildEntry('expense', '2026-12-28', 1000),
+    buildEntry('expense', '2027-01-20', 100_000),
+    buildEntry('expense', '2027-03-01', 7000),
+  ];
+  const store = await createStore({ transactions });
+  assert.equal(await emergencyFundQuery.run(store, { today }), null);
+  await writeServerRows(store, { transactions: buildEntry('expense', '2027-02-28', 200_000) });
+  assert.deepEqual(await emergencyFundQuery.run(store, { today }), {
+    averageCents: 150_000,
+    targetCents: 900_000,
+  });
+});
+
+test('each month with a leftover is offered until answered, without the opening balance', async () => {
+  const transactions = [
+    buildEntry('expense', '2027-01-10', 100),
+    buildEntry('income', '2027-02-01', 900_000, true),
+    buildEntry('income', '2027-02-05', 5000),
+    buildEntry('expense', '2027-02-28', 2000),
+    buildEntry('income', '2027-03-01', 700),
+  ];
+  const store = await createStore({ transactions });
+  const readOffer = (date) => leftoverOfferQuery.run(store, { today: date });
+  assert.equal(await readOffer('2027-02-15'), null);
+  assert.deepEqual(await readOffer(today), { monthKey: '2027-02', amountCents: 3000 });
+  await declineLeftoverOffer(store, '2027-02');
+  assert.equal(await readOffer(today), null);
+  assert.deepEqual(await readOffer('2027-04-01'), { monthKey: '2027-03', amountCents: 700 });
+});

@@ -1,0 +1,41 @@
+import { queueCelebrations } from './dreamsCelebrations.js';
+
+async function readNetCents(transaction, dreamId) {
+  const record = await transaction.queryFirst(
+    'SELECT coalesce(sum(amountCents), 0) AS netCents FROM dreamContributions WHERE dreamId = ?',
+    [dreamId],
+  );
+  return record.netCents;
+}
+
+/**
+ * Runs `operation(transaction)`, and rolls it back when it withdraws more than is saved. A sum that is
+ * already negative may rise, so that conflicting withdrawals can be corrected one at a time.
+ */
+export function writeContributions(store, dreamId, operation) {
+  return store.write(async (transaction) => {
+    const previousNetCents = await readNetCents(transaction, dreamId);
+    await operation(transaction);
+    const netCents = await readNetCents(transaction, dreamId);
+    if (netCents < Math.min(0, previousNetCents)) {
+      const error = new Error(`The contributions of Dream ${dreamId} would sum to ${netCents} centavos`);
+      throw Object.assign(error, { code: 'dream_overdrawn' });
+    }
+    await queueCelebrations(transaction, store.getNowMs(), dreamId);
+  });
+}
+
+/** Updates the contribution `id`, or creates one when `id` is omitted. A withdrawal's amount is negative. */
+export function saveContribution(store, { id, dreamId, amountCents, date }) {
+  return writeContributions(store, dreamId, (transaction) =>
+    id
+      ? transaction.update('dreamContributions', id, { amountCents, date })
+      : transaction.insert('dreamContributions', { dreamId, amountCents, date }),
+  );
+}
+
+export function removeContribution(store, { id, dreamId }, undoToken) {
+  return writeContributions(store, dreamId, (transaction) =>
+    transaction.remove('dreamContributions', id, { undoToken }),
+  );
+}
