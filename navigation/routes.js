@@ -37,6 +37,7 @@ export const STACK_ROUTES = {
   // Price comparison
 
   // Map
+  ShoppingMap: () => require('../screens/ShoppingMapScreen.js').default,
 
   // Reports, investments and purchase history
 

@@ -8,6 +8,7 @@ export { default as dreams } from './dreams.js';
 export { default as errors } from './errors.js';
 export { default as home } from './home.js';
 export { default as location } from './location.js';
+export { default as map } from './map.js';
 export { default as plans } from './plans.js';
 export { default as receipts } from './receipts.js';
 export { default as shopping } from './shopping.js';
