@@ -1,4 +1,4 @@
-import { BILLING_PRODUCTS, findBillingProduct } from '@sobrou/domain/billing';
+import { BILLING_PRODUCTS, findBillingProduct, isHigherPlan } from '@sobrou/domain/billing';
 import { addMonths } from 'date-fns/addMonths';
 import { createFakePurchaseToken } from './fakePurchaseToken.js';
 
@@ -27,21 +27,28 @@ export function createFakeBilling({ storage, createId, getNowMs = Date.now }) {
     return { purchaseToken, finish };
   }
 
-  async function chargeProduct(productId, purchasedAt) {
-    const expiresAt = findBillingProduct(productId).plan ? addMonths(purchasedAt, 1).getTime() : null;
+  /** An upgrade starts a new month; a renewal or a downgrade adds one to the time already paid for. */
+  function computeExpiry(plan) {
+    const keepsPaidTime = subscription && !isHigherPlan(plan, subscription.plan);
+    return addMonths(keepsPaidTime ? subscription.expiresAt : getNowMs(), 1).getTime();
+  }
+
+  async function chargeProduct(productId) {
+    const { plan } = findBillingProduct(productId);
+    const expiresAt = plan ? computeExpiry(plan) : null;
     const purchaseToken = createFakePurchaseToken({
       storeTransactionId: createId(),
       productId,
-      purchasedAt,
+      purchasedAt: getNowMs(),
       expiresAt,
     });
-    if (expiresAt) subscription = { productId, expiresAt, purchaseToken };
+    if (plan) subscription = { plan, productId, expiresAt, purchaseToken };
     await writeUnfinishedTokens([...(await readUnfinishedTokens()), purchaseToken]);
     return toPurchase(purchaseToken);
   }
 
   async function renewSubscription() {
-    if (subscription) await chargeProduct(subscription.productId, subscription.expiresAt);
+    if (subscription) await chargeProduct(subscription.productId);
   }
 
   async function simulateStoreRequest() {
@@ -59,7 +66,7 @@ export function createFakeBilling({ storage, createId, getNowMs = Date.now }) {
     async purchase(productId) {
       await simulateStoreRequest();
       if (mode === 'cancel') return null;
-      const purchase = await chargeProduct(productId, getNowMs());
+      const purchase = await chargeProduct(productId);
       return mode === 'interrupt' ? new Promise(() => {}) : purchase;
     },
     async restore() {

@@ -13,6 +13,7 @@ import { useSession } from '../contexts/SessionContext.js';
 import { useAccountDeletion } from '../hooks/useAccountDeletion.js';
 import { useTranslation } from '../hooks/useTranslation.js';
 
+const WRONG_PASSWORD_CODES = ['auth/wrong-password', 'auth/invalid-credential'];
 const CONSEQUENCES = {
   data: { icon: 'trash-outline', tone: 'danger' },
   purchases: { icon: 'card-outline', tone: 'warning' },
@@ -25,6 +26,7 @@ export default function DeleteAccountScreen() {
   const deletion = useAccountDeletion();
   const form = useForm({ defaultValues: { password: '' } });
   const [isConfirming, setIsConfirming] = useState(false);
+  const isPasswordWrong = deletion.needsPassword && WRONG_PASSWORD_CODES.includes(deletion.error?.code);
   const requestConfirmation = form.handleSubmit(() => setIsConfirming(true));
 
   // The dialog stays open meanwhile: iOS cannot present Google's chooser from a closing modal.
@@ -35,7 +37,7 @@ export default function DeleteAccountScreen() {
 
   const footer = (
     <>
-      <ErrorNotice error={deletion.error} />
+      <ErrorNotice error={isPasswordWrong ? null : deletion.error} />
       <Button
         variant="danger"
         label={t('account.deletion.submit')}
@@ -66,6 +68,7 @@ export default function DeleteAccountScreen() {
             hint={t('account.deletion.passwordHint')}
             onSubmitEditing={requestConfirmation}
             testID="password-input"
+            {...(isPasswordWrong && { error: t('account.deletion.wrongPassword') })}
           />
         ) : (
           <Notice icon="logo-google" message={t('account.deletion.googleHint')} />

@@ -45,6 +45,7 @@ export default {
       title: 'Community prices stay',
       detail: 'They are anonymous and keep helping other shoppers.',
     },
+    wrongPassword: 'Incorrect password.',
     passwordHint: 'To confirm that it is you.',
     googleHint: 'Google will ask you to confirm your account.',
     done: 'Your account was deleted.',

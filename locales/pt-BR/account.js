@@ -45,6 +45,7 @@ export default {
       title: 'Os preços ficam',
       detail: 'Eles são anônimos e continuam ajudando a comunidade.',
     },
+    wrongPassword: 'Senha incorreta.',
     passwordHint: 'Para confirmar que é você.',
     googleHint: 'O Google vai pedir para você confirmar a sua conta.',
     done: 'Sua conta foi excluída.',

@@ -100,7 +100,7 @@ test('deletion needs the password, and a device that was offline writes nothing 
   await openTab(page, 'More');
   await page.getByTestId('more-link-DeleteAccount').click();
   await requestDeletion('incorrect-password');
-  await expect(page.getByText('senha incorretos')).toBeVisible();
+  await expect(page.getByText('Senha incorreta.')).toBeVisible();
   await captureScreen(page, 'delete-account');
   expect((await auth.getUser(account.uid)).email).toBe(account.email);
   await requestDeletion(account.password);

@@ -23,11 +23,11 @@ test('a new month gives a Visionary user who used 7 scans 7 again @acceptance-12
   const page = await openDevice(
     await createAccount({ plan: 'visionary', profile: { scansUsedThisMonth: 7, planRenewsAt } }),
   );
-  await expect(page.getByTestId('home-scans-left')).toContainText('0');
+  await expect(page.getByTestId('home-scans-left')).toHaveText('0');
 
   await page.clock.setSystemTime(nextMonthStartMs);
   await page.reload();
-  await expect(page.getByTestId('home-scans-left')).toContainText('7');
+  await expect(page.getByTestId('home-scans-left')).toHaveText('7');
 });
 
 test('subscribing, buying a pack, upgrading, downgrading and renewing', async ({ openDevice }) => {
