@@ -40,6 +40,9 @@ export function MapSheet({ title, footer, onBack, onClose, children }) {
           accessibilityLabel={null}
           enablePanDownToClose
           enableDynamicSizing={false}
+          // Over-drag adds hidden padding, which a browser scrolls into view when the sheet takes focus.
+          enableOverDrag={false}
+          overDragResistanceFactor={0}
           snapPoints={SNAP_POINTS}
           backgroundComponent={SheetBackground}
           handleComponent={SheetHandle}

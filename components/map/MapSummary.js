@@ -7,7 +7,7 @@ import { Button } from '../buttons/Button.js';
 import { IconOnlyButton } from '../buttons/IconOnlyButton.js';
 import { AppText } from '../common/AppText.js';
 import { Column, Row } from '../common/Layout.js';
-import { ErrorNotice } from '../common/Notice.js';
+import { ErrorNotice, Notice } from '../common/Notice.js';
 
 // Room for the longest usual text, so that the map above keeps its size as the summary changes.
 const ROW_STYLE = { minHeight: 54 };
@@ -43,7 +43,11 @@ export function MapSummary({ result: { stores, isLoading, error, retry }, search
       {error ? (
         <Row gap="sm">
           <Column flex={1}>
-            <ErrorNotice error={error} />
+            {count > 0 ? (
+              <Notice tone="warning" message={t('map.summary.outdated')} />
+            ) : (
+              <ErrorNotice error={error} />
+            )}
           </Column>
           <IconOnlyButton icon="refresh" label={t('common.retry')} onPress={retry} />
         </Row>
