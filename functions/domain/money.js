@@ -15,9 +15,10 @@ const AMBIGUOUS_PATTERN = /^(?:\d+,|0\.|\d{4,}\.)\d{3}$/;
 export function parseAmount(text, { allowZero = false } = {}) {
   const numberText = text
     .replace(/[\u200b-\u200f\u202a-\u202e]/g, '')
-    .replace(/r\$|brl|reais$|real$/i, '')
     .replace(/\s+/g, ' ')
-    .trim();
+    .trim()
+    .replace(/^([-−–]?) ?(?:r\$|brl) ?/i, '$1')
+    .replace(/ ?(?:r\$|brl|reais|real)$/i, '');
   if (numberText === '') return { error: 'empty' };
   if (/^[-−–] ?\d/.test(numberText)) return { error: 'negative' };
   if (AMBIGUOUS_PATTERN.test(numberText)) return { error: 'ambiguous' };

@@ -9,7 +9,7 @@ const validCents = fc.integer({ min: 1, max: MAX_AMOUNT_CENTS });
 describe('parseAmount', () => {
   const TEXTS_BY_CENTS = [
     [1, ['0,01', '0.01', ',01']],
-    [700, ['7', '007', '7,', '7.', '7,0', '7 reais']],
+    [700, ['7', '007', '7,', '7.', '7,0', '7 reais ', 'R$ 7 reais', '7 R$']],
     [
       45_050,
       [
@@ -35,7 +35,7 @@ describe('parseAmount', () => {
 
   const TEXTS_BY_ERROR = {
     empty: ['', '  ', 'R$ '],
-    invalid: ['abc', ',', '1e3', '0x10', '1,2,3', '1.23.456', '12,3456', '10 50', 'Infinity'],
+    invalid: ['abc', ',', '1e3', '0x10', '1,2,3', '1.23.456', '12,3456', '10 50', '10R$50', 'Infinity'],
     ambiguous: ['3,000', '0.500', '1234.567'],
     negative: ['-5', '−5,00', '-R$ 5,00', 'R$ -5'],
     zero: ['0', '0,00'],

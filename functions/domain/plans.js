@@ -12,7 +12,9 @@ export const MINIMUM_PLAN_BY_FEATURE = {
 };
 
 export function hasFeature(plan, feature) {
-  return PLAN_IDS.indexOf(plan) >= PLAN_IDS.indexOf(MINIMUM_PLAN_BY_FEATURE[feature]);
+  const minimumPlan = MINIMUM_PLAN_BY_FEATURE[feature];
+  if (!minimumPlan) throw new Error(`feature "${feature}" is not a key of MINIMUM_PLAN_BY_FEATURE`);
+  return PLAN_IDS.indexOf(plan) >= PLAN_IDS.indexOf(minimumPlan);
 }
 
 /**

@@ -28,6 +28,10 @@ test('each plan includes the features of the plans below it', () => {
   ]);
 });
 
+test('an unknown feature is an error, not a free feature', () => {
+  assert.throws(() => hasFeature('explorer', 'unknownFeature'), /unknownFeature/);
+});
+
 test('the plans allow 0, 5 and 7 scans a month', () => {
   assert.deepEqual(
     PLAN_IDS.map((plan) => computeEntitlements(createProfile({ plan }), NOW_MS).scansLeft),
