@@ -1,5 +1,4 @@
 import { toLocalDate } from '@sobrou/domain/dates';
-import { I18n } from 'i18n-js';
 import { getErrorReason } from '../utils/errors.js';
 import * as english from './en/index.js';
 import * as portuguese from './pt-BR/index.js';
@@ -10,11 +9,21 @@ const translators = new Map();
 
 const capitalizeText = (text) => text[0].toUpperCase() + text.slice(1);
 
+/** Everyday Brazilian Portuguese, like English, uses the singular only for 1. The `zero` form is optional. */
+function selectPluralForm(forms, count) {
+  if (count === undefined) return undefined;
+  return forms?.[['zero', 'one'][count]] ?? forms?.other;
+}
+
 function createTranslator(language) {
-  const i18n = new I18n({ [language]: MESSAGES[language] }, { locale: language });
-  // One pass over the message, so that a value which contains `%{name}` stays text.
-  i18n.interpolate = (_, message, values) => message.replace(/%\{(\w+)\}/g, (_match, name) => values[name]);
-  const t = (key, values) => i18n.t(key, values);
+  /** Returns the message at the dotted path `key`, or the group of messages there. */
+  function t(key, values = {}) {
+    const entry = key.split('.').reduce((group, name) => group?.[name], MESSAGES[language]);
+    const message = selectPluralForm(entry, values.count) ?? entry ?? values.defaultValue;
+    if (message === undefined) console.error(`Language ${language} has no message "${key}"`);
+    // One pass over the message, so that a value which contains `%{name}` stays text.
+    return typeof message === 'string' ? message.replace(/%\{(\w+)\}/g, (_, name) => values[name]) : message;
+  }
 
   function formatWithPattern(patternName, calendarDate) {
     const [year, paddedMonth, paddedDay] = calendarDate.split('-');

@@ -1,13 +1,14 @@
 import { DarkTheme, DefaultTheme } from '@react-navigation/native';
-import { MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
+import { DefaultTheme as PaperDefaultTheme } from 'react-native-paper';
 
+// Paper's Babel plugin cannot map `MD3DarkTheme` to a module, so importing it would bundle the whole library.
 export function createPaperTheme({ isDark, colors, radius }) {
-  const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme;
   return {
-    ...baseTheme,
+    ...PaperDefaultTheme,
+    dark: isDark,
     roundness: radius.field,
     colors: {
-      ...baseTheme.colors,
+      ...PaperDefaultTheme.colors,
       primary: colors.primary,
       primaryContainer: colors.primaryTint,
       error: colors.danger,

@@ -13,7 +13,7 @@ const TONES_BY_OUTCOME = {
 export function CheckoutNotice({ operation, outcome }) {
   const { t } = useTranslation();
   const message = t(`plans.${operation}Outcomes.${outcome}`, {
-    defaults: [{ scope: `plans.purchaseOutcomes.${outcome}` }],
+    defaultValue: t('plans.purchaseOutcomes')[outcome],
   });
   return <Notice tone={TONES_BY_OUTCOME[outcome]} message={message} testID="checkout-notice" />;
 }
