@@ -40,6 +40,11 @@ export const STACK_ROUTES = {
   ShoppingMap: () => require('../screens/ShoppingMapScreen.js').default,
 
   // Reports, investments and purchase history
+  Reports: () => require('../screens/ReportsScreen.js').default,
+  Investments: () => require('../screens/InvestmentsScreen.js').default,
+  PurchaseHistory: () => require('../screens/PurchaseHistoryScreen.js').default,
+  StoreReceipts: () => require('../screens/StoreReceiptsScreen.js').default,
+  ProductPrices: () => require('../screens/ProductPricesScreen.js').default,
 
   // Account
   Plans: () => require('../screens/PlansScreen.js').default,

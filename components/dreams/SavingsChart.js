@@ -1,28 +1,22 @@
 import { buildSavingsSeries } from '@sobrou/domain/dreams/plan';
-import { memo, useDeferredValue, useState } from 'react';
-import { View } from 'react-native';
+import { memo } from 'react';
 import { LineChart } from 'react-native-chart-kit/v2';
-import { useDeviceSetting } from '../../hooks/useDeviceSetting.js';
 import { useTheme } from '../../hooks/useTheme.js';
 import { useToday } from '../../hooks/useToday.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { SectionCard } from '../cards/SectionCard.js';
-
-const CHART_HEIGHT = 220;
-const AXIS_UNITS = [
-  { name: 'millions', unitCents: 100_000_000 },
-  { name: 'thousands', unitCents: 100_000 },
-];
+import { ChartFrame } from '../charts/ChartFrame.js';
+import { useAmountChart } from '../charts/useAmountChart.js';
 
 const SavingsLines = memo(function SavingsLines({ dream, width }) {
-  const { t, formatMonth } = useTranslation();
+  const { t } = useTranslation();
   const { colors } = useTheme();
   const today = useToday();
-  const [areAmountsHidden] = useDeviceSetting('areAmountsHidden');
+  const { chartProps, formatAxisMonth } = useAmountChart();
 
   const points = buildSavingsSeries(dream, today).map((point) => ({
     ...point,
-    label: `${formatMonth(point.monthKey, 'shortMonth')}/${point.monthKey.slice(2, 4)}`,
+    label: formatAxisMonth(point.monthKey),
   }));
   const savedSeries = {
     yKey: 'savedCents',
@@ -39,13 +33,6 @@ const SavingsLines = memo(function SavingsLines({ dream, width }) {
     strokeDasharray: [5, 5],
   };
 
-  function formatAxisAmount(cents) {
-    if (areAmountsHidden) return '';
-    const { name = 'units', unitCents = 100 } = AXIS_UNITS.find((unit) => cents >= unit.unitCents) ?? {};
-    const amount = String(Number((cents / unitCents).toFixed(2))).replace('.', ',');
-    return t(`dreams.chart.${name}`, { amount });
-  }
-
   return (
     <LineChart
       testID="dream-chart"
@@ -54,41 +41,20 @@ const SavingsLines = memo(function SavingsLines({ dream, width }) {
       xKey="label"
       series={dream.targetDate ? [plannedSeries, savedSeries] : [savedSeries]}
       width={width}
-      height={CHART_HEIGHT}
-      yDomain={{ includeZero: true, nice: true }}
-      formatYLabel={formatAxisAmount}
       labelStrategy="skip"
       labelMinGap={16}
       showDots={false}
-      showHorizontalGridLines
       legend={{ visible: true, position: 'bottom', marker: 'line' }}
-      theme={{
-        background: colors.card,
-        plotBackground: colors.card,
-        grid: colors.divider,
-        axis: colors.border,
-        text: colors.text,
-        mutedText: colors.textSecondary,
-      }}
+      {...chartProps}
     />
   );
 });
 
-/** The lines render at low priority, so that they never delay the figures above them. */
 export function SavingsChart({ dream }) {
   const { t } = useTranslation();
-  const [width, setWidth] = useState(0);
-  const deferredDream = useDeferredValue(dream);
-  const deferredWidth = useDeferredValue(width);
   return (
     <SectionCard title={t('dreams.chart.title')}>
-      <View
-        testID="dream-chart-frame"
-        style={{ height: CHART_HEIGHT }}
-        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-      >
-        {deferredWidth > 0 ? <SavingsLines dream={deferredDream} width={deferredWidth} /> : null}
-      </View>
+      <ChartFrame chart={SavingsLines} dream={dream} testID="dream-chart-frame" />
     </SectionCard>
   );
 }

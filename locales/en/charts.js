@@ -1,0 +1,5 @@
+export default {
+  units: 'R$ %{amount}',
+  thousands: 'R$ %{amount}k',
+  millions: 'R$ %{amount}M',
+};

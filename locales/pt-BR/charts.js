@@ -1,0 +1,5 @@
+export default {
+  units: 'R$ %{amount}',
+  thousands: 'R$ %{amount} mil',
+  millions: 'R$ %{amount} mi',
+};

@@ -1,0 +1,31 @@
+export default {
+  title: 'Investimentos e capital',
+  netWorthParts: 'Seu saldo de %{balance}, mais o capital disponível e os investimentos.',
+  capital: {
+    title: 'Capital disponível',
+    hint: 'Toque para alterar',
+    explanation: 'Dinheiro à mão que não está no seu saldo nem investido. Ele conta só no patrimônio.',
+  },
+  total: 'Investido',
+  valuation: '%{kind} · %{date}',
+  empty: {
+    title: 'Nenhum investimento ainda',
+    message: 'Adicione poupança, renda fixa, ações ou fundos para acompanhar o seu patrimônio.',
+  },
+  add: 'Adicionar investimento',
+  new: 'Novo investimento',
+  edit: 'Editar investimento',
+  deleted: 'Investimento excluído',
+  name: 'Nome',
+  namePlaceholder: 'Ex.: Tesouro Selic',
+  nameRequired: 'Dê um nome ao investimento.',
+  currentValue: 'Valor atual',
+  kind: 'Tipo',
+  kinds: {
+    savings: 'Poupança',
+    fixed_income: 'Renda fixa',
+    stocks: 'Ações',
+    funds: 'Fundos',
+    other: 'Outro',
+  },
+};

@@ -1,0 +1,33 @@
+export default {
+  title: 'Relatórios',
+  range: {
+    label: 'Período',
+    preset: { one: 'Este mês', other: '%{count} meses' },
+    custom: 'Escolher meses',
+    start: 'De',
+    end: 'Até',
+    span: '%{start} a %{end}',
+  },
+  empty: {
+    title: 'Nenhum lançamento no período',
+    message: 'Anote uma receita ou despesa para ver aonde vai o seu dinheiro, ou escolha outros meses.',
+    action: 'Adicionar lançamento',
+  },
+  categories: { title: 'Gastos por categoria', empty: 'Nenhuma despesa no período.' },
+  trend: {
+    title: 'Mês a mês',
+    description: 'Gráfico de receitas e despesas por mês',
+    surplus: 'Sobrou %{amount}',
+    deficit: 'Faltou %{amount}',
+  },
+  stores: {
+    title: 'Onde você mais gastou',
+    basis: 'Total das notas escaneadas, pela data da compra.',
+    empty: 'Escaneie notas deste período para ver em quais lojas você mais gasta.',
+  },
+  products: {
+    title: 'Produtos que mais pesaram',
+    basis: 'Valores das notas escaneadas, antes do desconto da nota.',
+    empty: 'Escaneie notas deste período para ver o que mais pesa no seu bolso.',
+  },
+};
