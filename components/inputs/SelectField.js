@@ -110,5 +110,6 @@ const useStyles = createStyleHook(({ colors, spacing, radius, touchTarget }) => 
   },
   active: { borderColor: colors.brand, backgroundColor: colors.brand },
   focused: { borderColor: colors.text },
-  picker: { width: '100%', height: '100%', opacity: 0.01 },
+  // TalkBack skips a view whose opacity is 0.
+  picker: { width: '100%', height: '100%', opacity: Platform.OS === 'android' ? 0.01 : 0 },
 }));

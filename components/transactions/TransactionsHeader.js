@@ -34,6 +34,7 @@ export function TransactionsHeader({ monthKey, searchText, onChange }) {
             tone="onBrand"
             label={t('transactions.options.title')}
             onPress={() => setAreOptionsOpen(true)}
+            testID="list-options"
           />
           <IconOnlyButton
             icon="add"

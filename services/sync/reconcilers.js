@@ -1,4 +1,5 @@
 import { queueMergedCelebrations } from '../repositories/dreamsCelebrations.js';
+import { removeSupersededInstallments } from '../repositories/installments.js';
 import { reconcileOccurrences } from '../repositories/occurrences.js';
 import { moveEntriesOfDeletedCategories, removeChildrenOfDeletedParents } from './orphanReconcilers.js';
 
@@ -12,4 +13,5 @@ export const reconcilers = [
   removeChildrenOfDeletedParents,
   reconcileOccurrences,
   queueMergedCelebrations,
+  removeSupersededInstallments,
 ];

@@ -1,7 +1,6 @@
 import { COLLECTIONS } from '../collections.js';
 import { addCalendarMonths } from '../dates.js';
 import { apportionTotal } from './apportion.js';
-import { buildSeriesEntryId } from './series.js';
 
 export const MAX_INSTALLMENT_COUNT = COLLECTIONS.transactions.fields.installmentCount.max;
 
@@ -14,7 +13,7 @@ export function splitIntoInstallments(entry, { installmentCount, firstNumber = 1
     .slice(firstNumber - 1)
     .map((amountCents, index) => ({
       ...entry,
-      id: buildSeriesEntryId(entry.id, index),
+      id: index === 0 ? entry.id : `${entry.id}_${index}_${installmentCount}`,
       amountCents,
       date: addCalendarMonths(entry.date, index),
       seriesId: entry.id,

@@ -7,7 +7,6 @@ import {
   getMonthRange,
   shiftMonthKey,
 } from '../dates.js';
-import { buildSeriesEntryId } from './series.js';
 
 /** Occurrences exist as entries through the end of this many months after the current one. */
 const HORIZON_MONTH_COUNT = 12;
@@ -47,7 +46,7 @@ function findLastIndex(rule, date) {
 export function buildOccurrence(rule, index) {
   const { id: seriesId, type, amountCents, categoryId, note, createdAt } = rule;
   return {
-    id: buildSeriesEntryId(seriesId, index),
+    id: index === 0 ? seriesId : `${seriesId}_${index}`,
     type,
     amountCents,
     date: getOccurrenceDate(rule, index),

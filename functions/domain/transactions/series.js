@@ -4,10 +4,6 @@
 /** The entries of a series that an edit or a deletion can cover. */
 export const SERIES_SCOPES = ['single', 'following', 'all'];
 
-export function buildSeriesEntryId(seriesId, index) {
-  return index === 0 ? seriesId : `${seriesId}_${index}`;
-}
-
 /** Returns the position of `entry` in its series, which an edit of its date does not change. */
 export function getSeriesIndex({ id, seriesId, installmentNumber }) {
   return installmentNumber ?? Number(id.slice(seriesId.length + 1));

@@ -1,5 +1,42 @@
 import { expect } from '@playwright/test';
-import { openTab } from './app.js';
+import { createAccount, writeRows } from '../../../dev/accounts.js';
+import { firestore } from '../../../dev/admin.js';
+import { openTab, signIn } from './app.js';
+
+/** A Thursday. */
+export const TODAY = '2026-01-15';
+
+const DEFAULT_ENTRY = {
+  type: 'expense',
+  date: TODAY,
+  categoryId: 'groceries',
+  note: '',
+  isOpeningBalance: false,
+};
+
+/** Creates an account that has `entries`, by default expenses of TODAY. `options` go to `createAccount`. */
+export async function createAccountWithEntries(entries, options) {
+  const account = await createAccount(options);
+  const transactions = entries.map((entry, index) => ({ ...DEFAULT_ENTRY, createdAt: index + 1, ...entry }));
+  await writeRows(account.uid, { transactions });
+  return account;
+}
+
+/** Signs in on a device whose clock runs from `localTime` in São Paulo. */
+export async function signInAt(page, account, localTime = `${TODAY}T12:00`) {
+  await page.clock.install({ time: `${localTime}-03:00` });
+  await signIn(page, account);
+  return page;
+}
+
+/** Returns the rows of `collection` that exist on the server. */
+export async function listServerRows({ uid }, collection) {
+  const { docs } = await firestore
+    .collection(`users/${uid}/${collection}`)
+    .where('deleted', '==', false)
+    .get();
+  return docs.map((snapshot) => snapshot.data());
+}
 
 export const getEditor = (page) => page.getByTestId('transaction-editor');
 
@@ -39,4 +76,14 @@ export async function addEntry(page, { type, ...fields }) {
 export async function expectBalance(page, text) {
   await openTab(page, 'Home');
   await expect(page.getByTestId('home-balance')).toHaveText(text);
+}
+
+export async function stepMonth(page, label = 'Next month') {
+  await page.getByTestId('list-month').getByRole('button', { name: label }).click();
+}
+
+export async function chooseListOption(page, name) {
+  await openTab(page, 'Transactions');
+  await page.getByTestId('list-options').click();
+  await page.getByRole('dialog').getByRole('button', { name }).click();
 }
