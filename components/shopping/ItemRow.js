@@ -1,4 +1,4 @@
-import { formatItemQuantity } from '@sobrou/domain/lists/listItems';
+import { formatItemLabel, formatItemQuantity } from '@sobrou/domain/lists/listItems';
 import { createStyleHook } from '../../hooks/useTheme.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { Touchable } from '../buttons/Touchable.js';
@@ -37,7 +37,7 @@ export function ItemRow({ item, isFirst, isLast, onToggle, onEdit }) {
             color={checked ? 'textSecondary' : 'text'}
             style={[styles.label, checked && styles.checkedLabel]}
           >
-            {label}
+            {formatItemLabel(item)}
           </AppText>
         </Row>
       </Touchable>

@@ -1,7 +1,7 @@
-import { formatItemQuantity } from '@sobrou/domain/lists/listItems';
+import { formatItemLabel, formatItemQuantity } from '@sobrou/domain/lists/listItems';
+import { parseListLine } from '@sobrou/domain/lists/listLine';
 import { getAisle } from '@sobrou/domain/products/aisles';
 import { completeProductName } from '@sobrou/domain/products/completions';
-import { capitalizeFirstLetter } from '@sobrou/domain/titleCase';
 import { useLiveQuery } from '../../hooks/useLiveQuery.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { purchaseSuggestionsQuery } from '../../services/repositories/listSources.js';
@@ -27,7 +27,7 @@ function SuggestionRow({ item, date, onAdd }) {
   return (
     <ListRow
       icon={date ? 'time-outline' : SECTION_ICONS[aisle]}
-      title={capitalizeFirstLetter(item.label)}
+      title={formatItemLabel(item)}
       subtitle={date ? t('shopping.boughtOn', { date: formatDate(date) }) : t(`shopping.sections.${aisle}`)}
       onPress={onAdd && (() => onAdd([item]))}
       trailing={
@@ -64,24 +64,27 @@ export function PastePreview({ items, onSubmit }) {
   );
 }
 
-/** Offers `typedItem` as typed, then matching past purchases, then product names from the lexicon. */
-export function SearchSuggestions({ typedItem, onAdd }) {
+/** Offers the best completion of `text`, then matching past purchases, then other completions. */
+export function SearchSuggestions({ text, typedItem, onAdd }) {
   const { label: searchText, quantity, unit } = typedItem;
   const { data: purchases = [] } = useLiveQuery(purchaseSuggestionsQuery, {
     searchText,
     limit: SEARCH_RESULT_COUNT,
   });
-  const hasTypedQuantity = quantity !== 1 || unit !== 'un';
-  const completions = completeProductName(searchText, COMPLETION_COUNT).filter(
-    (label) => label.toLowerCase() !== searchText.toLowerCase(),
+
+  function applyTypedQuantity(item) {
+    if (quantity === 1 && unit === 'un') return item;
+    const line = parseListLine(text.replace(searchText, () => item.label));
+    return line.label?.startsWith(item.label) ? { ...item, ...line } : item;
+  }
+
+  const [bestItem = typedItem, ...otherItems] = completeProductName(searchText, COMPLETION_COUNT).map(
+    (label) => applyTypedQuantity({ ...typedItem, label }),
   );
   const suggestions = [
-    { item: typedItem },
-    ...purchases.map(({ item, date }) => ({
-      item: hasTypedQuantity ? { ...item, quantity, unit } : item,
-      date,
-    })),
-    ...completions.map((label) => ({ item: { ...typedItem, label } })),
+    { item: bestItem },
+    ...purchases.map(({ item, date }) => ({ item: applyTypedQuantity(item), date })),
+    ...otherItems.map((item) => ({ item })),
   ];
   return <SuggestionCard suggestions={suggestions} onAdd={onAdd} />;
 }

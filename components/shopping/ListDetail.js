@@ -27,9 +27,10 @@ export function ListDetail({ list }) {
   const toggleHistory = () => setIsHistoryOpen(!isHistoryOpen);
 
   function renderSuggestions() {
-    const { typedItems, addItems, submitText } = composer;
+    const { text, typedItems, addItems, submitText } = composer;
     if (typedItems.length > 1) return <PastePreview items={typedItems} onSubmit={submitText} />;
-    if (typedItems.length === 1) return <SearchSuggestions typedItem={typedItems[0]} onAdd={addItems} />;
+    if (typedItems.length === 1)
+      return <SearchSuggestions text={text} typedItem={typedItems[0]} onAdd={addItems} />;
     return isHistoryOpen && <HistorySuggestions listItems={list.items} onAdd={addItems} />;
   }
   const suggestions = canAddItems && renderSuggestions();

@@ -6,7 +6,7 @@ export default {
   create: 'Create list',
   name: 'List name',
   nameRequired: 'Give the list a name.',
-  suggestedNames: ['Monthly groceries', 'This week', 'Market', 'Barbecue'],
+  suggestedNames: ['This month', 'This week', 'Market'],
   compare: 'Compare prices',
   backToList: 'View the list',
   boughtOn: 'Bought on %{date}',

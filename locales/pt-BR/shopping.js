@@ -6,7 +6,7 @@ export default {
   create: 'Criar lista',
   name: 'Nome da lista',
   nameRequired: 'Dê um nome à lista.',
-  suggestedNames: ['Compras do mês', 'Semana', 'Feira', 'Churrasco'],
+  suggestedNames: ['Compras do mês', 'Semana', 'Feira'],
   compare: 'Comparar preços',
   backToList: 'Ver a lista',
   boughtOn: 'Comprado em %{date}',

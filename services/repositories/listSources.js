@@ -16,7 +16,10 @@ export const recentReceiptsQuery = {
     ),
 };
 
-/** Recently bought products with a word that starts with each word of `searchText`, most frequent first. */
+/**
+ * Recently bought products with a word that starts with each word of `searchText`. Names that start with it
+ * come first, then the most frequently bought.
+ */
 export const purchaseSuggestionsQuery = {
   tables: ['recordedReceipts', 'receiptItems'],
   async run(store, { searchText, limit }) {
@@ -26,8 +29,9 @@ export const purchaseSuggestionsQuery = {
        FROM (SELECT id, date FROM recordedReceipts ORDER BY date DESC LIMIT ?) AS receipt
        JOIN receiptItems ON receiptId = receipt.id
        WHERE ${words.map(() => `instr(' ' || searchText, ' ' || ?)`).join(' AND ')}
-       GROUP BY cleanName ORDER BY COUNT(DISTINCT receiptId) DESC, date DESC, cleanName LIMIT ?`,
-      [SEARCHED_RECEIPT_COUNT, ...words, limit],
+       GROUP BY cleanName
+       ORDER BY instr(searchText, ?) = 1 DESC, COUNT(DISTINCT receiptId) DESC, date DESC, cleanName LIMIT ?`,
+      [SEARCHED_RECEIPT_COUNT, ...words, words[0], limit],
     );
     return purchases.map((purchase) => ({ item: createItemFromPurchase(purchase), date: purchase.date }));
   },

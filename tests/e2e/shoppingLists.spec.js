@@ -172,7 +172,11 @@ test.describe('shopping lists', { tag: '@shopping' }, () => {
     await page.getByLabel('Nome da lista').fill('Semana');
     await clickButton(page, 'Criar lista');
     await page.getByTestId('list-item-input').fill('2 lei');
-    await expect(page.getByText('Creme Leite Piracanjuba 200 g')).toBeVisible();
+    await expect(page.getByTestId('item-suggestions').getByRole('button')).toContainText([
+      'Leite UHT Italac',
+      'Creme Leite Piracanjuba',
+      'Leite em Pó',
+    ]);
     await captureScreen(page, 'list-suggestions');
     await page.getByText('Leite UHT Italac Integral 1 L').click();
     await clickButton(page, 'Adicionar do histórico');

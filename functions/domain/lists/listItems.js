@@ -3,6 +3,7 @@ import { AISLES, getAisle } from '../products/aisles.js';
 import { normalizeSaleUnit } from '../products/identity.js';
 import { roundToThousandths } from '../products/measures.js';
 import { foldText } from '../text.js';
+import { capitalizeFirstLetter } from '../titleCase.js';
 
 const {
   label: LABEL_FIELD,
@@ -50,6 +51,11 @@ export function formatQuantityNumber(quantity) {
 export function formatItemQuantity({ quantity, unit }) {
   if (unit !== 'un' && quantity < 1) return `${Math.round(quantity * 1000)} ${unit === 'kg' ? 'g' : 'ml'}`;
   return `${formatQuantityNumber(quantity)} ${unit === 'l' ? 'L' : unit}`;
+}
+
+/** For display: a size stays on one line. */
+export function formatItemLabel({ label }) {
+  return capitalizeFirstLetter(label).replace(/(\d) (kg|g|ml|l|un)\b/gi, '$1\u00a0$2');
 }
 
 /** Formats `item` as a line that `parseListLine` reads back. */
