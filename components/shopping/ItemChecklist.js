@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { groupByAisle } from '@sobrou/domain/lists/listItems';
 import { selectionAsync } from 'expo-haptics';
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useSession } from '../../contexts/SessionContext.js';
 import { useSnackbar } from '../../contexts/SnackbarContext.js';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh.js';
@@ -24,7 +24,7 @@ function buildRows(items) {
     ...section.items.map((item, index) => ({
       key: item.id,
       type: 'item',
-      item,
+      ...item,
       isFirst: index === 0,
       isLast: index === section.items.length - 1,
     })),
@@ -37,16 +37,20 @@ export function ItemChecklist({ items, emptyState }) {
   const { t, describeError } = useTranslation();
   const showSnackbar = useSnackbar();
   const refresh = usePullToRefresh();
-  const [editedItem, setEditedItem] = useState(null);
+  const [editedItemId, setEditedItemId] = useState(null);
+  const editedItem = items.find((item) => item.id === editedItemId);
   const rows = useMemo(() => buildRows(items), [items]);
 
-  function toggleItem({ id, checked }) {
-    selectionAsync();
-    updateListItems(store, id, { checked: !checked }).catch((error) => showSnackbar(describeError(error)));
-  }
+  const setChecked = useCallback(
+    (id, checked) => {
+      selectionAsync();
+      updateListItems(store, id, { checked }).catch((error) => showSnackbar(describeError(error)));
+    },
+    [store, showSnackbar, describeError],
+  );
 
   function renderRow({ item: { key, type, ...rowProps } }) {
-    if (type === 'item') return <ItemRow {...rowProps} onToggle={toggleItem} onEdit={setEditedItem} />;
+    if (type === 'item') return <ItemRow {...rowProps} onToggle={setChecked} onEdit={setEditedItemId} />;
     return (
       <Row gap="sm" style={styles.heading}>
         <Icon name={SECTION_ICONS[key]} size={16} color={key === 'checked' ? 'success' : 'primary'} />
@@ -71,7 +75,7 @@ export function ItemChecklist({ items, emptyState }) {
         ListEmptyComponent={emptyState}
         {...refresh}
       />
-      {editedItem ? <ItemEditorSheet item={editedItem} onClose={() => setEditedItem(null)} /> : null}
+      {editedItem ? <ItemEditorSheet item={editedItem} onClose={() => setEditedItemId(null)} /> : null}
     </>
   );
 }

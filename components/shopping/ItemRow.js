@@ -1,4 +1,5 @@
 import { formatItemLabel, formatItemQuantity } from '@sobrou/domain/lists/listItems';
+import { memo } from 'react';
 import { createStyleHook } from '../../hooks/useTheme.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { Touchable } from '../buttons/Touchable.js';
@@ -7,11 +8,20 @@ import { Icon } from '../common/Icon.js';
 import { Row } from '../common/Layout.js';
 
 /** The whole row ticks the item, except for the quantity, which opens its editor. */
-export function ItemRow({ item, isFirst, isLast, onToggle, onEdit }) {
+export const ItemRow = memo(function ItemRow({
+  id,
+  label,
+  quantity: amount,
+  unit,
+  checked,
+  isFirst,
+  isLast,
+  onToggle,
+  onEdit,
+}) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { label, checked } = item;
-  const quantity = formatItemQuantity(item);
+  const quantity = formatItemQuantity({ quantity: amount, unit });
   const quantityColor = checked ? 'textSecondary' : 'primary';
   return (
     <Row
@@ -25,7 +35,7 @@ export function ItemRow({ item, isFirst, isLast, onToggle, onEdit }) {
         aria-label={label}
         aria-checked={checked}
         style={styles.checkbox}
-        onPress={() => onToggle(item)}
+        onPress={() => onToggle(id, !checked)}
       >
         <Row>
           <Icon
@@ -37,14 +47,14 @@ export function ItemRow({ item, isFirst, isLast, onToggle, onEdit }) {
             color={checked ? 'textSecondary' : 'text'}
             style={[styles.label, checked && styles.checkedLabel]}
           >
-            {formatItemLabel(item)}
+            {formatItemLabel(label)}
           </AppText>
         </Row>
       </Touchable>
       <Touchable
         aria-label={t('shopping.item.open', { label, quantity })}
         style={styles.editButton}
-        onPress={() => onEdit(item)}
+        onPress={() => onEdit(id)}
       >
         <Row gap="xs" style={[styles.quantity, checked && styles.checkedQuantity]}>
           <AppText variant="label" color={quantityColor}>
@@ -55,7 +65,7 @@ export function ItemRow({ item, isFirst, isLast, onToggle, onEdit }) {
       </Touchable>
     </Row>
   );
-}
+});
 
 const useStyles = createStyleHook(({ colors, spacing, radius }) => ({
   row: { borderWidth: 1, borderBottomWidth: 0, borderColor: colors.divider, backgroundColor: colors.card },

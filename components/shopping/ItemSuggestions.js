@@ -27,7 +27,7 @@ function SuggestionRow({ item, date, onAdd }) {
   return (
     <ListRow
       icon={date ? 'time-outline' : SECTION_ICONS[aisle]}
-      title={formatItemLabel(item)}
+      title={formatItemLabel(item.label)}
       subtitle={date ? t('shopping.boughtOn', { date: formatDate(date) }) : t(`shopping.sections.${aisle}`)}
       onPress={onAdd && (() => onAdd([item]))}
       trailing={

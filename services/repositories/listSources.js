@@ -30,8 +30,9 @@ export const purchaseSuggestionsQuery = {
        JOIN receiptItems ON receiptId = receipt.id
        WHERE ${words.map(() => `instr(' ' || searchText, ' ' || ?)`).join(' AND ')}
        GROUP BY cleanName
-       ORDER BY instr(searchText, ?) = 1 DESC, COUNT(DISTINCT receiptId) DESC, date DESC, cleanName LIMIT ?`,
-      [SEARCHED_RECEIPT_COUNT, ...words, words[0], limit],
+       ORDER BY 1 IN (instr(searchText, ?), instr(lower(cleanName), ?)) DESC,
+         COUNT(DISTINCT receiptId) DESC, date DESC, cleanName LIMIT ?`,
+      [SEARCHED_RECEIPT_COUNT, ...words, words[0], words[0], limit],
     );
     return purchases.map((purchase) => ({ item: createItemFromPurchase(purchase), date: purchase.date }));
   },

@@ -54,7 +54,7 @@ export function formatItemQuantity({ quantity, unit }) {
 }
 
 /** For display: a size stays on one line. */
-export function formatItemLabel({ label }) {
+export function formatItemLabel(label) {
   return capitalizeFirstLetter(label).replace(/(\d) (kg|g|ml|l|un)\b/gi, '$1\u00a0$2');
 }
 

@@ -18,6 +18,7 @@ for (const [text, amount, unit] of [
   ['ARROZ CAMIL TP 1 5 KG', 5000, 'g'],
   ['FEIJAO CAMIL 1K', 1000, 'g'],
   ['IOG VIGOR 1.250G', 1250, 'g'],
+  ['IOG VIGOR 1250KG', 1250, 'g'],
   ['SABAO PO OMO 1.600KG', 1600, 'g'],
   ['coca 2 litros', 2000, 'ml'],
   ['CERV SKOL 12X350ML', 4200, 'ml'],

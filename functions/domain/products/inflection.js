@@ -11,7 +11,7 @@ const PLURAL_ENDINGS = [
   [/(...)s$/, '$1'],
 ];
 const FEMININE_NOUN_PATTERN =
-  /(?:[aã]|agem|^(?:ração|loção|carne|couve|alface|maionese|noz|aguardente))e?s?$/i;
+  /^(?!(?:lava|limpa|lustra|porta|tira)$)(?:.*[aã]|.*agem|(?:ração|loção|carne|couve|alface|maionese|noz|aguardente))e?s?$/i;
 
 /** Returns the singular of a folded Portuguese word. */
 export function toSingular(word) {

@@ -1,4 +1,5 @@
 import { parseProductAttributes } from './attributes.js';
+import { PACKAGING_STEMS } from './lexicon/commonWords.js';
 import { PIECE_GRAMS, STANDARD_PACK_AMOUNTS } from './lexicon/typicalSizes.js';
 import { memoizeByText } from './memoize.js';
 import { getTypeDefinition } from './productType.js';
@@ -58,13 +59,14 @@ function hasMatchingWords(item, product) {
     item.brand !== null && (token === item.truncatedSize || /^\D{1,2}$/.test(token));
   const isTokenStated = (token) =>
     isStated(token) || isResidue(token) || productWords.some((word) => isAbbreviationOf(token, word));
-  const mayOmitDescriptors =
-    item.size !== null && product.variants.every((variant) => item.variants.includes(variant));
+  const hasOtherVariant = product.variants.some((variant) => !item.variants.includes(variant));
+  const isAssumed = (descriptor) =>
+    !hasOtherVariant && (item.size !== null || !PACKAGING_STEMS.includes(descriptor));
   return (
     (item.brand === null || isStated(item.brand)) &&
     item.variants.every(isStated) &&
     item.tokens.every(isTokenStated) &&
-    (mayOmitDescriptors || item.descriptors.every(isStated))
+    item.descriptors.every((descriptor) => isStated(descriptor) || isAssumed(descriptor))
   );
 }
 

@@ -16,7 +16,9 @@ export function createWordToken(printed) {
 
 function createMeasureToken({ packCountText, numberText, spelling, isLast }) {
   const isTruncated = isLast && spelling === 'm' && Number(numberText) >= MIN_TRUNCATED_MILLILITRES;
-  const unit = findMeasureUnit(isTruncated ? 'ml' : spelling);
+  // `1250KG` is `1,250KG` without its separator.
+  const isMisprinted = spelling === 'kg' && /^\d{4}$/.test(numberText);
+  const unit = findMeasureUnit(isTruncated ? 'ml' : isMisprinted ? 'g' : spelling);
   const value = parseDecimal(numberText, unit);
   const text = `${packCountText ? `${packCountText} x ` : ''}${String(value).replace('.', ',')} ${unit.symbol}`;
   if (!unit.baseUnit || value === 0) return { kind: 'literal', text };

@@ -6,8 +6,8 @@ export const BAKERY_FAMILIES = [
     types: [
       {
         name: 'Pão',
-        subtypes: `Pão de Hambúrguer, Pão Hot Dog|Pão de Cachorro-Quente, Pão Sírio, Pão Delícia, Pão Bisnaguinha,
-            Bisnaguinha, Baguete`,
+        subtypes: `Pão de Hambúrguer, Pão Hot Dog|Pão de Cachorro-Quente, Pão Sírio, Pão Delícia,
+          Pão Bisnaguinha, Bisnaguinha, Baguete`,
       },
       {
         name: 'Pão de Forma',

@@ -13,8 +13,8 @@ export const BEVERAGE_FAMILIES = [
       { name: 'Energético', synonyms: 'Bebida Energética', brands: 'Red Bull, Monster, Baly' },
       { name: 'Isotônico', brands: 'Gatorade, Powerade' },
     ],
-    variants: `Zero|Zero Açúcar|sem Açúcar, Guaraná, Laranja, Uva, Limão, Cola, Tônica, Citrus, Twist, Retornável,
-        Tropical, Melancia, Açaí`,
+    variants: `Zero|Zero Açúcar|sem Açúcar, Guaraná, Laranja, Uva, Limão, Cola, Tônica, Citrus, Twist,
+      Retornável, Tropical, Melancia, Açaí`,
     brands: 'Antarctica, Schin, Charrua, Indaiá',
   },
   {
@@ -52,7 +52,7 @@ export const BEVERAGE_FAMILIES = [
     variants: `Integral, Natural, Concentrado/a, ${FLAVORS}, Acerola, Cajá, Graviola, Cupuaçu, Limonada,
       Frutas Cítricas, Tinto, Fresh, Groselha`,
     brands: `Aurora, Aliança, Salton, Garibaldi, Campo Largo, Pérgola, Casa Madeira, Purity, Ades, Brasfrut,
-        De Marchi, Demarchi`,
+      De Marchi, Demarchi`,
   },
   {
     aisle: 'beverages',

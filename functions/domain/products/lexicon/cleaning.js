@@ -1,7 +1,7 @@
 import { SCENTS } from './commonWords.js';
 
-const CLEANING_BRANDS = `Ypê, Minuano, Brilux, Girando Sol, Suprema, Urca, Triex, Barbarex, Candura, Dragão, Bombril, Limpol,
-    Búfalo, Zupp`;
+const CLEANING_BRANDS = `Ypê, Minuano, Brilux, Girando Sol, Suprema, Urca, Triex, Barbarex, Candura, Dragão,
+  Bombril, Limpol, Búfalo, Zupp`;
 
 export const CLEANING_FAMILIES = [
   {

@@ -13,20 +13,23 @@ export const CONTAINER_WORDS = new Set(
 export const DESCRIPTORS = `Tradicional|Original|Clássico/a|Classic, Lata|Latinha, Sachê, Refil, Vidro,
   Líquido/a, Resfriado/a, Cremoso/a`;
 
+/** Descriptors that a product is not assumed to have, unless its size agrees too. */
+export const PACKAGING_STEMS = ['lata', 'sache', 'refil', 'vidro', 'liquido', 'long', 'neck'];
+
 /** Words that never decide a match. */
 export const NEUTRAL_WORDS = `de, da, do, das, dos, com, sem, para, em, e, ao, na, no, por, ou, a Granel,
   kg, un, ml, Pacote, Pote, Caixa, Bandeja, Garrafa, Frasco, Unidade, Granel, Pedaço, Peça, Embalagem,
   Fardo, Envelope, Cartela, Maço, Rolo, Bisnaga, Pouch, Bag, Pack, Display, Tubo, Squeeze, PET, TP, UHT,
   PVC, Promoção, Oferta, Grátis, Desconto, Econômico/a, Nacional, Comum, Avulso/a, Fracionado/a,
-  Selecionado/a, Sabor, Tipo, Quilo, Litro`;
+  Selecionado/a, Sabor, Tipo, Quilo, Litro, Caixinha`;
 
 export const COMMON_VARIANTS = `Integral, Natural, Branco/a, Preto/a, Vermelho/a, Verde, Amarelo/a, Azul,
   Rosa, Roxo/a, Dourado/a, Grande, Médio/a, Pequeno/a, Mini, Extra, Especial, Premium, Light, Diet,
   Zero|Zero Açúcar|sem Açúcar, sem Lactose|Zero Lactose|Lacfree, sem Glúten, sem Sal, com Sal, Congelado/a,
-  Fatiado/a|Fatia, Orgânico/a, Importado/a, Defumado/a, Temperado/a, Ralado/a, Moído/a, Fino/a, Grosso/a,
-  Fresco/a, Seco/a, Doce, Suave, Sortido/a, Recheado/a, Concentrado/a, Infantil, Instantâneo/a, Caseiro/a,
-  Italiano/a, Inteiro/a, Plástico/a, Neutro/a, Puro/a, Misto/a, Duplo/a, Pó, Gourmet, Super, Ultra, Max,
-  Plus, Mix, Fit, Baby, Kids, Kit, Leve, Pague, Mais, Família, Santa, Santo, São, Dona`;
+  Fatiado/a|Fatia, Orgânico/a, Importado/a, Temperado/a, Ralado/a, Moído/a, Fino/a, Grosso/a, Fresco/a,
+  Seco/a, Doce, Suave, Sortido/a, Recheado/a, Concentrado/a, Infantil, Instantâneo/a, Caseiro/a, Italiano/a,
+  Inteiro/a, Plástico/a, Neutro/a, Puro/a, Misto/a, Duplo/a, Pó, Gourmet, Super, Ultra, Max, Plus, Mix, Fit,
+  Baby, Kids, Kit, Leve, Pague, Mais, Família, Santa, Santo, São, Dona`;
 
 export const COMMON_BRANDS = `Nestlé, Carrefour, Qualitá, Taeq, Atacadão, Great Value, Bompreço, Festval,
   Big Bom, Select`;
@@ -49,16 +52,17 @@ export const OTHER_WORDS = `Açaí, Ação, Ácido/a, Aço, Acrílico/a, Adesivo
   Artesanal, Árvore, Atração, Automático/a, Balão, Barba, Barrilha, Básico/a, Bastão, Bebê, Biodegradável,
   Boa, Bola, Bom, Botânico/a, Botão, Brasil, Brilha, Cabeça, Caçarola, Calça, Cálcio, Caldeirão, Câmera,
   Campeão, Campo, Capitão, Cartão, Casa, Cáustico/a, Cerâmica, Chão, Chapéu, Chinês, Choco, Cítrico/a,
-  Colágeno, Coleção, Colônia, Color, Conjunto, Cordão, Cortina, Cozinha, Decoração, Decorado/a, Delícia,
-  Descartável, Diário/a, Diversos, Domicílio, Eco, Edição, Elástico, Elétrico/a, Emília, Emoção, Enrolado/a,
-  Estação, Exótico/a, Extensão, Fácil, Fazenda, Flexível, Floresta, Fogão, Força, Fórmula, Francês, Galão,
-  Garden, Gaúcho/a, Glúten, Goiás, Grão, Grátis, Guarda, Hermético/a, Higiênico/a, Holandês, Hortênsia,
-  Impermeável, Índia, Inglês, Inox, Inspira, Inspiração, Irmãos, Japonês, João, José, Júnior, Lácteo/a,
-  Lâmina, Lápis, Látex, Lavável, Lilás, Limpo, Lírio, Mãe, Magic, Mágico/a, Mão, Máquina, Maranhão, Master,
-  Máximo/a, Mesa, Metal, Metálico/a, Mônica, Natura, Nordeste, Nutri, Ofélia, Ômega, Orquídea, Ouro, Pães,
-  País, Paixão, Pão, Paraná, Páscoa, Pé, Pérola, Pétalas, Petrópolis, Porção, Porta, Português, Power,
-  Prático/a, Precisão, Proteção, Protein, Proteína, Purê, Quadrado/a, Rápido/a, Recarregável, Redondo/a,
-  Refeição, Região, Régua, Remo, Retangular, Retrô, Rústico/a, Saúde, Sedução, Seleção, Sensação, Sensível,
-  Serra, Sertão, Serviço, Sifão, Silicone, Silvestre, Sintético/a, Sírio, Sódio, Solução, Sônia, Suíço/a,
-  Tábua, Taça, Tênis, Tentação, Térmico/a, Termômetro, Terra, Típico/a, Tomé, Tradição, Três, Único/a, Útil,
-  Vale, Verão, Vida, Vita, Vitamina, Vitória, Vovó, White, Xícara`;
+  Colágeno, Coleção, Colônia, Color, Conjunto, Cordão, Cortina, Cozinha, Decoração, Decorado/a, Defumado/a,
+  Delícia, Descartável, Diário/a, Diversos, Domicílio, Eco, Edição, Elástico, Elétrico/a, Emília, Emoção,
+  Enrolado/a, Estação, Exótico/a, Extensão, Fácil, Fazenda, Flexível, Floresta, Fogão, Força, Fórmula,
+  Francês, Galão, Garden, Gaúcho/a, Glúten, Goiás, Grana, Grão, Grátis, Guarda, Hermético/a, Higiênico/a,
+  Holandês, Hortênsia, Impermeável, Índia, Inglês, Inox, Inspira, Inspiração, Irmãos, Japonês, João, José,
+  Júnior, Lácteo/a, Lâmina, Lápis, Látex, Lavável, Lilás, Limpo, Lírio, Mãe, Magic, Mágico/a, Mão, Máquina,
+  Maranhão, Master, Máximo/a, Mesa, Metal, Metálico/a, Mônica, Natura, Nordeste, Nutri, Ofélia, Ômega,
+  Orquídea, Ouro, Pães, País, Paixão, Pão, Paraná, Páscoa, Pé, Pérola, Pétalas, Petrópolis, Porção, Porta,
+  Português, Power, Prático/a, Precisão, Proteção, Protein, Proteína, Pure, Purê, Quadrado/a, Rápido/a,
+  Recarregável, Redondo/a, Refeição, Região, Régua, Remo, Retangular, Retrô, Rústico/a, Saúde, Sedução,
+  Seleção, Sensação, Sensível, Serra, Sertão, Serviço, Short, Sifão, Silicone, Silvestre, Sintético/a,
+  Sírio, Sódio, Solução, Sônia, Suíço/a, Tábua, Taça, Tênis, Tentação, Térmico/a, Termômetro, Terra,
+  Típico/a, Tomé, Tradição, Três, Único/a, Útil, Vale, Verão, Vida, Vita, Vitamina, Vitória, Vovó, White,
+  Xícara`;

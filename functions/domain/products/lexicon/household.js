@@ -4,14 +4,14 @@ export const HOUSEHOLD_FAMILIES = [
     types: [
       {
         name: 'Ração',
-        subtypes: 'Ração Gato|Alimento Gato, Ração Cão|Alimento Cão',
+        subtypes: 'Ração Gato|Alimento Gato|Comida de Gato, Ração Cão|Alimento Cão|Comida de Cachorro',
         brands: 'Whiskas, Friskies, Pedigree, Dog Chow, Cat Chow, Monello, Fancy Feast',
       },
       { name: 'Petisco', synonyms: 'Bifinho', brands: 'Dreamies, Keldog' },
       { name: 'Areia', synonyms: 'Areia de Gato, Areia Sanitária', brands: 'Pipicat' },
     ],
-    variants: `Gato, Cão|Cachorro, Filhote, Adulto/a, Castrado/a, Carne, Frango, Peixe, Salmão, Atum, Cordeiro,
-        Molho`,
+    variants: `Gato, Cão|Cachorro, Filhote, Adulto/a, Castrado/a, Carne, Frango, Peixe, Salmão, Atum,
+      Cordeiro, Molho`,
   },
   {
     aisle: 'household',
@@ -22,10 +22,10 @@ export const HOUSEHOLD_FAMILIES = [
       `Papel, Papel Manteiga, Sacola, Saco, Copo, Prato, Garfo, Faca, Colher, Canudo, Palito, Espeto, Forma,
         Pote, Toalha, Garrafa Térmica`,
     ],
-    variants: `Descartável, Plástico/a, Vidro, Madeira, Bambu, Dente, Freezer, Cristal, Inox, Churrasco, Retornável,
-        Sobremesa, Banho, Rosto`,
-    brands: `Wyda, Bompack, Copobras, Cristalcopo, Nadir, Plasútil, Sanremo, Tramontina, Gina, Fiat Lux, Paraná,
-        Cozinha Fácil, Bricoflex`,
+    variants: `Descartável, Plástico/a, Vidro, Madeira, Bambu, Dente, Freezer, Cristal, Inox, Churrasco,
+      Retornável, Sobremesa, Banho, Rosto`,
+    brands: `Wyda, Bompack, Copobras, Cristalcopo, Nadir, Plasútil, Sanremo, Tramontina, Gina, Fiat Lux,
+      Paraná, Cozinha Fácil, Bricoflex`,
   },
   {
     aisle: 'household',

@@ -26,15 +26,15 @@ export const MEAT_FAMILIES = [
       {
         name: 'Carne Suína',
         synonyms: 'Carne Suíno, Carne de Porco, Suíno, Porco',
-        subtypes: `Pernil, Lombo, Bisteca, Costelinha, Costela Suíno|Costela de Porco, Paleta Suíno, Picanha Suíno,
-            Alcatra Suíno, Filé Mignon Suíno, Panceta, Toucinho`,
+        subtypes: `Pernil, Lombo, Bisteca, Costelinha, Costela Suíno|Costela de Porco, Paleta Suíno,
+          Picanha Suíno, Alcatra Suíno, Filé Mignon Suíno, Panceta, Toucinho`,
       },
       { name: 'Carne Seca', synonyms: 'Charque, Jerked Beef, Jerked, Carne de Sol' },
       'Filé, Peru, Tender, Chester, Cordeiro',
     ],
     variants: `Frango, Bovino/a, Suíno/a, Moído/a, Peito, Filé, Sobrecoxa, sem Osso|Desossado/a, com Osso,
       sem Pele, Couro, Cubos, Tiras, Bifes, Dianteiro/a, Traseiro/a, Ponta de Agulha, Temperado/a,
-      Desfiado/a, Cozido/a, Passarinho, Maturado/a, Reserva, Primeira, Segunda`,
+      Desfiado/a, Cozido/a, Passarinho, Defumado/a, Maturado/a, Reserva, Primeira, Segunda`,
     brands: `${MEAT_BRANDS}, Maturatta, Masterboi, Minerva, Frangosul, C.Vale`,
   },
   {

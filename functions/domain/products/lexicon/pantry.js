@@ -1,7 +1,7 @@
 import { FLAVORS, SAVORY_FLAVORS } from './commonWords.js';
 
-const GRAIN_BRANDS = `Yoki, Hikari, Sanjer, Kisabor, Kinino, Kodilar, Ponzan, Zaeli, Sinhá, Kicaldo, Pachá, Amafil,
-    Fritz & Frida`;
+const GRAIN_BRANDS = `Yoki, Hikari, Sanjer, Kisabor, Kinino, Kodilar, Ponzan, Zaeli, Sinhá, Kicaldo, Pachá,
+  Amafil, Fritz & Frida`;
 
 export const PANTRY_FAMILIES = [
   {
@@ -16,7 +16,7 @@ export const PANTRY_FAMILIES = [
     descriptors: 'Branco|Agulhinha|Polido',
     neutralWords: 'Longo Fino',
     brands: `Camil, Urbano, Biju, Meu Biju, Panela de Ferro, Máximo, Buriti, Sepé, Emoções, Solito, Codil,
-        Sobradinho, Kiarroz, Pop`,
+      Sobradinho, Kiarroz, Pop`,
   },
   {
     aisle: 'pantry',
@@ -24,8 +24,8 @@ export const PANTRY_FAMILIES = [
       { name: 'Feijão', brands: 'Kicaldo, Caldo Bom, Caldo Nobre, Combrasil' },
       'Lentilha, Grão-de-Bico, Soja',
     ],
-    variants: `Carioca|Carioquinha, Preto/a, Branco/a, Vermelho/a, Fradinho, Corda, Macassar, Rajado/a, Jalo,
-        Mulatinho, Grãos`,
+    variants: `Carioca|Carioquinha, Preto/a, Branco/a, Vermelho/a, Fradinho, Corda, Macassar, Rajado/a,
+      Jalo, Mulatinho, Grãos`,
     brands: `Camil, Urbano, Biju, Meu Biju, Turquesa, Broto Legal, Tio João, Máximo, ${GRAIN_BRANDS}`,
   },
   {
@@ -43,6 +43,7 @@ export const PANTRY_FAMILIES = [
     types: [
       {
         name: 'Café',
+        synonyms: 'Pó de Café',
         brands: 'Pilão, 3 Corações|Três Corações, Melitta, Nescafé, Pelé, Caboclo, Evolutto, Orfeu',
       },
       {
@@ -54,11 +55,11 @@ export const PANTRY_FAMILIES = [
       { name: 'Filtro de Café', synonyms: 'Filtro de Papel, Filtro, Coador', isCounted: true },
       'Cappuccino, Porta Filtro',
     ],
-    variants: `Solúvel, Extra Forte, Extraforte, Forte, Descafeinado, Espresso|Expresso, Grão, Intenso, Colômbia,
-        Café, Leite`,
+    variants: `Solúvel, Extra Forte, Extraforte, Forte, Descafeinado, Espresso|Expresso, Grão, Intenso,
+      Colômbia, Café, Leite`,
     neutralWords: 'Almofada, Vácuo, a Vácuo, Torrado, Moído, Pó',
-    brands: `Santa Clara, Maratá, Pacaembu, São Braz, Brasileiro, Petinho, Iguaçu, Bom Jesus, Damasco, Kimimo,
-        Fort`,
+    brands: `Santa Clara, Maratá, Pacaembu, São Braz, Brasileiro, Petinho, Iguaçu, Bom Jesus, Damasco,
+      Kimimo, Fort`,
   },
   {
     aisle: 'pantry',
@@ -150,7 +151,7 @@ export const PANTRY_FAMILIES = [
       'Chocolate em Pó, Cacau, Granola, Linhaça, Chia, Quinoa, Gergelim, Semente, Mel, Melado, Whey',
     ],
     variants: 'Flocos Finos, Flocos, Regular, Farelo, Chocolate, Banana, Abóbora, Girassol',
-    descriptors: 'Pó, Matinal',
+    neutralWords: 'Pó, Matinal',
     brands: `Nestlé, Jasmine, Nutry, Kellogg's, Tia Sônia, Mãe Terra, Vitao, Naturale, Alcafoods, Apti,
       Italac, Dr. Oetker|Oetker, ${GRAIN_BRANDS}`,
   },
@@ -165,9 +166,9 @@ export const PANTRY_FAMILIES = [
     ],
     variants: `${FLAVORS}, Biológico, Químico, Incolor, sem Sabor, Úmido, Adoçado, Cenoura, Fubá, Milho,
       Brownie`,
-    descriptors: 'Pó',
-    brands: `Dr. Oetker|Oetker, Royal, Fleischmann, Dona Benta, Apti, Qualimax, Sol, Italac, Orquídea, Renata,
-        Bom Coco, Fredão, Mavalério`,
+    neutralWords: 'Pó',
+    brands: `Dr. Oetker|Oetker, Royal, Fleischmann, Dona Benta, Apti, Qualimax, Sol, Italac, Orquídea,
+      Renata, Bom Coco, Fredão, Mavalério`,
   },
   {
     aisle: 'pantry',

@@ -27,9 +27,10 @@ export const PRODUCE_FAMILIES = [
       { name: 'Mandioquinha', synonyms: 'Batata Baroa, Batata Salsa' },
     ],
     variants: `Italiano/a, Salada, Saladete, Cereja, Sweet Grape|Grape, Longa Vida, Carmem, Rasteiro,
-      Inglesa, Lavado/a, Monalisa, Asterix, Liso/a, Escovado/a, Roxo/a, Branco/a, Vermelho/a, Amarelo/a,
-      Verde, Japonês, Caipira, Cabotiá, Dedo de Moça, Biquinho, Descascado/a`,
+      Asterix, Roxo/a, Vermelho/a, Amarelo/a, Verde, Japonês, Caipira, Cabotiá, Dedo de Moça, Biquinho,
+      Descascado/a`,
     neutralWords: 'Nacional, Graúdo/a',
+    descriptors: 'Inglesa, Lavado/a, Monalisa, Liso/a, Escovado/a, Branco/a',
     brands: 'Trebeschi',
   },
   {

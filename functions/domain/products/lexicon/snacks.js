@@ -9,7 +9,7 @@ export const SNACK_FAMILIES = [
         synonyms: 'Bolacha',
         subtypes: 'Wafer, Cookie, Rosquinha, Cream Cracker, Sequilho',
         brands: `Oreo, Trakinas, Passatempo, Negresco, Club Social, Bono, Nesfit, Belvita, Treloso, Calipso,
-            Crocantíssimo`,
+          Crocantíssimo`,
       },
     ],
     variants: `Cream Cracker, Cracker, Água e Sal, Maizena|Maisena, Maria, Recheado/a, Wafer, Rosquinha,
