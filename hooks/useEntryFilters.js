@@ -6,8 +6,8 @@ const PAGE_SIZE = 40;
 const DEFAULT_FILTERS = { monthKey: null, type: null, categoryId: null, searchText: null, limit: PAGE_SIZE };
 
 /**
- * The list's filters and page `limit`. New `routeParams` (`{ monthKey?, type?, categoryId? }`) replace them.
- * Until a month is chosen, `monthKey` follows the calendar.
+ * The list's filters and page `limit`. New `routeParams` (any of `monthKey`, `type`, `categoryId` and
+ * `isUpcomingExpanded`) replace them. Until a month is chosen, `monthKey` follows the calendar.
  */
 export function useEntryFilters(routeParams) {
   const currentMonthKey = getMonthKey(useToday());

@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { FloatingScanButton } from '../components/buttons/FloatingScanButton.js';
+import { Card } from '../components/cards/Card.js';
 import { QueryBoundary } from '../components/common/QueryBoundary.js';
 import { Screen } from '../components/common/Screen.js';
 import { HomeDreamsSection } from '../components/dreams/HomeDreamsSection.js';
@@ -11,9 +12,11 @@ import { OutlookCard } from '../components/home/OutlookCard.js';
 import { QuickActions } from '../components/home/QuickActions.js';
 import { SpendingCard } from '../components/home/SpendingCard.js';
 import { PendingReceiptsCard } from '../components/receipts/PendingReceiptsCard.js';
+import { NoEntriesState } from '../components/transactions/NoEntriesState.js';
 import { useLiveQuery } from '../hooks/useLiveQuery.js';
 import { usePullToRefresh } from '../hooks/usePullToRefresh.js';
 import { useToday } from '../hooks/useToday.js';
+import { useTranslation } from '../hooks/useTranslation.js';
 import { balanceSummaryQuery } from '../services/repositories/totals.js';
 
 // These sections have their own queries, so a new balance does not wait for them to render.
@@ -28,6 +31,7 @@ const DetailSections = memo(function DetailSections() {
 });
 
 export default function HomeScreen() {
+  const { t } = useTranslation();
   const summaryQuery = useLiveQuery(balanceSummaryQuery, { today: useToday() });
   const refresh = usePullToRefresh();
   return (
@@ -44,6 +48,11 @@ export default function HomeScreen() {
             <QuickActions />
             <PendingReceiptsCard />
             {summary.hasOpeningBalance ? null : <OpeningBalanceOffer />}
+            {summary.hasEntries ? null : (
+              <Card>
+                <NoEntriesState message={t('home.emptyMessage')} />
+              </Card>
+            )}
             <OutlookCard summary={summary} />
             <DetailSections />
           </>

@@ -45,7 +45,7 @@ export default function TransactionsScreen({ route }) {
   const { filters, changeFilters, loadNextPage } = useEntryFilters(route.params);
   const { monthKey, type, categoryId, searchText, limit } = filters;
   const query = useLiveQuery(transactionListQuery, { ...filters, searchText: searchText ?? '', today });
-  const { entries = NO_ENTRIES, totals } = query.data ?? {};
+  const { entries = NO_ENTRIES, collapsedCount = 0, totals } = query.data ?? {};
 
   const listHeader = (
     <Column>
@@ -57,6 +57,14 @@ export default function TransactionsScreen({ route }) {
           icon="today-outline"
           label={t('transactions.filters.currentMonth')}
           onPress={() => changeFilters({ monthKey: null })}
+        />
+      ) : null}
+      {collapsedCount > 0 ? (
+        <Button
+          variant="tinted"
+          icon="time-outline"
+          label={t('transactions.showUpcoming', { count: collapsedCount })}
+          onPress={() => changeFilters({ isUpcomingExpanded: true })}
         />
       ) : null}
     </Column>
@@ -80,7 +88,7 @@ export default function TransactionsScreen({ route }) {
         scrollKey={[monthKey, type, categoryId, searchText].join()}
         header={listHeader}
         emptyState={emptyState}
-        onEndReached={entries.length === limit ? loadNextPage : undefined}
+        onEndReached={entries.length + collapsedCount === limit ? loadNextPage : undefined}
       />
     </Screen>
   );

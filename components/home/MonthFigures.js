@@ -10,10 +10,10 @@ import { IconDisc } from '../common/IconDisc.js';
 import { Row } from '../common/Layout.js';
 import { Money } from '../common/Money.js';
 
-function FigureCard({ icon, tone, label, onPress, children }) {
+function FigureCard({ icon, tone, label, style, onPress, children }) {
   const styles = useStyles();
   return (
-    <Card style={styles.card} onPress={onPress}>
+    <Card style={[styles.card, style]} onPress={onPress}>
       <IconDisc icon={icon} tone={tone} />
       {children}
       <AppText variant="caption" color="textSecondary" align="center">
@@ -49,7 +49,12 @@ export function MonthFigures({ summary }) {
       >
         <Money cents={summary.expenseCents} testID="home-expenses" />
       </FigureCard>
-      <FigureCard icon="qr-code" label={t('home.scansLeft')} onPress={() => navigation.navigate('Plans')}>
+      <FigureCard
+        style={styles.countCard}
+        icon="qr-code"
+        label={t('home.scansLeft')}
+        onPress={() => navigation.navigate('Plans')}
+      >
         <AppText variant="label" style={styles.count} testID="home-scans-left">
           {scansLeft}
         </AppText>
@@ -63,9 +68,10 @@ const useStyles = createStyleHook(({ spacing }) => ({
     flexGrow: 1,
     alignItems: 'center',
     gap: spacing.xs,
-    minWidth: 88,
+    minWidth: '30%',
     paddingVertical: spacing.md,
     paddingHorizontal: 6,
   },
+  countCard: { flexBasis: '30%' },
   count: { fontWeight: '700' },
 }));

@@ -5,12 +5,10 @@ import { useLiveQuery } from '../../hooks/useLiveQuery.js';
 import { useToday } from '../../hooks/useToday.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { nearestEntriesQuery } from '../../services/repositories/transactionLists.js';
-import { Card } from '../cards/Card.js';
 import { RowGroup } from '../cards/ListRow.js';
 import { SectionCard } from '../cards/SectionCard.js';
 import { QueryBoundary } from '../common/QueryBoundary.js';
 import { EntryRow } from '../transactions/EntryRow.js';
-import { NoEntriesState } from '../transactions/NoEntriesState.js';
 
 const ROW_COUNT = 3;
 
@@ -19,7 +17,11 @@ function EntriesCard({ name, entries }) {
   const { t } = useTranslation();
   const formatDay = useDayLabel();
   if (entries.length === 0) return null;
-  const openList = () => navigation.navigate('Transactions', { monthKey: getMonthKey(entries[0].date) });
+  const openList = () =>
+    navigation.navigate('Transactions', {
+      monthKey: getMonthKey(entries[0].date),
+      isUpcomingExpanded: name === 'upcoming',
+    });
   return (
     <SectionCard
       title={t(`home.${name}.title`)}
@@ -41,22 +43,15 @@ function EntriesCard({ name, entries }) {
 
 /** The latest and the upcoming entries. */
 export function NearestEntries() {
-  const { t } = useTranslation();
   const query = useLiveQuery(nearestEntriesQuery, { today: useToday(), limit: ROW_COUNT });
   return (
     <QueryBoundary query={query}>
-      {({ recentEntries, upcomingEntries }) =>
-        recentEntries.length + upcomingEntries.length === 0 ? (
-          <Card>
-            <NoEntriesState message={t('home.emptyMessage')} />
-          </Card>
-        ) : (
-          <>
-            <EntriesCard name="recent" entries={recentEntries} />
-            <EntriesCard name="upcoming" entries={upcomingEntries} />
-          </>
-        )
-      }
+      {({ recentEntries, upcomingEntries }) => (
+        <>
+          <EntriesCard name="recent" entries={recentEntries} />
+          <EntriesCard name="upcoming" entries={upcomingEntries} />
+        </>
+      )}
     </QueryBoundary>
   );
 }

@@ -25,7 +25,7 @@ export function OutlookCard({ summary }) {
           title={t('home.projected')}
           subtitle={t('home.projectedOn', { date: formatDate(getMonthRange(monthKey).endDate, 'day') })}
           trailing={<SignedTotal cents={summary.projectedCents} testID="home-projected" />}
-          onPress={() => navigation.navigate('Transactions', { monthKey })}
+          onPress={() => navigation.navigate('Transactions', { monthKey, isUpcomingExpanded: true })}
         />
         <ListRow
           icon="trending-up"

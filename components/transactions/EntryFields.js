@@ -17,6 +17,9 @@ import { ReceiptLinkField } from './ReceiptLinkField.js';
 import { ScheduleFields } from './ScheduleFields.js';
 import { SuggestedCategoryField } from './SuggestedCategoryField.js';
 
+// Reserves the line of the formatted amount, so that the categories do not move when typing starts.
+const BLANK_HINT = '\u00a0';
+
 function selectAmountLabel(entry, scheduleMode) {
   if (entry?.installmentCount) return 'installmentAmount';
   return scheduleMode === 'installments' ? 'totalAmount' : 'amount';
@@ -29,16 +32,6 @@ function DetailFields({ form, entry, categories, type, scheduleMode, receiptId }
   const isRecurring = scheduleMode === 'recurring' || (entry && isOccurrence(entry));
   return (
     <>
-      <FormField
-        component={TextField}
-        control={control}
-        name="note"
-        label={t('transactions.fields.note')}
-        placeholder={t(`transactions.fields.notePlaceholder.${type}`)}
-        maxLength={COLLECTIONS.transactions.fields.note.maxLength}
-        enterKeyHint="done"
-        testID="entry-note"
-      />
       {entry ? (
         <FormField component={CategoryField} control={control} name="categoryId" kind={type} />
       ) : (
@@ -49,6 +42,16 @@ function DetailFields({ form, entry, categories, type, scheduleMode, receiptId }
           defaultId={getDefaultCategoryId(categories, type)}
         />
       )}
+      <FormField
+        component={TextField}
+        control={control}
+        name="note"
+        label={t('transactions.fields.note')}
+        placeholder={t(`transactions.fields.notePlaceholder.${type}`)}
+        maxLength={COLLECTIONS.transactions.fields.note.maxLength}
+        enterKeyHint="done"
+        testID="entry-note"
+      />
       <FormField component={EntryDateField} control={control} name="date" />
       {entry?.seriesId ? null : (
         <ScheduleFields control={control} mode={scheduleMode} hasReceipt={Boolean(receiptId)} />
@@ -90,6 +93,7 @@ export const EntryFields = memo(function EntryFields({ form, entry, categories }
         name="amount"
         rules={createAmountRules(t)}
         label={t(`transactions.fields.${selectAmountLabel(entry, scheduleMode)}`)}
+        hint={BLANK_HINT}
         autoFocus={!entry}
         isLarge
         testID="entry-amount"

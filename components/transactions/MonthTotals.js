@@ -11,7 +11,7 @@ function Total({ name, label, color, settledCents, upcomingCents }) {
   const { t } = useTranslation();
   const formatVisibleMoney = useMoneyFormat();
   return (
-    <Column gap="none" style={TOTAL_STYLE}>
+    <Column gap="xs" style={TOTAL_STYLE}>
       <AppText variant="caption" color="textSecondary">
         {label}
       </AppText>

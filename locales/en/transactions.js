@@ -28,6 +28,10 @@ export default {
   scanned: 'Receipt',
   upcoming: 'Upcoming',
   projectedAmount: 'Projected\n%{amount}',
+  showUpcoming: {
+    one: 'Show %{count} more upcoming entry',
+    other: 'Show %{count} more upcoming entries',
+  },
   result: 'Result',
   fields: {
     type: 'Type',

@@ -28,6 +28,10 @@ export default {
   scanned: 'Nota fiscal',
   upcoming: 'Previsto',
   projectedAmount: 'Previsto\n%{amount}',
+  showUpcoming: {
+    one: 'Mostrar mais %{count} previsto',
+    other: 'Mostrar mais %{count} previstos',
+  },
   result: 'Resultado',
   fields: {
     type: 'Tipo',

@@ -19,11 +19,11 @@ const CURRENT_MONTH_CONDITION = 'monthKey = substr(?1, 1, 7) AND NOT isOpeningBa
 export const balanceSummaryQuery = {
   tables: ['monthlyTotals', 'investments', 'profile'],
   async run(store, { today }) {
-    const { assetsCents, hasOpeningBalance, ...summary } = await store.queryFirst(
+    const { assetsCents, hasEntries, hasOpeningBalance, ...summary } = await store.queryFirst(
       `SELECT ${SIGNED_SUM_SQL} AS balanceCents,
          total(amountCents) FILTER (WHERE type = 'income' AND ${CURRENT_MONTH_CONDITION}) AS incomeCents,
          total(amountCents) FILTER (WHERE type = 'expense' AND ${CURRENT_MONTH_CONDITION}) AS expenseCents,
-         max(isOpeningBalance) AS hasOpeningBalance,
+         max(isOpeningBalance) AS hasOpeningBalance, EXISTS (SELECT 1 FROM monthlyTotals) AS hasEntries,
          (SELECT ${SIGNED_SUM_SQL} FROM monthlyTotals WHERE monthKey <= substr(?1, 1, 7)) AS projectedCents,
          (SELECT total(currentValueCents) FROM investments)
            + (SELECT total(availableCapitalCents) FROM profile) AS assetsCents
@@ -32,6 +32,7 @@ export const balanceSummaryQuery = {
     );
     return {
       ...summary,
+      hasEntries: Boolean(hasEntries),
       hasOpeningBalance: Boolean(hasOpeningBalance),
       netWorthCents: summary.balanceCents + assetsCents,
     };

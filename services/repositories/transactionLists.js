@@ -4,6 +4,7 @@ import { foldText } from '@sobrou/domain/text';
 import { buildCategoryJoin } from './categories.js';
 
 const ENTRY_TABLES = ['transactions', 'categories', 'receipts', 'storePreferences'];
+const LEADING_UPCOMING_COUNT = 2;
 const NEWEST_FIRST = 'ORDER BY date DESC, createdAt DESC';
 const OLDEST_FIRST = 'ORDER BY date, createdAt';
 const FILTER_CONDITION = `(?1 IS NULL OR (type = ?1 AND NOT isOpeningBalance))
@@ -40,7 +41,7 @@ export const nearestEntriesQuery = {
   },
 };
 
-async function listMonth(store, { monthKey, type, categoryId, today, limit }) {
+async function listMonth(store, { monthKey, type, categoryId, today, limit, isUpcomingExpanded }) {
   const { startDate, endDate } = getMonthRange(monthKey);
   const monthCondition = `${FILTER_CONDITION} AND date BETWEEN ?3 AND ?4`;
   const params = [type, categoryId, startDate, endDate];
@@ -59,7 +60,14 @@ async function listMonth(store, { monthKey, type, categoryId, today, limit }) {
     const { monthCents = 0, upcomingCents = 0 } = sums.find((sum) => sum.type === entryType) ?? {};
     return { settledCents: monthCents - upcomingCents, upcomingCents };
   };
-  return { entries, totals: { income: getTotal('income'), expense: getTotal('expense') } };
+  // The month's later bills would push today's entries off the screen, so only the nearest ones lead.
+  const firstSettledIndex = entries.findIndex(({ date }) => date <= today);
+  const collapsedCount = isUpcomingExpanded ? 0 : Math.max(0, firstSettledIndex - LEADING_UPCOMING_COUNT);
+  return {
+    entries: entries.slice(collapsedCount),
+    collapsedCount,
+    totals: { income: getTotal('income'), expense: getTotal('expense') },
+  };
 }
 
 /** `text` and `cents` are the SQL parameters that hold one search term and its value as an amount. */

@@ -1,6 +1,6 @@
 import { Picker } from '@react-native-picker/picker';
 import { toCalendarDate } from '@sobrou/domain/dates';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
@@ -14,28 +14,28 @@ const transactions = [
   { id: 'salary', type: 'income', amountCents: 300_000, date, categoryId: 'salary' },
 ];
 
-const pressLabel = async (label) => fireEvent.press(await screen.findByLabelText(label));
+const pressLabel = async (label) => fireEventAsync.press(await screen.findByLabelText(label));
 const expectBalance = (text) =>
   waitFor(() => expect(screen.getByTestId('home-balance')).toHaveTextContent(text));
 
 test('Home sets an opening balance and records installments, which are deleted together', async () => {
   const { store } = await renderApp();
   await pressLabel('Set opening balance');
-  fireEvent.changeText(screen.getByLabelText('Amount'), '1.000');
+  await fireEventAsync.changeText(screen.getByLabelText('Amount'), '1.000');
   await pressLabel('Save');
   await expectBalance('R$ 1.000,00');
 
   await pressLabel('New expense');
-  fireEvent.changeText(await screen.findByTestId('entry-amount'), '100');
+  await fireEventAsync.changeText(await screen.findByTestId('entry-amount'), '100');
   await pressLabel('Recurring');
   expect(screen.getByLabelText('Monthly')).toBeChecked();
   await pressLabel('Installments');
-  fireEvent.changeText(screen.getByLabelText('Number of installments'), '3x');
+  await fireEventAsync.changeText(screen.getByLabelText('Number of installments'), '3x');
   await pressLabel('Save');
   await expectBalance('R$ 966,66');
   expect(await screen.findByTestId('category-pie')).toBeOnTheScreen();
 
-  fireEvent.press(screen.getAllByTestId('home-upcoming-row')[0]);
+  await fireEventAsync.press(screen.getAllByTestId('home-upcoming-row')[0]);
   await pressLabel('Delete');
   await pressLabel('All entries');
   await expectBalance('R$ 1.000,00');
@@ -45,8 +45,8 @@ test('Home sets an opening balance and records installments, which are deleted t
 test('a failed save is shown and keeps what was typed', async () => {
   const { store } = await renderApp({ rows: { transactions } });
   await navigateTo('TransactionEditor', { transactionId: 'market' });
-  fireEvent.changeText(await screen.findByTestId('entry-amount'), '50');
-  await waitFor(() => store.write((transaction) => transaction.remove('transactions', 'market')));
+  await fireEventAsync.changeText(await screen.findByTestId('entry-amount'), '50');
+  await act(() => store.write((transaction) => transaction.remove('transactions', 'market')));
   await pressLabel('Save');
   expect(await screen.findByText('This entry was deleted on another device.')).toBeOnTheScreen();
   expect(screen.getByTestId('entry-amount')).toHaveDisplayValue('50');
@@ -56,13 +56,13 @@ test('the list filters through the native picker and exports through the share s
   await renderApp({ rows: { transactions } });
   await navigateTo('Transactions');
   expect(await screen.findAllByTestId('entry-row')).toHaveLength(2);
-  if (Platform.OS === 'ios') fireEvent.press(screen.getByText('All types'));
-  fireEvent(screen.UNSAFE_getAllByType(Picker)[0], 'valueChange', 'income');
+  if (Platform.OS === 'ios') await fireEventAsync.press(screen.getByText('All types'));
+  await fireEventAsync(screen.UNSAFE_getAllByType(Picker)[0], 'valueChange', 'income');
   if (Platform.OS === 'ios') await pressLabel('Confirm');
   await waitFor(() => expect(screen.getByTestId('entry-row')).toHaveTextContent(/Salary/));
 
   await pressLabel('Options');
-  fireEvent.press(await screen.findByText('Export transactions'));
+  await fireEventAsync.press(await screen.findByText('Export transactions'));
   await waitFor(() => expect(shareAsync).toHaveBeenCalled());
   expect(await new File(shareAsync.mock.calls[0][0]).text()).toContain('-45,90;Groceries;Feira');
 });
@@ -71,7 +71,7 @@ test('Categories creates one and deletes another into Other', async () => {
   const { store } = await renderApp({ rows: { transactions } });
   await navigateTo('Categories');
   await pressLabel('New category');
-  fireEvent.changeText(await screen.findByLabelText('Name'), 'Gifts');
+  await fireEventAsync.changeText(await screen.findByLabelText('Name'), 'Gifts');
   await pressLabel('Save');
   expect(await screen.findByLabelText('Edit Gifts')).toBeOnTheScreen();
 

@@ -56,6 +56,15 @@ test('the list filters a month and searches all of them @transactions', async ({
   await expect(getEntryRows(page)).toHaveText([/=1\+1/]);
 });
 
+test('the later upcoming entries of the month wait behind a button @transactions', async ({ page }) => {
+  const entries = [15, 16, 17, 18, 19].map((day) => ({ amountCents: day, date: `2026-01-${day}` }));
+  await signInAt(page, await createAccountWithEntries(entries));
+  await openTab(page, 'Transactions');
+  await expect(getEntryRows(page)).toHaveText([/0,17/, /0,16/, /0,15/]);
+  await page.getByRole('button', { name: 'Show 2 more upcoming entries' }).click();
+  await expect(getEntryRows(page)).toHaveCount(5);
+});
+
 test('a long month scrolls to its first entry @transactions', async ({ page }) => {
   const entries = Array.from({ length: 130 }, (_, index) => ({ amountCents: 100, note: `Entry ${index}.` }));
   await signInAt(page, await createAccountWithEntries(entries));
