@@ -1,5 +1,4 @@
 import { suggestContributionCents } from '@sobrou/domain/dreams/plan';
-import { computeProgress } from '@sobrou/domain/dreams/progress';
 import { formatAmount, parseAmountCents } from '@sobrou/domain/money';
 import { useForm, useWatch } from 'react-hook-form';
 import { useSession } from '../../contexts/SessionContext.js';
@@ -25,8 +24,7 @@ export function ContributionSheet({ dream, kind, contribution, onClose }) {
 
   const isWithdrawal = kind === 'withdrawal';
   const otherNetCents = dream.netCents - (contribution?.amountCents ?? 0);
-  const { savedCents, remainingCents } = computeProgress({ ...dream, netCents: otherNetCents }, today);
-  const fullCents = isWithdrawal ? savedCents : remainingCents;
+  const fullCents = isWithdrawal ? otherNetCents : dream.targetAmountCents - otherNetCents;
   const defaultCents =
     contribution?.amountCents ?? (isWithdrawal ? null : suggestContributionCents(dream, today));
   const form = useForm({
@@ -39,11 +37,11 @@ export function ContributionSheet({ dream, kind, contribution, onClose }) {
   const amountCents = (parseAmountCents(amount) ?? 0) * (isWithdrawal ? -1 : 1);
 
   // An existing withdrawal can always be lowered, even while the Dream stays overdrawn.
-  const withdrawalLimitCents = Math.max(savedCents, -(contribution?.amountCents ?? 0));
+  const withdrawalLimitCents = Math.max(otherNetCents, Math.abs(contribution?.amountCents ?? 0));
   const validateLimit = (text) =>
     !isWithdrawal ||
     parseAmountCents(text) <= withdrawalLimitCents ||
-    t('dreams.withdrawal.tooLarge', { amount: formatMoney(savedCents) });
+    t('dreams.withdrawal.tooLarge', { amount: formatMoney(withdrawalLimitCents) });
   const deleteContribution = () =>
     removeWithUndo(t(`dreams.${kind}.deleted`), (undoToken) =>
       removeContribution(store, contribution, undoToken),

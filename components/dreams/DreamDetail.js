@@ -3,7 +3,7 @@ import { usePullToRefresh } from '../../hooks/usePullToRefresh.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { Button } from '../buttons/Button.js';
 import { IconOnlyButton } from '../buttons/IconOnlyButton.js';
-import { Row } from '../common/Layout.js';
+import { Column, Row } from '../common/Layout.js';
 import { Screen } from '../common/Screen.js';
 import { ScreenHeader } from '../common/ScreenHeader.js';
 import { ContributionHistory } from './ContributionHistory.js';
@@ -17,11 +17,11 @@ import { SavingsChart } from './SavingsChart.js';
 import { useDreamTexts } from './useDreamTexts.js';
 import { WhatIfCard } from './WhatIfCard.js';
 
-function ContributionButtons({ canWithdraw, onOpen }) {
+function FooterButtons({ dream, onOpen }) {
   const { t } = useTranslation();
   return (
     <Row align="stretch">
-      {canWithdraw ? (
+      {dream.savedCents > 0 ? (
         <Button
           variant="neutral"
           icon="remove"
@@ -29,12 +29,13 @@ function ContributionButtons({ canWithdraw, onOpen }) {
           onPress={() => onOpen({ kind: 'withdrawal' })}
         />
       ) : null}
-      <Button
-        flex={1}
-        icon="add"
-        label={t('dreams.deposit.action')}
-        onPress={() => onOpen({ kind: 'deposit' })}
-      />
+      <Column flex={1}>
+        {dream.isArchived ? (
+          <ArchiveButton dream={dream} />
+        ) : (
+          <Button icon="add" label={t('dreams.deposit.action')} onPress={() => onOpen({ kind: 'deposit' })} />
+        )}
+      </Column>
     </Row>
   );
 }
@@ -54,16 +55,11 @@ export function DreamDetail({ dream, onShowMore }) {
       onPress={() => setIsEditorOpen(true)}
     />
   );
-  const footer = dream.isArchived ? (
-    <ArchiveButton dream={dream} />
-  ) : (
-    <ContributionButtons canWithdraw={dream.savedCents > 0} onOpen={setSheetProps} />
-  );
   return (
     <Screen
       testID="dream-detail"
       header={<ScreenHeader title={dream.title} subtitle={dateText} actions={editButton} />}
-      footer={footer}
+      footer={<FooterButtons dream={dream} onOpen={setSheetProps} />}
       refresh={refresh}
     >
       <ProgressCard dream={dream} />

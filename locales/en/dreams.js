@@ -13,7 +13,7 @@ export default {
   },
   status: {
     achieved: 'Achieved! You saved everything you needed.',
-    archived: 'Archived. Restore it to contribute or withdraw.',
+    archived: 'Archived. Its savings count in your total until they are withdrawn.',
     overdrawn: 'Withdrawals exceed your savings by %{amount}. Correct or delete one in the history.',
   },
   empty: {

@@ -13,7 +13,7 @@ export default {
   },
   status: {
     achieved: 'Sonho realizado! Você juntou tudo o que precisava.',
-    archived: 'Sonho arquivado. Restaure para guardar ou retirar dinheiro.',
+    archived: 'Arquivado. O que estiver guardado aqui conta no total até ser retirado.',
     overdrawn:
       'As retiradas somam %{amount} a mais do que você guardou. Corrija ou exclua uma delas no histórico.',
   },
