@@ -1,9 +1,9 @@
-import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor, within } from '@testing-library/react-native';
 import { buildContribution, buildDream, getDateInMonths } from '../support/dreamRows.js';
 import { navigateTo, renderApp } from './renderApp.js';
 
 const pressLabel = async (label, container = screen) =>
-  fireEvent.press(await container.findByLabelText(label));
+  fireEventAsync.press(await container.findByLabelText(label));
 const getSheet = () => within(screen.getByTestId('contribution-sheet'));
 
 async function openDream(overrides, dreamContributions) {
@@ -16,8 +16,8 @@ async function openDream(overrides, dreamContributions) {
 test('a suggested Dream is created, funded from its card and celebrated', async () => {
   const { store } = await renderApp();
   await navigateTo('Dreams');
-  fireEvent.press(await screen.findByText('Car'));
-  fireEvent.changeText(await screen.findByLabelText('Target amount'), '1.000');
+  await fireEventAsync.press(await screen.findByText('Car'));
+  await fireEventAsync.changeText(await screen.findByLabelText('Target amount'), '1.000');
   await pressLabel('Create Dream');
   await pressLabel('Contribute');
   await pressLabel(/Reach the target/);
@@ -33,19 +33,21 @@ test('the detail draws its chart, limits a withdrawal and edits the Dream', asyn
   const { store } = await openDream({ startDate: getDateInMonths(-2), targetDate: getDateInMonths(6) }, [
     buildContribution(30_000, { monthOffset: -2 }),
   ]);
-  fireEvent(screen.getByTestId('dream-chart-frame'), 'layout', { nativeEvent: { layout: { width: 320 } } });
+  await fireEventAsync(screen.getByTestId('dream-chart-frame'), 'layout', {
+    nativeEvent: { layout: { width: 320 } },
+  });
   expect(await screen.findByLabelText(/now at 30% of the target/)).toBeOnTheScreen();
 
   await pressLabel('Withdraw');
-  fireEvent.changeText(screen.getByLabelText('Amount'), '300,01');
+  await fireEventAsync.changeText(screen.getByLabelText('Amount'), '300,01');
   await pressLabel('Withdraw', getSheet());
   expect(await screen.findByText(/withdraw up to R\$\s300,00/)).toBeOnTheScreen();
-  fireEvent.changeText(screen.getByLabelText('Amount'), '100');
+  await fireEventAsync.changeText(screen.getByLabelText('Amount'), '100');
   await pressLabel('Withdraw', getSheet());
   await waitFor(() => expect(screen.getByTestId('dream-saved')).toHaveTextContent(/200,00/));
 
   await pressLabel('Edit Dream');
-  fireEvent.changeText(screen.getByLabelText('Dream name'), '  Beach   trip ');
+  await fireEventAsync.changeText(screen.getByLabelText('Dream name'), '  Beach   trip ');
   await pressLabel('Save');
   await screen.findByText('Beach trip');
   expect(await store.get('dreams', 'trip')).toMatchObject({
