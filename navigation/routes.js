@@ -35,6 +35,7 @@ export const STACK_ROUTES = {
   ShoppingList: () => require('../screens/ShoppingListScreen.js').default,
 
   // Price comparison
+  PriceComparison: () => require('../screens/PriceComparisonScreen.js').default,
 
   // Map
   ShoppingMap: () => require('../screens/ShoppingMapScreen.js').default,

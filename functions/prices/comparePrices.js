@@ -1,4 +1,5 @@
-import { compareList, MAX_COMPARED_ITEMS } from '@sobrou/domain/comparison/compareList';
+import { MAX_COMPARED_ITEMS } from '@sobrou/domain/comparison/comparedItems';
+import { compareList } from '@sobrou/domain/comparison/compareList';
 import { toSaoPauloDate } from '@sobrou/domain/dates';
 import { getProfileRef } from '../accounts/profiles.js';
 import { documentIdSchema } from '../callable.js';

@@ -45,7 +45,7 @@ function encodeHistory(history) {
   const points = history.map(({ observedAt, unitPrice, verified, rawName, unit }, index) => {
     const price = [observedAt, unitPrice, Number(verified)];
     if (index > 0 && rawName === history[0].rawName && unit === history[0].unit) return price;
-    const { indexKeys, size } = deriveNameFields(rawName);
+    const { indexKeys, size } = deriveNameFields({ rawName, unit });
     return [...price, [rawName, unit, indexKeys, size]];
   });
   return JSON.stringify([history[0].productId, points]);

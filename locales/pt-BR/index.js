@@ -5,6 +5,7 @@ export { default as calendar } from './calendar.js';
 export { default as categories } from './categories.js';
 export { default as charts } from './charts.js';
 export { default as common } from './common.js';
+export { default as comparison } from './comparison.js';
 export { default as dreams } from './dreams.js';
 export { default as errors } from './errors.js';
 export { default as history } from './history.js';

@@ -5,9 +5,9 @@ import fc from 'fast-check';
 import { createAccount } from '../../dev/accounts.js';
 import {
   contributeReceipt,
-  createIsolatedOrigin,
   createList,
   createStore,
+  findEmptyOrigin,
   offsetPosition,
   readPricePoints,
 } from '../support/prices/fixtures.js';
@@ -21,7 +21,7 @@ before(async () => {
 
 /** Asserts that `comparePrices` equals the reference, and returns the ranking as `[storeIndex, totalCents]`. */
 async function runScenario({ radius, storeOffsets, receipts, items: itemInputs }) {
-  const origin = createIsolatedOrigin();
+  const origin = await findEmptyOrigin();
   const stores = await Promise.all(
     storeOffsets.map(async (offsetKm) => {
       const store = await createStore(offsetPosition(origin, { northKm: radius + offsetKm }));

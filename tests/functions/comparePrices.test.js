@@ -1,13 +1,14 @@
 import assert from 'node:assert/strict';
 import { randomInt } from 'node:crypto';
 import { before, test } from 'node:test';
-import { MAX_COMPARED_ITEMS } from '@sobrou/domain/comparison/compareList';
+import { MAX_COMPARED_ITEMS } from '@sobrou/domain/comparison/comparedItems';
 import { callFunction, createAccount, writeRows } from '../../dev/accounts.js';
 import {
   contributeReceipt,
   createIsolatedOrigin,
   createList,
   createStore,
+  findEmptyOrigin,
   offsetPosition,
 } from '../support/prices/fixtures.js';
 
@@ -44,7 +45,7 @@ for (const name of ['comparePrices', 'nearbyStores']) {
 }
 
 test('nearbyStores returns the stores within 5 km by default, nearest first', async () => {
-  const origin = createIsolatedOrigin();
+  const origin = await findEmptyOrigin();
   const offsets = [{ eastKm: -4.99 }, { northKm: -1 }, { northKm: 4, eastKm: 4 }, { eastKm: 5.01 }];
   const [far, near] = await Promise.all(offsets.map((offset) => createStore(offsetPosition(origin, offset))));
   const { stores } = await account.call('nearbyStores', origin);
@@ -58,7 +59,7 @@ test('nearbyStores returns the stores within 5 km by default, nearest first', as
 });
 
 test('a store located only by municipality is found in that municipality, without a distance', async () => {
-  const center = createIsolatedOrigin();
+  const center = await findEmptyOrigin();
   const municipalityCode = String(randomInt(9_000_000, 9_999_999));
   const store = await createStore({ ...center, precision: 'municipality', municipalityCode });
   await contributeReceipt({ store, items: [MILK] });
@@ -79,7 +80,7 @@ test('a store located only by municipality is found in that municipality, withou
 });
 
 test('future-dated and zero prices do not affect a comparison', async () => {
-  const origin = createIsolatedOrigin();
+  const origin = await findEmptyOrigin();
   const store = await createStore(origin);
   await contributeReceipt({ store, ageDays: 4, items: [MILK] });
   await contributeReceipt({ store, ageDays: -2, items: [{ ...MILK, unitPrice: 4 }] });

@@ -1,10 +1,10 @@
 import { countDaysBetween } from '../dates.js';
+import { pickComparedFields } from './comparedItems.js';
 import { createOfferSelector, findOffers } from './offers.js';
 import { compareText } from './priceHistory.js';
 import { priceItem } from './priceItem.js';
 import { computeDifference, findBestSplit, sumTotalCents } from './savings.js';
 
-export const MAX_COMPARED_ITEMS = 200;
 const MAX_RANKED_STORES = 50;
 
 function describeLine(itemId, { offer, size, packCount, totalCents }, today) {
@@ -56,7 +56,7 @@ function compareByRank(left, right) {
  * no item are left out.
  */
 export function compareList({ items, stores, histories, today }) {
-  const selectOffers = createOfferSelector(findOffers(histories, today));
+  const selectOffers = createOfferSelector(findOffers(histories, today), items);
   const pricedItems = items.map((item) => ({ item, ...priceItem(item, selectOffers(item)) }));
   const rankedStores = stores
     .map((store) => priceStore(store, pricedItems, today))
@@ -65,13 +65,7 @@ export function compareList({ items, stores, histories, today }) {
     .slice(0, MAX_RANKED_STORES);
 
   return {
-    items: pricedItems.map(({ item: { id, label, quantity, unit }, targetSize }) => ({
-      id,
-      label,
-      quantity,
-      unit,
-      targetSize,
-    })),
+    items: pricedItems.map(({ item, targetSize }) => ({ ...pickComparedFields(item), targetSize })),
     nearbyStoreCount: stores.length,
     stores: rankedStores.map((store) => ({
       ...store,

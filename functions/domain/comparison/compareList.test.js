@@ -18,7 +18,7 @@ function compare(itemInputs, pricesByStore) {
           unitPrice,
           observedAt: '2027-03-12',
           verified: true,
-          ...deriveNameFields(rawName),
+          ...deriveNameFields({ rawName, unit }),
         },
       ];
     }),
@@ -55,6 +55,12 @@ test('an amount is bought by weight or in whole packs', () => {
     packed: { 'BATATA 1KG': 7 },
   });
   assert.deepEqual(listTotals(result), ['bulk 1199', 'packed 1400']);
+});
+
+test('a pack that is printed with the unit KG is priced as a pack', () => {
+  assert.deepEqual(listTotals(compare(['arroz 5kg'], { only: { 'ARROZ CAMIL 5 KG': 25 } })), ['only 2500']);
+  const cheese = { label: 'mussarela', quantity: 0.5, unit: 'kg' };
+  assert.deepEqual(listTotals(compare([cheese], { only: { 'QUEIJO MUSSARELA 4 KG': 40 } })), ['only 2000']);
 });
 
 test('a price per kg is not compared with a price per unit', () => {
@@ -102,6 +108,15 @@ test('a difference covers only the items that both stores have', () => {
     partial: { 'LEITE ITALAC 1L': 6 },
   });
   assert.deepEqual(stores[1].differenceFromBest, { commonItemCount: 1, extraCents: 100 });
+});
+
+test('a product of unknown size yields neither a saving nor a split', () => {
+  const { stores, split } = compare(['leite', 'arroz', 'tomate'], {
+    complete: { 'LEITE ITALAC 1L': 5, 'ARROZ CAMIL 5KG': 25, 'TOMATE KG': 8 },
+    unsized: { 'LEITE ITALAC 1L': 6, 'ARROZ CAMIL': 6 },
+  });
+  assert.deepEqual(stores[1].differenceFromBest, { commonItemCount: 1, extraCents: 100 });
+  assert.equal(split, null);
 });
 
 test('the best split may leave out the first store', () => {

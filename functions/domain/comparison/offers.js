@@ -1,8 +1,11 @@
 // An offer is the latest valid PricePoint of one product at one store.
 import { parseProductAttributes } from '../products/attributes.js';
 import { createListItemMatcher, getLabelIndexKeys, getProductIndexKeys } from '../products/matching.js';
+import { getTypeDefinition } from '../products/productType.js';
 import { groupBy } from './groupBy.js';
 import { findLatestValidPoints, getOldestValidDate } from './priceHistory.js';
+
+export const SIZE_BY_BULK_UNIT = { kg: { amount: 1000, unit: 'g' }, l: { amount: 1000, unit: 'ml' } };
 
 /** Returns the text that `item` is matched by: a pinned product's printed name replaces the label. */
 export function getMatchText(item) {
@@ -15,11 +18,22 @@ export function readSize(text) {
 }
 
 /**
+ * Stores also print the unit `KG` for packs (`ATUM 120G`, `ARROZ 5KG`), so a size in the name wins, except
+ * for a large piece of goods that are weighed (`MUSSARELA 4KG`).
+ */
+function readPackSize({ rawName, unit }) {
+  const size = readSize(rawName);
+  const isLargePiece = size?.amount >= SIZE_BY_BULK_UNIT[unit]?.amount;
+  const type = getTypeDefinition(parseProductAttributes(rawName).type);
+  return isLargePiece && (!type || type.isWeighed) ? null : size;
+}
+
+/**
  * Returns the fields that every point of a history carries in addition to those of its PricePoint. They
  * are stored with it, because parsing all the names of a neighbourhood would dominate a comparison.
  */
-export function deriveNameFields(rawName) {
-  return { indexKeys: getProductIndexKeys(rawName), size: readSize(rawName) };
+export function deriveNameFields(pricePoint) {
+  return { indexKeys: getProductIndexKeys(pricePoint.rawName), size: readPackSize(pricePoint) };
 }
 
 export function findOffers(histories, today) {
@@ -40,12 +54,13 @@ function statesOnlyType(text) {
   );
 }
 
-/** Indexes `offers` and returns a function that selects those which can price a list item. */
-export function createOfferSelector(offers) {
-  const entriesByKey = groupBy(
-    offers.flatMap((offer) => offer.indexKeys.map((key) => ({ key, offer }))),
-    (entry) => entry.key,
-  );
+/** Indexes `offers` and returns a function that selects those which can price one of `items`. */
+export function createOfferSelector(offers, items) {
+  const indexKeys = items.flatMap((item) => getLabelIndexKeys(getMatchText(item)));
+  const offersByKey = new Map(indexKeys.map((key) => [key, []]));
+  for (const offer of offers) {
+    for (const key of offer.indexKeys) offersByKey.get(key)?.push(offer);
+  }
 
   return function selectOffers(item) {
     const matchText = getMatchText(item);
@@ -56,9 +71,7 @@ export function createOfferSelector(offers) {
     const pinnedStoreIds = new Set(pinnedOffers.map((offer) => offer.storeId));
     // A shared index key already proves the type, which saves parsing every name of that type.
     const matchesName = statesOnlyType(matchText) ? () => true : createListItemMatcher(matchText);
-    const candidateOffers = getLabelIndexKeys(matchText).flatMap(
-      (key) => entriesByKey.get(key)?.map(({ offer }) => offer) ?? [],
-    );
+    const candidateOffers = getLabelIndexKeys(matchText).flatMap((key) => offersByKey.get(key));
     const matchingOffers = [...new Set(candidateOffers)].filter(
       (offer) => isAllowed(offer) && !pinnedStoreIds.has(offer.storeId) && matchesName(offer.rawName),
     );

@@ -57,14 +57,17 @@ export function buildPriceHistory(pricePoints) {
     .sort(compareNewestFirst);
 }
 
-function computeMedianMicros(histories, verified) {
-  const prices = histories
-    .flatMap((history) =>
-      history.filter((point) => point.verified === verified).slice(0, MEDIAN_POINTS_PER_STORE),
-    )
-    .map((point) => toMicros(point.unitPrice))
-    .sort((left, right) => left - right);
+// Plain loops: this runs for every product in range, and `flatMap` is several times slower.
+function computeMedianMicros(histories, isSampled) {
+  const prices = [];
+  for (const history of histories) {
+    const maxLength = prices.length + MEDIAN_POINTS_PER_STORE;
+    for (const point of history) {
+      if (prices.length < maxLength && isSampled(point)) prices.push(toMicros(point.unitPrice));
+    }
+  }
   if (prices.length === 0) return null;
+  prices.sort((left, right) => left - right);
   return (prices[Math.floor((prices.length - 1) / 2)] + prices[Math.floor(prices.length / 2)]) / 2;
 }
 
@@ -73,14 +76,14 @@ function computeMedianMicros(histories, verified) {
  * PricePoint. A store without one is left out.
  */
 export function findLatestValidPoints(histories, { oldestValidDate, today }) {
-  const currentHistories = histories.map((history) =>
-    history.filter(({ observedAt }) => observedAt >= oldestValidDate && observedAt <= today),
-  );
+  const isCurrent = ({ observedAt }) => observedAt >= oldestValidDate && observedAt <= today;
   const medianMicros =
-    computeMedianMicros(currentHistories, true) ?? computeMedianMicros(currentHistories, false);
-  const isValid = ({ unitPrice, verified }) => {
-    const micros = toMicros(unitPrice);
-    return micros <= medianMicros * OUTLIER_FACTOR && (verified || micros * OUTLIER_FACTOR >= medianMicros);
+    computeMedianMicros(histories, (point) => point.verified && isCurrent(point)) ??
+    computeMedianMicros(histories, isCurrent);
+  const isValid = (point) => {
+    const micros = toMicros(point.unitPrice);
+    const isImplausiblyLow = !point.verified && micros * OUTLIER_FACTOR < medianMicros;
+    return isCurrent(point) && micros <= medianMicros * OUTLIER_FACTOR && !isImplausiblyLow;
   };
-  return currentHistories.map((history) => history.find(isValid)).filter(Boolean);
+  return histories.map((history) => history.find(isValid)).filter(Boolean);
 }

@@ -1,15 +1,15 @@
 // Prices one list item at the same amount in every store. A size is `{ amount, unit: 'g'|'ml'|'un' }`.
 import { groupBy } from './groupBy.js';
-import { getMatchText, readSize } from './offers.js';
+import { getMatchText, readSize, SIZE_BY_BULK_UNIT } from './offers.js';
 import { compareText, toMicros } from './priceHistory.js';
+import { compareLineCosts } from './savings.js';
 
-const SIZE_BY_BULK_UNIT = { kg: { amount: 1000, unit: 'g' }, l: { amount: 1000, unit: 'ml' } };
 const MICROS_PER_CENT = 10_000;
 // Keeps a rounding error in a quotient such as 3 × 0.1 / 0.1 from adding a pack.
 const PACK_COUNT_TOLERANCE = 1e-9;
 
 function createCandidate(offer) {
-  const bulkSize = SIZE_BY_BULK_UNIT[offer.unit];
+  const bulkSize = offer.size ? null : SIZE_BY_BULK_UNIT[offer.unit];
   return { offer, isBulk: Boolean(bulkSize), size: bulkSize ?? offer.size };
 }
 
@@ -53,8 +53,7 @@ function priceCandidate({ offer, isBulk, size }, targetSize, unsizedPackCount) {
 
 function compareLines(left, right) {
   return (
-    !left.size - !right.size ||
-    left.totalCents - right.totalCents ||
+    compareLineCosts(left, right) ||
     right.offer.verified - left.offer.verified ||
     compareText(right.offer.observedAt, left.offer.observedAt) ||
     compareText(left.offer.productId, right.offer.productId)

@@ -6,35 +6,52 @@ function indexByItemId(lines) {
   return new Map(lines.map((line) => [line.itemId, line]));
 }
 
-/** Returns how much more `lines` cost than `baseLines`, over the items that both have priced. */
+/**
+ * Returns how much more `lines` cost than `baseLines`, over the items that both have priced. An item
+ * whose size is known on one side only proves no saving and is left out.
+ */
 export function computeDifference(lines, baseLines) {
   const baseLinesByItemId = indexByItemId(baseLines);
-  const commonLines = lines.filter((line) => baseLinesByItemId.has(line.itemId));
+  const commonLines = lines.filter((line) => {
+    const baseLine = baseLinesByItemId.get(line.itemId);
+    return baseLine && !baseLine.size === !line.size;
+  });
   const baseCents = sumTotalCents(commonLines.map((line) => baseLinesByItemId.get(line.itemId)));
   return { commonItemCount: commonLines.length, extraCents: sumTotalCents(commonLines) - baseCents };
 }
 
-/** Assigns each item to the cheaper store of the pair. An equal price stays at `first`. */
+/** Orders lines from best to worst: a known size, then the lower total. An absent `right` is the worst. */
+export function compareLineCosts(left, right) {
+  return right ? !left.size - !right.size || left.totalCents - right.totalCents : -1;
+}
+
+/** Assigns each item to the store of the pair with the better line. A tie stays at `first`. */
 function splitLines(first, second) {
-  const getCents = (store, line) => store.linesByItemId.get(line.itemId)?.totalCents ?? Infinity;
+  const compareWith = (store, line) => compareLineCosts(line, store.linesByItemId.get(line.itemId));
   const parts = [
-    { storeId: first.id, lines: first.lines.filter((line) => line.totalCents <= getCents(second, line)) },
-    { storeId: second.id, lines: second.lines.filter((line) => line.totalCents < getCents(first, line)) },
+    { storeId: first.id, lines: first.lines.filter((line) => compareWith(second, line) <= 0) },
+    { storeId: second.id, lines: second.lines.filter((line) => compareWith(first, line) < 0) },
   ];
   const lines = [...parts[0].lines, ...parts[1].lines];
-  return { parts, lines, totalCents: sumTotalCents(lines) };
+  const unsizedCount = lines.filter((line) => !line.size).length;
+  return { parts, lines, unsizedCount, totalCents: sumTotalCents(lines) };
 }
 
 /**
- * Returns the pair of `rankedStores` with the highest coverage and then the lowest total, or null unless
- * it covers more items than the first store or costs less over the items that both have.
+ * Returns the pair of `rankedStores` with the highest coverage, the fewest unknown sizes and the lowest
+ * total, or null unless it covers more than the first store or costs less over the items that both have.
  */
 export function findBestSplit(rankedStores) {
   const stores = rankedStores.map(({ id, lines }) => ({ id, lines, linesByItemId: indexByItemId(lines) }));
   const [bestSplit] = stores
     .flatMap((first, index) => stores.slice(index + 1).map((second) => splitLines(first, second)))
     .filter(({ parts }) => parts.every((part) => part.lines.length > 0))
-    .sort((left, right) => right.lines.length - left.lines.length || left.totalCents - right.totalCents);
+    .sort(
+      (left, right) =>
+        right.lines.length - left.lines.length ||
+        left.unsizedCount - right.unsizedCount ||
+        left.totalCents - right.totalCents,
+    );
   if (!bestSplit) return null;
 
   const { commonItemCount, extraCents: savingCents } = computeDifference(stores[0].lines, bestSplit.lines);

@@ -8,11 +8,29 @@ import { saveStoreAt, waitForPriceJobs } from '../../../dev/communityPrices.js';
 import { standIns } from '../../../dev/functions/standIns.js';
 import { createCnpj } from '../../../dev/portal/receiptFactory.js';
 import { prepareCommunityWrites } from '../../../functions/prices/recordPrices.js';
+import { findStoresInRange } from '../../../functions/stores/findStoresInRange.js';
 import { createListItem } from './listItems.js';
 
-/** Returns a random point in the Pacific, far from any municipality and from the stores of other tests. */
+/** Returns a random point in the Pacific, far from any municipality. */
 export function createIsolatedOrigin() {
   return { lat: randomInt(-60_000, 60_000) / 1000, lng: randomInt(-175_000, -85_000) / 1000 };
+}
+
+/** Returns a random point in the Atlantic that the app still accepts as a position in Brazil. */
+export function createOffshoreOrigin() {
+  return { lat: randomInt(-34_000, -26_000) / 1000, lng: randomInt(-45_000, -33_000) / 1000 };
+}
+
+/** Returns a result of `createOrigin` whose widest search area cannot overlap that of an earlier test. */
+export async function findEmptyOrigin(createOrigin = createIsolatedOrigin) {
+  const origin = createOrigin();
+  const stores = await findStoresInRange(firestore, { ...origin, radius: 45 });
+  return stores.length === 0 ? origin : findEmptyOrigin(createOrigin);
+}
+
+/** Returns the Playwright context options of a device at the given position. */
+export function getGeolocationOptions({ lat, lng }) {
+  return { permissions: ['geolocation'], geolocation: { latitude: lat, longitude: lng } };
 }
 
 export function offsetPosition({ lat, lng }, { northKm = 0, eastKm = 0 }) {
