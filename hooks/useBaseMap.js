@@ -18,5 +18,8 @@ export function useBaseMap(camera, size) {
   const tiles = data
     ? listTiles(topLeft, bottomRight, zoom).map((tile) => ({ ...tile, extent, paths: data.getPaths(tile) }))
     : [];
-  return { tiles, places: data?.places ?? [], error, retry };
+  const places = (data?.places ?? []).filter(
+    ({ x, y }) => x >= topLeft.x && x <= bottomRight.x && y >= topLeft.y && y <= bottomRight.y,
+  );
+  return { tiles, places, error, retry };
 }

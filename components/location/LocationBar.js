@@ -1,5 +1,6 @@
 import { MAX_RADIUS_KM, MIN_RADIUS_KM } from '@sobrou/domain/comparison/radius';
 import { useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 import { createStyleHook } from '../../hooks/useTheme.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { IconOnlyButton } from '../buttons/IconOnlyButton.js';
@@ -10,12 +11,14 @@ import { Row } from '../common/Layout.js';
 import { Sheet } from '../modals/Sheet.js';
 import { LocationPicker } from './LocationPicker.js';
 
+const SHEET_CONTENT_FRACTION = 0.78;
 const RADIUS_STEPS_KM = [MIN_RADIUS_KM, 2, 3, 4, 5, 7, 10, 15, MAX_RADIUS_KM];
 
 /** Shows and changes the place and radius of a ready `search`. It suits a header or a page. */
 export function LocationBar({ search }) {
   const styles = useStyles();
   const { t } = useTranslation();
+  const { height } = useWindowDimensions();
   const { location, radiusKm, setRadiusKm } = search;
   // The sheet stays open until the location that it was opened for is replaced.
   const [editedLocation, setEditedLocation] = useState(null);
@@ -65,7 +68,10 @@ export function LocationBar({ search }) {
       )}
       {editedLocation === location ? (
         <Sheet title={t('location.promptTitle')} onClose={() => setEditedLocation(null)}>
-          <LocationPicker search={search} onSelect={selectPlace} />
+          {/* A full-height sheet keeps the field still as the number of results changes. */}
+          <View style={{ minHeight: height * SHEET_CONTENT_FRACTION }}>
+            <LocationPicker search={search} onSelect={selectPlace} />
+          </View>
         </Sheet>
       ) : null}
     </Row>

@@ -50,7 +50,16 @@ export function MapControls({ camera, homeCamera, onMove }) {
 }
 
 const useStyles = createStyleHook(({ colors, spacing, radius, shadow }) => ({
-  legend: { position: 'absolute', left: spacing.lg, bottom: spacing.sm, pointerEvents: 'none' },
+  legend: {
+    position: 'absolute',
+    left: spacing.lg,
+    bottom: spacing.md,
+    paddingVertical: spacing.xs,
+    paddingHorizontal: spacing.sm,
+    borderRadius: radius.small,
+    backgroundColor: colors.card,
+    pointerEvents: 'none',
+  },
   scaleBar: { height: 6, borderWidth: 1.5, borderTopWidth: 0, borderColor: colors.text },
   credit: { marginTop: spacing.xs, fontSize: 10 },
   buttons: {

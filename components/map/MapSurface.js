@@ -12,6 +12,8 @@ import { TileLayers } from './TileLayers.js';
 /** How far the surface extends past each edge of the viewport, so that a drag reveals drawn map. */
 export const OVERSCAN = 180;
 
+const MARKER_RADIUS = 14;
+
 /** Everything that moves with the map, drawn once for `camera` and transformed to follow `liveCamera`. */
 export function MapSurface({
   camera,
@@ -30,7 +32,6 @@ export function MapSurface({
   const origin = toScreenPoint(center, camera, size);
   const pins = layOutPins(stores, camera, size);
   const labels = layOutLabels({ pins, places: baseMap.places, origin, camera, size });
-  const atOrigin = { cx: origin.x, cy: origin.y };
   const markerColor = location.source === 'device' ? colors.position : colors.textSecondary;
 
   return (
@@ -44,7 +45,8 @@ export function MapSurface({
         <Svg {...size}>
           <TileLayers tiles={baseMap.tiles} camera={camera} size={size} colors={colors} />
           <Circle
-            {...atOrigin}
+            cx={origin.x}
+            cy={origin.y}
             r={radiusKm * getPointsPerKm({ y: center.y, zoom: camera.zoom })}
             fill={colors.primary}
             fillOpacity={0.06}
@@ -54,15 +56,6 @@ export function MapSurface({
             testID="map-radius"
           />
           <MapLabels labels={labels} colors={colors} />
-          <Circle {...atOrigin} r={15} fill={markerColor} opacity={0.2} />
-          <Circle
-            {...atOrigin}
-            r={7}
-            fill={markerColor}
-            stroke={colors.onBrand}
-            strokeWidth={2.5}
-            testID="map-position"
-          />
         </Svg>
       </View>
       {pins.map((pin) => (
@@ -74,11 +67,18 @@ export function MapSurface({
           onSelect={onSelect}
         />
       ))}
+      <View style={[styles.marker, { left: origin.x - MARKER_RADIUS, top: origin.y - MARKER_RADIUS }]}>
+        <Svg width={2 * MARKER_RADIUS} height={2 * MARKER_RADIUS} viewBox="-14 -14 28 28">
+          <Circle r={MARKER_RADIUS} fill={markerColor} opacity={0.2} />
+          <Circle r={6} fill={markerColor} stroke={colors.onBrand} strokeWidth={2} testID="map-position" />
+        </Svg>
+      </View>
     </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
   surface: { position: 'absolute', left: -OVERSCAN, top: -OVERSCAN },
+  marker: { position: 'absolute', pointerEvents: 'none' },
   picture: { pointerEvents: 'none' },
 });

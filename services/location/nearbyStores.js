@@ -4,7 +4,8 @@ const CACHE_KEY = 'nearbyStores';
 export async function fetchNearbyStores({ store, callFunction }, { lat, lng, municipalityCode }, radiusKm) {
   const { stores } = await callFunction('nearbyStores', { lat, lng, radius: radiusKm, municipalityCode });
   const result = { stores, municipalityCode };
-  await store.setLocalValue(CACHE_KEY, result);
+  // The map neither waits for the cache nor fails with it.
+  store.setLocalValue(CACHE_KEY, result).catch((error) => console.warn('Caching nearbyStores failed', error));
   return result;
 }
 

@@ -7,6 +7,7 @@ export const LABEL_FONT_SIZES = { store: 12, largeCity: 16, city: 13, neighborho
 
 const CHARACTER_WIDTH_RATIO = 0.56;
 const LABEL_PADDING = { store: 0, largeCity: 2, city: 6, neighborhood: 12 };
+const MIN_NEIGHBORHOOD_ZOOM = 10;
 const MAX_LABEL_LENGTH = 24;
 
 /**
@@ -72,8 +73,9 @@ export function layOutLabels({ pins, places, origin, camera, size }) {
     if (pin.stores.length === 1) addLabel('store', pin.stores[0].name, pin, [9, -PIN_SIZE - 7]);
   }
   for (const place of places) {
-    const point = toScreenPoint(place, camera, size);
-    if (isInside(point, size)) addLabel(place.kind, place.name, point, [0, 24, -24]);
+    if (place.kind === 'neighborhood' && camera.zoom < MIN_NEIGHBORHOOD_ZOOM) continue;
+    const offsets = place.kind === 'largeCity' ? [0, 24, -24, 36, -PIN_SIZE - 16] : [0, 24, -24];
+    addLabel(place.kind, place.name, toScreenPoint(place, camera, size), offsets);
   }
   return labels;
 }

@@ -28,7 +28,7 @@ test('every store is in exactly one pin, and touch targets never overlap', () =>
 
 test('a city label moves clear of the position marker, and labels without room are dropped', () => {
   const point = projectPosition({ lat: -30, lng: -51 });
-  const places = ['First', 'Second', 'Third'].map((name) => ({ ...point, kind: 'largeCity', name }));
+  const places = ['First', 'Second', 'Third'].map((name) => ({ ...point, kind: 'city', name }));
   const labels = layOutLabels({ pins: [], places, origin: { x: 200, y: 300 }, camera, size });
   assert.deepEqual(
     labels.map(({ text, y }) => `${text} ${y}`),
