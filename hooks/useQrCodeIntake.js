@@ -12,9 +12,9 @@ const REJECTION_DURATION_MS = 6000;
 // Some devices have no vibration motor.
 const playHaptic = (feedbackType) => notificationAsync(feedbackType).catch(() => {});
 
-/** Returns the message for a `reason` of `parseQrCode`, with a second line where the cause is known. */
+/** Returns the `title` for a `reason` of `parseQrCode`, and its `cause` where that is known. */
 export function describeInvalidCode(t, reason) {
-  return `${t('receipts.invalid.title')}\n${t('receipts.invalid.causes')[reason] ?? ''}`.trim();
+  return { title: t('receipts.invalid.title'), cause: t('receipts.invalid.causes')[reason] };
 }
 
 /** Saves the first valid code and opens its preview. `rejection` describes the latest unusable input. */
@@ -36,9 +36,9 @@ export function useQrCodeIntake() {
     return () => clearTimeout(timerId);
   }, [rejection]);
 
-  function rejectInput(message) {
+  function rejectInput(description) {
     playHaptic(NotificationFeedbackType.Error);
-    setRejection({ message });
+    setRejection(description);
   }
 
   async function acceptCode(qrCode) {
@@ -57,11 +57,12 @@ export function useQrCodeIntake() {
 
   async function submitText(text) {
     const qrCode = parseQrCode(text);
-    function rejectText(message) {
+    function rejectText(description) {
       rejectedTextsRef.current.add(text);
-      rejectInput(message);
+      rejectInput(description);
     }
-    if (qrCode.valid) await acceptCode(qrCode).catch(() => rejectText(t('receipts.scanner.saveFailed')));
+    if (qrCode.valid)
+      await acceptCode(qrCode).catch(() => rejectText({ title: t('receipts.scanner.saveFailed') }));
     else rejectText(describeInvalidCode(t, qrCode.reason));
   }
 
@@ -75,7 +76,8 @@ export function useQrCodeIntake() {
     // A receipt can also carry a Pix or an advertising code.
     const text = texts.find((candidate) => parseQrCode(candidate).valid) ?? texts[0];
     if (text) await submitText(text);
-    else rejectInput(`${t('receipts.scanner.noCodeInPhoto')}\n${t('receipts.scanner.photoAdvice')}`);
+    else
+      rejectInput({ title: t('receipts.scanner.noCodeInPhoto'), cause: t('receipts.scanner.photoAdvice') });
   }
 
   return { rejection, acceptCode, submitCameraText, submitPhoto };

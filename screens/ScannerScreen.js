@@ -5,11 +5,11 @@ import { StyleSheet } from 'react-native';
 import { Button } from '../components/buttons/Button.js';
 import { IconOnlyButton } from '../components/buttons/IconOnlyButton.js';
 import { Row } from '../components/common/Layout.js';
-import { Notice } from '../components/common/Notice.js';
 import { CameraAccessCard } from '../components/scanner/CameraAccessCard.js';
 import { PasteLinkSheet } from '../components/scanner/PasteLinkSheet.js';
 import { ScanFrame } from '../components/scanner/ScanFrame.js';
 import { ScannerLayout } from '../components/scanner/ScannerLayout.js';
+import { ScanRejection } from '../components/scanner/ScanRejection.js';
 import { useAsyncAction } from '../hooks/useAsyncAction.js';
 import { useForegroundEffect } from '../hooks/useForegroundEffect.js';
 import { useQrCodeIntake } from '../hooks/useQrCodeIntake.js';
@@ -53,27 +53,24 @@ export default function ScannerScreen() {
     />
   );
   const footer = (
-    <>
-      {rejection ? <Notice tone="danger" message={rejection.message} testID="scan-rejection" /> : null}
-      <Row align="stretch">
-        <Button
-          flex={1}
-          variant="neutral"
-          icon="image"
-          label={t('receipts.scanner.photo')}
-          isLoading={photoAction.isPending}
-          onPress={photoAction.run}
-        />
-        <Button
-          flex={1}
-          variant="neutral"
-          icon="link"
-          label={t('receipts.scanner.paste')}
-          testID="paste-link"
-          onPress={() => setIsPasting(true)}
-        />
-      </Row>
-    </>
+    <Row align="stretch">
+      <Button
+        flex={1}
+        variant="neutral"
+        icon="image"
+        label={t('receipts.scanner.photo')}
+        isLoading={photoAction.isPending}
+        onPress={photoAction.run}
+      />
+      <Button
+        flex={1}
+        variant="neutral"
+        icon="link"
+        label={t('receipts.scanner.paste')}
+        testID="paste-link"
+        onPress={() => setIsPasting(true)}
+      />
+    </Row>
   );
 
   return (
@@ -81,6 +78,7 @@ export default function ScannerScreen() {
       <ScannerLayout
         camera={isCameraUsable && isFocused && !isPasting && !photoAction.isPending ? camera : null}
         headerAction={isCameraUsable ? torchButton : null}
+        overlay={rejection ? <ScanRejection {...rejection} /> : null}
         footer={footer}
       >
         {isCameraUsable ? <ScanFrame /> : null}

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { toCalendarDate } from '@sobrou/domain/dates';
+import { lightFormat } from 'date-fns/lightFormat';
 import { useDiscardReceipt } from '../../hooks/useDiscardReceipt.js';
 import { usePendingStatus } from '../../hooks/usePendingStatus.js';
 import { createStyleHook } from '../../hooks/useTheme.js';
@@ -24,7 +25,13 @@ export function PendingReceiptRow({ pending }) {
       <ListRow
         icon={icon}
         tone={tone}
-        title={storeName ?? t('receipts.pending.unnamed', { date: formatDate(toCalendarDate(scannedAt)) })}
+        title={
+          storeName ??
+          t('receipts.pending.unnamed', {
+            date: formatDate(toCalendarDate(scannedAt)),
+            time: lightFormat(scannedAt, 'HH:mm'),
+          })
+        }
         subtitle={hasTotalOnlyExpense ? `${statusText} · ${t('receipts.totalOnly.recorded')}` : statusText}
         trailing={totalCents === null ? null : <Money cents={totalCents} />}
         onPress={() => navigation.navigate('ReceiptPreview', { accessKey })}

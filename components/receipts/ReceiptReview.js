@@ -3,13 +3,13 @@ import { useEntitlements } from '../../hooks/useEntitlements.js';
 import { useMoneyFormat } from '../../hooks/useMoneyFormat.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { Button } from '../buttons/Button.js';
-import { CategoryField } from '../categories/CategoryField.js';
 import { AppText } from '../common/AppText.js';
 import { Row } from '../common/Layout.js';
 import { ErrorNotice, Notice } from '../common/Notice.js';
 import { Screen } from '../common/Screen.js';
 import { ScreenHeader } from '../common/ScreenHeader.js';
 import { CheckboxField } from '../inputs/CheckboxField.js';
+import { ReceiptCategoryCard } from './ReceiptCategoryCard.js';
 import { ReceiptItemList } from './ReceiptItemList.js';
 
 function AttachOffer({ expense, isAccepted, onChange }) {
@@ -94,7 +94,7 @@ export function ReceiptReview({ pending, isConfirming, error, onConfirm, onCance
             })}
           />
         ) : null}
-        <CategoryField kind="expense" value={categoryId} onChange={setChosenCategoryId} />
+        <ReceiptCategoryCard categoryId={categoryId} onChange={setChosenCategoryId} />
       </ReceiptItemList>
     </Screen>
   );

@@ -13,9 +13,10 @@ export function PasteLinkSheet({ onSubmit, onClose }) {
 
   function validateLink(text) {
     const { valid, reason } = parseQrCode(text);
-    return (
-      valid || (reason === 'empty' ? t('receipts.scanner.linkRequired') : describeInvalidCode(t, reason))
-    );
+    if (valid) return true;
+    if (reason === 'empty') return t('receipts.scanner.linkRequired');
+    const { title, cause } = describeInvalidCode(t, reason);
+    return cause ? `${title}\n${cause}` : title;
   }
 
   return (

@@ -9,7 +9,7 @@ import { AppText } from '../common/AppText.js';
 import { Column, Row } from '../common/Layout.js';
 
 /** Dark bars above and below `children`, all over a full-screen `camera`. */
-export function ScannerLayout({ camera, headerAction, footer, children }) {
+export function ScannerLayout({ camera, headerAction, overlay, footer, children }) {
   const styles = useStyles();
   const navigation = useNavigation();
   const { t } = useTranslation();
@@ -36,9 +36,12 @@ export function ScannerLayout({ camera, headerAction, footer, children }) {
         </AppText>
         {headerAction}
       </Row>
-      <ScrollView tabIndex={0} alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-        {children}
-      </ScrollView>
+      <Column flex={1} gap="none">
+        <ScrollView tabIndex={0} alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+          {children}
+        </ScrollView>
+        {overlay}
+      </Column>
       <ThemeContext value={THEMES.dark}>
         <Column style={[styles.bar, { paddingBottom: bottom + spacing.lg }]}>{footer}</Column>
       </ThemeContext>

@@ -19,7 +19,7 @@ export default {
   },
   scanner: {
     title: 'Scan receipt',
-    hint: 'Point at the QR code at the bottom of the receipt',
+    hint: 'Point at the receipt’s QR code',
     torchOn: 'Turn the torch on',
     torchOff: 'Turn the torch off',
     photo: 'From a photo',
@@ -67,6 +67,8 @@ export default {
     title: 'Review receipt',
     fetching: 'Fetching the receipt',
     fetchingMessage: 'The tax portal can take up to 20 seconds. The scan is saved, so you can leave.',
+    changeCategory: 'Change',
+    categoryHint: 'We remember your choice for this store.',
     attachOffer: 'You already typed an expense of this amount on %{date}%{note}. Is it the same purchase?',
     attach: 'Attach the receipt to that expense',
     attaches: 'Attaches to your typed expense',
@@ -97,7 +99,7 @@ export default {
   pending: {
     title: 'Pending receipts',
     screenTitle: 'Scanned receipt',
-    unnamed: 'Receipt scanned on %{date}',
+    unnamed: 'Scanned on %{date} at %{time}',
     review: 'Review and confirm',
     showAll: 'Show all %{count}',
     discarded: 'Receipt discarded. No scan was used.',

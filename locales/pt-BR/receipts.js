@@ -19,7 +19,7 @@ export default {
   },
   scanner: {
     title: 'Escanear nota',
-    hint: 'Aponte para o QR Code no fim da nota fiscal',
+    hint: 'Aponte para o QR Code da nota',
     torchOn: 'Ligar a lanterna',
     torchOff: 'Desligar a lanterna',
     photo: 'Usar foto',
@@ -67,6 +67,8 @@ export default {
     title: 'Conferir nota',
     fetching: 'Buscando a nota',
     fetchingMessage: 'A Sefaz pode levar até 20 segundos. A nota já está guardada, então você pode sair.',
+    changeCategory: 'Alterar',
+    categoryHint: 'Sua escolha vale para as próximas notas desta loja.',
     attachOffer: 'Você já lançou uma despesa desse valor em %{date}%{note}. É a mesma compra?',
     attach: 'Anexar a nota a essa despesa',
     attaches: 'Anexa à despesa já lançada',
@@ -97,7 +99,7 @@ export default {
   pending: {
     title: 'Notas pendentes',
     screenTitle: 'Nota escaneada',
-    unnamed: 'Nota lida em %{date}',
+    unnamed: 'Lida em %{date} às %{time}',
     review: 'Conferir e confirmar',
     showAll: 'Mostrar as %{count}',
     discarded: 'Nota descartada. Nenhuma leitura foi usada.',

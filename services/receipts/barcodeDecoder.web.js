@@ -6,6 +6,7 @@ const overrides = { locateFile: () => Asset.fromModule(wasmAsset).uri };
 
 /** Loads the decoder that expo-camera uses in a browser, so that a later scan needs no connection. */
 export function prepareBarcodeDecoder() {
+  // This also defines the global BarcodeDetector where the browser has none.
   const { prepareZXingModule, purgeZXingModule } = require('barcode-detector');
   prepareZXingModule({ overrides, fireImmediately: true }).catch(() => {
     // The rejection would stay cached. After this, the next use loads the module again.

@@ -29,10 +29,15 @@ export function setStoreNickname(store, storeId, nickname) {
   );
 }
 
-/** Gives the expense `transactionId` the category and makes it the default for the store's next receipts. */
+/** Sets the category of expense `transactionId`, of its other installments and of the store's next receipts. */
 export function setReceiptCategory(store, { storeId, transactionId, categoryId }) {
   return store.write(async (transaction) => {
     await transaction.upsert('storePreferences', storeId, { categoryId });
-    await transaction.update('transactions', transactionId, { categoryId });
+    const expenses = await transaction.query(
+      'SELECT id FROM transactions WHERE receiptId = (SELECT receiptId FROM transactions WHERE id = ?) OR id = ?',
+      [transactionId, transactionId],
+    );
+    const expenseIds = expenses.map(({ id }) => id);
+    await transaction.update('transactions', expenseIds, { categoryId });
   });
 }

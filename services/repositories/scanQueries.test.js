@@ -63,6 +63,15 @@ test("the default category is the store's, then Groceries, then Other", async ()
   }
 });
 
+test('a category chosen in the preview applies to every installment of the receipt', async () => {
+  const { store } = await createScanDevice();
+  const installments = defineInstallments(2500).map((row) => ({ ...EXPENSE, ...row, receiptId: 'receipt' }));
+  await writeServerRows(store, { transactions: [...installments, { ...EXPENSE, id: 'unrelated' }] });
+  await setReceiptCategory(store, { storeId: RECEIPT.storeId, transactionId: 'typed', categoryId: 'pets' });
+  const rows = await store.query("SELECT id FROM transactions WHERE categoryId = 'pets' ORDER BY id");
+  assert.deepEqual(rows, [{ id: 'second' }, { id: 'typed' }]);
+});
+
 test('an unfetched receipt takes the nickname of the store in its access key', async () => {
   const device = await createScanDevice();
   await device.saveScan(RECEIPT);

@@ -40,19 +40,20 @@ test('a store keeps its nickname and category, and a long receipt is readable @s
   const page = await openDevice(account, { locale: 'pt-BR' });
   await submitLink(page, receipt.qrUrl);
   await expect(page.getByTestId('receipt-difference')).toHaveText('R$ 12,00');
-  await expect(page.getByRole('radio', { name: 'Mercado' })).toBeChecked();
+  await expect(page.getByTestId('receipt-category')).toContainText('Mercado');
   await captureScreen(page, 'receipt-preview');
   expect(await page.getByTestId('receipt-item').count()).toBeLessThan(60);
   await getButton(page, 'Renomear loja').click();
   await page.getByLabel('Apelido da loja').fill('  Padoca  da esquina ');
   await getButton(page, 'Salvar').click();
+  await page.getByTestId('receipt-category').click();
   await page.getByRole('radio', { name: 'Comer fora' }).click();
   await confirmPreview(page);
   await expectRecordedOnce(account, receipt, { categoryId: 'dining' });
 
   await submitLink(page, (await createPublishedReceipt({ store: receipt.store })).qrUrl);
   await expect(page.getByTestId('receipt-store')).toHaveText('Padoca da esquina');
-  await expect(page.getByRole('radio', { name: 'Comer fora' })).toBeChecked();
+  await expect(page.getByTestId('receipt-category')).toContainText('Comer fora');
   await getButton(page, 'Voltar').click();
 
   await page.getByTestId('home-recent-row').click();

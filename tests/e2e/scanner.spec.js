@@ -86,11 +86,16 @@ test('an offline scan survives a restart and asks for confirmation after reconne
   const account = await createAccount({ plan: 'strategist' });
   const receipt = await createPublishedReceipt();
   const page = await openCameraDevice(account, receipt.qrUrl);
-  await setOffline(page, true);
+  await page.waitForFunction(() =>
+    performance.getEntriesByType('resource').some(({ name }) => name.includes('zxing')),
+  );
+  // Unlike `setOffline`, this also cuts off the app's own files, so the scan needs the preloaded decoder.
+  await page.context().setOffline(true);
   await openScanner(page);
   await expect(page.getByTestId('receipt-status')).toContainText('Waiting for a connection');
   await captureScreen(page, 'receipt-offline');
 
+  await setOffline(page, true);
   await page.reload();
   await expect(page.getByTestId('pending-receipt')).toContainText('Waiting for a connection');
   await setOffline(page, false);
