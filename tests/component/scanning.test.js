@@ -34,7 +34,11 @@ function scanCode(data) {
   return act(async () => Array.from({ length: 3 }, () => onBarcodeScanned({ data })));
 }
 
-const pressButton = async (name) => fireEvent.press(await screen.findByLabelText(name));
+async function pressButton(name) {
+  const button = await screen.findByLabelText(name);
+  // `press` returns the handler's promise, which stays pending while a callable does.
+  await act(async () => void fireEvent.press(button));
+}
 
 test('a repeated code is fetched once, and success waits for the server', async () => {
   const receipt = createDraft();
