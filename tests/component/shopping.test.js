@@ -60,6 +60,13 @@ test('sharing opens the system share sheet with the list as text', async () => {
   });
 });
 
+test('a receipt becomes a list with its items', async () => {
+  await renderApp({ rows: ROWS });
+  await navigateTo('Receipt', { receiptId: 'receipt-0' });
+  fireEvent.press(await screen.findByLabelText('Create a list from these items'));
+  expect(await screen.findByLabelText('Edit Leite Italac Integral 1 L, 6 un')).toBeOnTheScreen();
+});
+
 test('an expired plan cannot add items', async () => {
   await openList({ planRenewsAt: 1 });
   fireEvent.press(screen.getByRole('button', { name: 'Add an item' }));

@@ -201,6 +201,19 @@ test.describe('shopping lists', { tag: '@shopping' }, () => {
     await expect(page.getByRole('checkbox')).toHaveCount(3);
   });
 
+  test('a receipt in the purchase history becomes a list', async ({ openDevice }) => {
+    const account = await createAccount({ plan: 'strategist' });
+    await recordReceipt(account, await createPublishedReceipt({ items: PURCHASES }));
+    const page = await openShopping(openDevice, account);
+    await page.getByTestId('open-PurchaseHistory').click();
+    await page.getByRole('button', { name: /Boa Colheita/ }).click();
+    await page.getByRole('button', { name: /3 itens/ }).click();
+    await expect(page.getByText('Criar lista com estes itens')).toBeVisible();
+    await captureScreen(page, 'receipt-create-list');
+    await clickButton(page, 'Criar lista com estes itens');
+    await expect(page.getByLabel('Editar Queijo Mussarela Fatiado, 300 g')).toBeVisible();
+  });
+
   test('after a downgrade a list stays readable and creating shows the upgrade card', async ({
     openDevice,
   }) => {

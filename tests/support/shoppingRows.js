@@ -9,6 +9,8 @@ export function createPurchaseRows(...receipts) {
       storeId: 'store',
       storeName: 'Mercado Ipê',
       date: getDate(index),
+      issuedAt: `${getDate(index)}T10:00:00-03:00`,
+      totalCents: 100,
       itemCount: lines.length,
     })),
     transactions: receipts.map((_, index) => ({
@@ -27,6 +29,8 @@ export function createPurchaseRows(...receipts) {
         rawName,
         cleanName: cleanProductName(rawName),
         productId: rawName,
+        unitPrice: 1,
+        lineTotalCents: quantity * 100,
         quantity,
         unit,
       })),
