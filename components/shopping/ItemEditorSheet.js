@@ -4,6 +4,7 @@ import {
   MAX_LABEL_LENGTH,
   parseQuantity,
 } from '@sobrou/domain/lists/listItems';
+import { estimatePieceMass } from '@sobrou/domain/lists/listLine';
 import { collapseWhitespace } from '@sobrou/domain/text';
 import { useForm, useWatch } from 'react-hook-form';
 import { useSession } from '../../contexts/SessionContext.js';
@@ -38,14 +39,14 @@ export function ItemEditorSheet({ item, onClose }) {
     onChange: ({ target }) => form.setValue('keepsPin', target.value === item.label),
   };
 
-  const saveItem = ({ label, quantity, unit, keepsPin, keepsExclusions }) =>
-    updateListItems(store, item.id, {
-      label: collapseWhitespace(label),
-      quantity: parseQuantity(quantity),
-      unit,
+  function saveItem({ label, quantity, unit, keepsPin, keepsExclusions }) {
+    const fields = { label: collapseWhitespace(label), quantity: parseQuantity(quantity), unit };
+    return updateListItems(store, item.id, {
+      ...(item.productId && keepsPin ? fields : estimatePieceMass(fields)),
       ...(!keepsPin && { productId: null, productRawName: null }),
       ...(!keepsExclusions && { excludedProductIds: [] }),
     });
+  }
   const removeItem = () =>
     removeWithUndo(t('shopping.itemsRemoved', { count: 1 }), (undoToken) =>
       removeListItems(store, item.id, undoToken),

@@ -66,10 +66,17 @@ function createPieceLine(label, pieceCount, countsPacks) {
   const leadingWord = toSingular(foldText(label).split(' ')[0]);
   if (size || (CONTAINER_WORDS.has(leadingWord) && leadingWord !== 'cabeca')) return null;
   const countedLabel = `${label} ${pieceCount} un`;
+  if (countedLabel.length > LABEL_FIELD.maxLength) return null;
   if (PIECE_GRAMS[type] && Number.isInteger(pieceCount))
     return { label: countedLabel, quantity: (pieceCount * PIECE_GRAMS[type]) / 1000, unit: 'kg' };
   const countsPieces = findType(label).isCountedByPiece && !countsPacks && pieceCount > 1;
   return countsPieces ? { label: countedLabel, quantity: 1, unit: 'un' } : null;
+}
+
+/** Gives an edited item, such as 3 units of `Tomate`, the estimated mass that typing it would give. */
+export function estimatePieceMass(item) {
+  const isCounted = item.unit === 'un' && item.quantity > 1;
+  return (isCounted && createPieceLine(item.label, item.quantity, true)) || item;
 }
 
 function createLine(label, amountText, { unitSpelling = 'un', hasHalf = false, countsPacks = false } = {}) {
@@ -129,7 +136,7 @@ export function parseListLine(line) {
     readTrailingAmount(text) ?? { label: text, quantity: 1, unit: 'un' };
   if (findMeasureUnit(label) || /^[\d.,]*$/.test(parseProductAttributes(label).firstWord ?? ''))
     return { error: 'missingLabel' };
-  if (label.length > LABEL_FIELD.maxLength) return { error: 'labelTooLong' };
+
   if (quantity < QUANTITY_FIELD.min || quantity > QUANTITY_FIELD.max) return { error: 'quantityOutOfRange' };
   return { label, quantity: roundToThousandths(quantity), unit };
 }

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { parseListLine } from './listLine.js';
+import { estimatePieceMass, parseListLine } from './listLine.js';
 import { parseListText } from './listText.js';
 
 for (const [text, label, quantity = 1, unit = 'un'] of [
@@ -52,6 +52,12 @@ for (const [text, label, quantity = 1, unit = 'un'] of [
   test(`parseListLine(${JSON.stringify(text)})`, () =>
     assert.deepEqual(parseListLine(text), { label, quantity, unit }));
 }
+
+test('an edited count of loose goods becomes a mass', () => {
+  const estimate = (label) => estimatePieceMass({ label, quantity: 3, unit: 'un' });
+  assert.deepEqual(estimate('Tomate'), { label: 'Tomate 3 un', quantity: 0.39, unit: 'kg' });
+  assert.deepEqual(estimate('Ovos'), { label: 'Ovos', quantity: 3, unit: 'un' });
+});
 
 test('names the cause of a rejected line', () => {
   const errorByText = {
