@@ -1,6 +1,7 @@
 import { useDeviceSetting } from '../../hooks/useDeviceSetting.js';
 import { useTheme } from '../../hooks/useTheme.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
+import { SVG_FONT_FAMILY } from '../../utils/svgFont.js';
 
 export const CHART_HEIGHT = 220;
 
@@ -38,6 +39,7 @@ export function useAmountChart() {
         axis: colors.border,
         text: colors.text,
         mutedText: colors.textSecondary,
+        typography: { fontFamily: SVG_FONT_FAMILY },
       },
     },
   };

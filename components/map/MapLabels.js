@@ -1,9 +1,7 @@
-import { Platform } from 'react-native';
 import { G, Text } from 'react-native-svg';
 import { LABEL_FONT_SIZES } from '../../utils/map/layout.js';
+import { SVG_FONT_FAMILY } from '../../utils/svgFont.js';
 
-// SVG text is set in the system font on a phone, but in a serif font in a browser.
-const FONT_FAMILY = Platform.select({ web: 'Roboto, Helvetica, Arial, sans-serif' });
 const COLOR_BY_KIND = { store: 'primary', largeCity: 'text', city: 'text', neighborhood: 'textSecondary' };
 const BASELINE_RATIO = 0.35;
 
@@ -14,7 +12,7 @@ export function MapLabels({ labels, colors }) {
       x,
       y: y + fontSize * BASELINE_RATIO,
       fontSize,
-      fontFamily: FONT_FAMILY,
+      fontFamily: SVG_FONT_FAMILY,
       fontWeight: kind === 'neighborhood' ? '400' : '700',
       textAnchor: 'middle',
     };

@@ -10,17 +10,20 @@ import { useAmountChart } from '../charts/useAmountChart.js';
 import { Column } from '../common/Layout.js';
 import { Money } from '../common/Money.js';
 
+const MONTHS_PER_YEAR = 12;
+
 const TrendBars = memo(function TrendBars({ months, width }) {
-  const { t } = useTranslation();
+  const { t, formatMonth } = useTranslation();
   const { colors } = useTheme();
   const { chartProps, formatAxisMonth } = useAmountChart();
+  const formatShortMonth = (monthKey) => formatMonth(monthKey, 'shortMonth');
   return (
     <BarChart
       testID="trend-chart"
       accessibilityLabel={t('reports.trend.description')}
       data={months}
       xKey="monthKey"
-      formatXLabel={formatAxisMonth}
+      formatXLabel={months.length > MONTHS_PER_YEAR ? formatAxisMonth : formatShortMonth}
       series={[
         { yKey: 'incomeCents', label: t('transactions.typeGroups.income'), color: colors.success },
         { yKey: 'expenseCents', label: t('transactions.typeGroups.expense'), color: colors.danger },

@@ -1,8 +1,12 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildHouseholdRows } from '../support/reportRows.js';
 import { navigateTo, renderApp } from './renderApp.js';
 
-const pressText = async (text) => fireEvent.press(await screen.findByText(text));
+async function pressText(text) {
+  const element = await screen.findByText(text);
+  await act(async () => fireEvent.press(element));
+}
+
 const expectText = (testId, pattern) =>
   waitFor(() => expect(screen.getByTestId(testId)).toHaveTextContent(pattern));
 
