@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { EmptyState } from '../components/common/EmptyState.js';
 import { QueryBoundary } from '../components/common/QueryBoundary.js';
 import { Screen } from '../components/common/Screen.js';
@@ -17,7 +17,7 @@ export default function DreamScreen({ route }) {
   const { dreamId } = route.params;
   const [contributionLimit, setContributionLimit] = useState(FIRST_PAGE_SIZE);
   const query = useLiveQuery(dreamDetailQuery, { dreamId, today: useToday(), contributionLimit });
-  const showNextPage = () => setContributionLimit(contributionLimit + NEXT_PAGE_SIZE);
+  const showNextPage = useCallback(() => setContributionLimit((limit) => limit + NEXT_PAGE_SIZE), []);
 
   if (query.data) return <DreamDetail key={query.data.id} dream={query.data} onShowMore={showNextPage} />;
   return (

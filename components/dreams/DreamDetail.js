@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useDeferredValue, useState } from 'react';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { Button } from '../buttons/Button.js';
@@ -40,12 +40,26 @@ function FooterButtons({ dream, onOpen }) {
   );
 }
 
+const LowerSections = memo(function LowerSections({ dream, onEdit, onShowMore }) {
+  return (
+    <>
+      {dream.targetDate || dream.contributions.length > 0 ? <SavingsChart dream={dream} /> : null}
+      {dream.status === 'active' ? <WhatIfCard dream={dream} /> : null}
+      <ContributionHistory dream={dream} onEdit={onEdit} onShowMore={onShowMore} />
+      {dream.isArchived ? null : <ArchiveButton dream={dream} />}
+      <DeleteDreamButton dream={dream} />
+    </>
+  );
+});
+
 export function DreamDetail({ dream, onShowMore }) {
   const { t } = useTranslation();
   const { dateText } = useDreamTexts(dream);
   const refresh = usePullToRefresh();
   const [isEditorOpen, setIsEditorOpen] = useState(false);
   const [sheetProps, setSheetProps] = useState(null);
+  // The lower sections render at low priority, so that they never delay the figures above them.
+  const deferredDream = useDeferredValue(dream, null);
 
   const editButton = (
     <IconOnlyButton
@@ -64,11 +78,9 @@ export function DreamDetail({ dream, onShowMore }) {
     >
       <ProgressCard dream={dream} />
       {dream.status === 'active' ? <PlanCard dream={dream} /> : null}
-      {dream.targetDate || dream.contributions.length > 0 ? <SavingsChart dream={dream} /> : null}
-      {dream.status === 'active' ? <WhatIfCard dream={dream} /> : null}
-      <ContributionHistory dream={dream} onEdit={setSheetProps} onShowMore={onShowMore} />
-      {dream.isArchived ? null : <ArchiveButton dream={dream} />}
-      <DeleteDreamButton dream={dream} />
+      {deferredDream ? (
+        <LowerSections dream={deferredDream} onEdit={setSheetProps} onShowMore={onShowMore} />
+      ) : null}
       {isEditorOpen ? <EditDreamSheet dream={dream} onClose={() => setIsEditorOpen(false)} /> : null}
       {sheetProps ? (
         <ContributionSheet dream={dream} {...sheetProps} onClose={() => setSheetProps(null)} />

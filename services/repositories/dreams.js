@@ -4,50 +4,59 @@ import { queueCelebrations } from './dreamsCelebrations.js';
 
 const OWN_CONTRIBUTIONS = 'FROM dreamContributions WHERE dreamId = dreams.id';
 
-/** Returns Dreams with their sums and progress, the nearest date first. */
-async function findDreams(store, today, whereSql = 'true', params = []) {
-  const records = await store.query(
-    `SELECT dreams.*,
-       (SELECT coalesce(sum(amountCents), 0) ${OWN_CONTRIBUTIONS}) AS netCents,
-       (SELECT coalesce(sum(amountCents), 0) ${OWN_CONTRIBUTIONS} AND date >= ? AND NOT isInitialAmount)
-         AS thisMonthCents,
-       (SELECT amountCents ${OWN_CONTRIBUTIONS} AND amountCents > 0 AND NOT isInitialAmount
-         ORDER BY date DESC, createdAt DESC LIMIT 1) AS lastDepositCents
-     FROM dreams WHERE ${whereSql} ORDER BY isPinned DESC, targetDate NULLS LAST, createdAt, id`,
-    [`${getMonthKey(today)}-01`, ...params],
-  );
-  return records.map((record) => ({
+// Its one parameter is the first day of the current month.
+const SUMMARY_COLUMNS = `dreams.*,
+  (SELECT coalesce(sum(amountCents), 0) ${OWN_CONTRIBUTIONS}) AS netCents,
+  (SELECT coalesce(sum(amountCents), 0) ${OWN_CONTRIBUTIONS} AND date >= ? AND NOT isInitialAmount)
+    AS thisMonthCents,
+  (SELECT amountCents ${OWN_CONTRIBUTIONS} AND amountCents > 0 AND NOT isInitialAmount
+    ORDER BY date DESC, createdAt DESC LIMIT 1) AS lastDepositCents`;
+
+const getMonthStart = (today) => `${getMonthKey(today)}-01`;
+
+function decodeDream(record, today) {
+  return {
     ...record,
     isPinned: Boolean(record.isPinned),
     isArchived: Boolean(record.isArchived),
     ...computeProgress(record, today),
-  }));
+  };
 }
 
 const tables = ['dreams', 'dreamContributions'];
 
-export const dreamListQuery = { tables, run: (store, { today }) => findDreams(store, today) };
+/** Every Dream with its sums and progress: pinned ones first, then by nearest date. */
+export const dreamListQuery = {
+  tables,
+  async run(store, { today }) {
+    const records = await store.query(
+      `SELECT ${SUMMARY_COLUMNS} FROM dreams ORDER BY isPinned DESC, targetDate NULLS LAST, createdAt, id`,
+      [getMonthStart(today)],
+    );
+    return records.map((record) => decodeDream(record, today));
+  },
+};
 
 /** One Dream with its `monthlyTotals` and latest `contributions`, or null when it was deleted. */
 export const dreamDetailQuery = {
   tables,
   async run(store, { dreamId, today, contributionLimit }) {
-    const [[dream], monthlyTotals, contributions] = await Promise.all([
-      findDreams(store, today, 'id = ?', [dreamId]),
-      store.query(
-        `SELECT substr(date, 1, 7) AS monthKey, sum(amountCents) AS amountCents FROM dreamContributions
-         WHERE dreamId = ? AND NOT isInitialAmount GROUP BY monthKey ORDER BY monthKey`,
-        [dreamId],
-      ),
-      store.find('dreamContributions', 'dreamId = ? ORDER BY date DESC, createdAt DESC LIMIT ?', [
-        dreamId,
-        contributionLimit + 1,
-      ]),
-    ]);
-    if (!dream) return null;
+    const record = await store.queryFirst(
+      `SELECT ${SUMMARY_COLUMNS},
+         (SELECT json_group_array(json_object('monthKey', monthKey, 'amountCents', totalCents))
+          FROM (SELECT substr(date, 1, 7) AS monthKey, sum(amountCents) AS totalCents ${OWN_CONTRIBUTIONS}
+                AND NOT isInitialAmount GROUP BY monthKey ORDER BY monthKey)) AS monthlyTotals,
+         (SELECT json_group_array(json_object('id', id, 'dreamId', dreamId, 'amountCents', amountCents,
+                   'date', date, 'isInitialAmount', isInitialAmount))
+          FROM (SELECT * ${OWN_CONTRIBUTIONS} ORDER BY date DESC, createdAt DESC LIMIT ?)) AS contributions
+       FROM dreams WHERE id = ?`,
+      [getMonthStart(today), contributionLimit + 1, dreamId],
+    );
+    if (!record) return null;
+    const contributions = JSON.parse(record.contributions);
     return {
-      ...dream,
-      monthlyTotals,
+      ...decodeDream(record, today),
+      monthlyTotals: JSON.parse(record.monthlyTotals),
       contributions: contributions.slice(0, contributionLimit),
       hasMoreContributions: contributions.length > contributionLimit,
     };

@@ -34,6 +34,27 @@ test("the initial amount is saved, but is neither history nor this month's payme
   assert.deepEqual([savedCents, thisMonthCents, lastDepositCents, monthlyTotals], [30_000, 0, null, []]);
 });
 
+test('the detail has only its own totals, by month, and its newest contributions first', async () => {
+  const store = await createStore({
+    dreamContributions: [
+      buildContribution(300, { date: '2027-03-01' }),
+      buildContribution(100, { date: '2027-02-28' }),
+      buildContribution(-50, { date: '2027-03-09' }),
+      buildContribution(999, { date: '2027-03-10', dreamId: 'car' }),
+    ],
+  });
+  const { monthlyTotals, contributions, thisMonthCents, lastDepositCents } = await readDream(store);
+  assert.deepEqual(monthlyTotals, [
+    { monthKey: '2027-02', amountCents: 100 },
+    { monthKey: '2027-03', amountCents: 250 },
+  ]);
+  assert.deepEqual(
+    contributions.map(({ amountCents }) => amountCents),
+    [-50, 300],
+  );
+  assert.deepEqual([thisMonthCents, lastDepositCents], [250, 300]);
+});
+
 test('no withdrawal, edit or deletion takes the savings below zero', async () => {
   const deposit = buildContribution(500, { id: 'deposit' });
   const store = await createStore({ dreamContributions: [deposit, buildContribution(-200)] });

@@ -12,7 +12,7 @@ async function readNetCents(transaction, dreamId) {
  * Runs `operation(transaction)`, and rolls it back when it withdraws more than is saved. A sum that is
  * already negative may rise, so that conflicting withdrawals can be corrected one at a time.
  */
-export function writeContributions(store, dreamId, operation) {
+function writeWithinSavings(store, dreamId, operation) {
   return store.write(async (transaction) => {
     const previousNetCents = await readNetCents(transaction, dreamId);
     await operation(transaction);
@@ -25,9 +25,19 @@ export function writeContributions(store, dreamId, operation) {
   });
 }
 
+export async function insertDeposit(transaction, deposit, nowMs) {
+  await transaction.insert('dreamContributions', deposit);
+  await queueCelebrations(transaction, nowMs, deposit.dreamId);
+}
+
 /** Updates the contribution `id`, or creates one when `id` is omitted. A withdrawal's amount is negative. */
 export function saveContribution(store, { id, dreamId, amountCents, date }) {
-  return writeContributions(store, dreamId, (transaction) =>
+  if (!id && amountCents > 0) {
+    return store.write((transaction) =>
+      insertDeposit(transaction, { dreamId, amountCents, date }, store.getNowMs()),
+    );
+  }
+  return writeWithinSavings(store, dreamId, (transaction) =>
     id
       ? transaction.update('dreamContributions', id, { amountCents, date })
       : transaction.insert('dreamContributions', { dreamId, amountCents, date }),
@@ -35,7 +45,7 @@ export function saveContribution(store, { id, dreamId, amountCents, date }) {
 }
 
 export function removeContribution(store, { id, dreamId }, undoToken) {
-  return writeContributions(store, dreamId, (transaction) =>
+  return writeWithinSavings(store, dreamId, (transaction) =>
     transaction.remove('dreamContributions', id, { undoToken }),
   );
 }

@@ -1,7 +1,7 @@
 // Amounts that Dreams derive from the user's income and expenses.
 import { getMonthKey, shiftMonthKey } from '@sobrou/domain/dates';
 import { proposeEmergencyFund } from '@sobrou/domain/dreams/emergencyFund';
-import { writeContributions } from './dreamsContributions.js';
+import { insertDeposit } from './dreamsContributions.js';
 import { preferenceQuery, setPreference } from './preferences.js';
 
 // The latest month whose leftover offer was accepted or declined.
@@ -42,9 +42,9 @@ export function declineLeftoverOffer(store, monthKey) {
   return setPreference(store, ANSWERED_MONTH_PREFERENCE, monthKey);
 }
 
-export function acceptLeftoverOffer(store, monthKey, contribution) {
-  return writeContributions(store, contribution.dreamId, async (transaction) => {
-    await transaction.insert('dreamContributions', contribution);
+export function acceptLeftoverOffer(store, monthKey, deposit) {
+  return store.write(async (transaction) => {
+    await insertDeposit(transaction, deposit, store.getNowMs());
     await transaction.upsert('preferences', ANSWERED_MONTH_PREFERENCE, { value: monthKey });
   });
 }
