@@ -39,7 +39,6 @@ async function requestConfirmation(context, input, requestCount = 1) {
 
   try {
     await callFunction('confirmReceipt', { accessKey, transactionId, categoryId });
-    await syncEngine.synchronize();
     return transactionId;
   } catch (error) {
     const reason = requestCount < MAX_REQUEST_COUNT ? getErrorReason(error) : null;
@@ -59,6 +58,14 @@ async function requestConfirmation(context, input, requestCount = 1) {
   }
 }
 
+/** Pulls the new rows and deletes the pending row. Resolves once the pull commits, or else when both end. */
+async function downloadConfirmedReceipt({ store, syncEngine }, accessKey) {
+  let unsubscribe;
+  const pullCommit = new Promise((resolve) => (unsubscribe = store.subscribe(['receipts'], resolve)));
+  const deletion = syncEngine.synchronize().then(() => deletePendingReceipt(store, accessKey));
+  await Promise.race([pullCommit, deletion]).finally(unsubscribe);
+}
+
 /**
  * Confirms a ready receipt and downloads the result. Repeating it, also after a restart, spends one scan,
  * because the pending row keeps its `transactionId`.
@@ -69,6 +76,6 @@ async function requestConfirmation(context, input, requestCount = 1) {
  */
 export async function confirmPendingReceipt(context, input) {
   const transactionId = await requestConfirmation(context, input);
-  if (transactionId) await deletePendingReceipt(context.store, input.accessKey);
+  if (transactionId) await downloadConfirmedReceipt(context, input.accessKey);
   return transactionId;
 }
