@@ -7,7 +7,7 @@ import { useTranslation } from '../../hooks/useTranslation.js';
 import { AppText } from '../common/AppText.js';
 import { Column } from '../common/Layout.js';
 import { ReceiptItemRow } from './ReceiptItemRow.js';
-import { ReceiptSummaryCard } from './ReceiptSummaryCard.js';
+import { StoreTotalsCard } from './StoreTotalsCard.js';
 
 function ItemCell({ item }) {
   const styles = useStyles();
@@ -30,7 +30,7 @@ export function ReceiptItemList({ receipt, children }) {
   const header = (
     <>
       <Column gap="lg" style={styles.summary}>
-        <ReceiptSummaryCard receipt={receipt} />
+        <StoreTotalsCard receipt={receipt} />
         {children}
       </Column>
       <View style={[styles.cardSection, styles.cardTop]}>

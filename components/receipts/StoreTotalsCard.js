@@ -8,7 +8,7 @@ import { ReceiptStoreRow } from './ReceiptStoreRow.js';
 import { ReceiptTotals } from './ReceiptTotals.js';
 import { StoreNicknameSheet } from './StoreNicknameSheet.js';
 
-export function ReceiptSummaryCard({ receipt }) {
+export function StoreTotalsCard({ receipt }) {
   const { t } = useTranslation();
   const [isRenaming, setIsRenaming] = useState(false);
   const { storeId, storeName, storeLegalName, storeAddress, nickname } = receipt;
