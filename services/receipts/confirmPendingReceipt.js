@@ -1,3 +1,4 @@
+import { toCalendarDate } from '@sobrou/domain/dates';
 import { getErrorReason } from '../../utils/errors.js';
 import {
   deletePendingReceipt,
@@ -12,6 +13,14 @@ const UNUSABLE_TRANSACTION_REASONS = ['transaction_deleted', 'transaction_confli
 const MAX_REQUEST_COUNT = 3;
 
 const getTotalCents = (pending) => JSON.parse(pending.previewJson).totalCents;
+
+/** Gives the printed date to a total-only expense that still has its default, the day of the scan. */
+async function correctTotalOnlyDate(store, { transactionId, scannedAt, previewJson }) {
+  const expense = await store.get('transactions', transactionId);
+  if (expense?.date !== toCalendarDate(scannedAt) || expense.seriesId !== null) return;
+  const { date } = JSON.parse(previewJson);
+  await store.write((transaction) => transaction.update('transactions', transactionId, { date }));
+}
 
 /** Fetches an expired draft again. False when that fails; rejects when the total is not the one shown. */
 async function renewDraft({ store, fetcher }, pending) {
@@ -34,6 +43,7 @@ async function requestConfirmation(context, input, requestCount = 1) {
   const pending = await getPendingReceipt(store, accessKey);
   if (pending?.status !== 'ready') return null;
   const transactionId = attachedExpenseId ?? pending.transactionId;
+  await correctTotalOnlyDate(store, pending);
   await flushReceiptDeletion(context, accessKey);
   await flushExpenseEdits(context, { transactionId, categoryId });
 

@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { toCalendarDate } from '@sobrou/domain/dates';
 import {
   buildRecordedRows,
+  createDraft,
   createNetworkError,
   createRefusalError,
   createScanDevice,
@@ -12,7 +14,7 @@ import { confirmPendingReceipt } from './confirmPendingReceipt.js';
 
 async function createReadyDevice() {
   const device = await createScanDevice();
-  const receipt = await device.saveReadyScan();
+  const receipt = await device.saveReadyScan(createDraft({ issuedAt: '2026-11-30T23:30:00-03:00' }));
   return {
     device,
     receipt,
@@ -82,6 +84,20 @@ test('an unpushed total-only expense is flushed and receives the receipt', async
   const [expense] = await device.store.find('transactions');
   assert.equal(await confirmReceipt(), expense.id);
   assert.deepEqual(listCallNames(), ['flush', 'confirmReceipt']);
+});
+
+test('a total-only expense takes the printed date unless the user chose one', async () => {
+  for (const chosenDate of [null, '2026-12-05']) {
+    const { device, receipt, confirmReceipt } = await createReadyDevice();
+    const date = chosenDate ?? toCalendarDate(device.nowMs);
+    await recordTotalOnly(device.store, receipt.accessKey, {
+      amountCents: 100,
+      date,
+      categoryId: 'groceries',
+    });
+    const expense = await device.store.get('transactions', await confirmReceipt());
+    assert.equal(expense.date, chosenDate ?? '2026-11-30');
+  }
 });
 
 test('a deleted total-only expense is replaced by a new id', async () => {
