@@ -11,6 +11,7 @@ import { Column, Row } from '../common/Layout.js';
 import { Overlay } from '../modals/Overlay.js';
 
 const SNAP_POINTS = ['68%'];
+const COMPACT_SNAP_POINTS = [340];
 
 // The library's own background and handle are announced in English as sliders.
 function SheetBackground({ style }) {
@@ -26,7 +27,7 @@ function RowDivider() {
 }
 
 /** A draggable sheet, shown while mounted. With `onBack` it has a back button. */
-export function MapSheet({ title, footer, onBack, onClose, children }) {
+export function MapSheet({ title, footer, isCompact, onBack, onClose, children }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
@@ -43,7 +44,7 @@ export function MapSheet({ title, footer, onBack, onClose, children }) {
           // Over-drag adds hidden padding, which a browser scrolls into view when the sheet takes focus.
           enableOverDrag={false}
           overDragResistanceFactor={0}
-          snapPoints={SNAP_POINTS}
+          snapPoints={isCompact ? COMPACT_SNAP_POINTS : SNAP_POINTS}
           backgroundComponent={SheetBackground}
           handleComponent={SheetHandle}
           backdropComponent={({ style }) => (

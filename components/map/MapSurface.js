@@ -32,7 +32,8 @@ export function MapSurface({
   const origin = toScreenPoint(center, camera, size);
   const pins = layOutPins(stores, camera, size);
   const labels = layOutLabels({ pins, places: baseMap.places, origin, camera, size });
-  const markerColor = location.source === 'device' ? colors.position : colors.textSecondary;
+  const isDevice = location.source === 'device';
+  const markerColor = isDevice ? colors.position : colors.textSecondary;
 
   return (
     <Animated.View style={[styles.surface, size, liveStyle]}>
@@ -58,6 +59,18 @@ export function MapSurface({
           <MapLabels labels={labels} colors={colors} />
         </Svg>
       </View>
+      <View
+        style={[
+          styles.marker,
+          { left: origin.x - MARKER_RADIUS, top: origin.y - MARKER_RADIUS },
+          isDevice && styles.abovePins,
+        ]}
+      >
+        <Svg width={2 * MARKER_RADIUS} height={2 * MARKER_RADIUS} viewBox="-14 -14 28 28">
+          <Circle r={MARKER_RADIUS} fill={markerColor} opacity={0.2} />
+          <Circle r={6} fill={markerColor} stroke={colors.onBrand} strokeWidth={2} testID="map-position" />
+        </Svg>
+      </View>
       {pins.map((pin) => (
         <StorePin
           key={pin.stores[0].id}
@@ -67,12 +80,6 @@ export function MapSurface({
           onSelect={onSelect}
         />
       ))}
-      <View style={[styles.marker, { left: origin.x - MARKER_RADIUS, top: origin.y - MARKER_RADIUS }]}>
-        <Svg width={2 * MARKER_RADIUS} height={2 * MARKER_RADIUS} viewBox="-14 -14 28 28">
-          <Circle r={MARKER_RADIUS} fill={markerColor} opacity={0.2} />
-          <Circle r={6} fill={markerColor} stroke={colors.onBrand} strokeWidth={2} testID="map-position" />
-        </Svg>
-      </View>
     </Animated.View>
   );
 }
@@ -80,5 +87,6 @@ export function MapSurface({
 const styles = StyleSheet.create({
   surface: { position: 'absolute', left: -OVERSCAN, top: -OVERSCAN },
   marker: { position: 'absolute', pointerEvents: 'none' },
+  abovePins: { zIndex: 1 },
   picture: { pointerEvents: 'none' },
 });

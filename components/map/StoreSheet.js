@@ -15,6 +15,7 @@ export function StoreSheet({ stores, period, onClose }) {
     <MapSheet
       title={store?.name ?? t('map.groupedStores', { count: stores.length })}
       footer={store && <DirectionsButton store={store} />}
+      isCompact={stores.length === 1 && !store.visit}
       onBack={openedStore && (() => setOpenedId(null))}
       onClose={onClose}
     >
