@@ -23,6 +23,9 @@ export function useEntryFilters(routeParams) {
       (patch) => setFilters((previous) => ({ ...previous, ...patch, limit: PAGE_SIZE })),
       [],
     ),
-    loadNextPage: () => setFilters({ ...filters, limit: filters.limit * 2 }),
+    loadMore: useCallback(
+      (loadedCount) => setFilters((previous) => ({ ...previous, limit: loadedCount * 2 })),
+      [],
+    ),
   };
 }

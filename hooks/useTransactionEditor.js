@@ -22,7 +22,8 @@ export function useTransactionEditor({ entry, type, categories }) {
   const today = useToday();
   const showSnackbar = useSnackbar();
   const removeWithUndo = useUndoableRemoval();
-  // A new entry has its id from the start, so submitting it twice creates it once.
+  // Each blank form has its own id, so that submitting it twice creates one entry.
+  const [savedFormIds] = useState(() => new Set());
   const createBlankValues = ({ type, date }) =>
     toFormValues({ id: store.generateId(), type, date, categoryId: getDefaultCategoryId(categories, type) });
   const [defaultValues] = useState(() =>
@@ -45,11 +46,9 @@ export function useTransactionEditor({ entry, type, categories }) {
   }
 
   async function createEntry(values, onCreated) {
-    await createTransaction(
-      store,
-      { id: values.id, ...toEntryFields(values) },
-      { schedule: toSchedule(values), today },
-    );
+    if (savedFormIds.has(values.id)) return;
+    await createTransaction(store, toEntryFields(values), { schedule: toSchedule(values), today });
+    savedFormIds.add(values.id);
     showSnackbar(t(`transactions.saved.${values.type}`));
     onCreated(values);
   }

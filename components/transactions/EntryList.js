@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { memo, useEffect, useMemo, useRef } from 'react';
+import { useEffect, useMemo, useRef } from 'react';
 import { View } from 'react-native';
 import { useDayLabel } from '../../hooks/useDayLabel.js';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh.js';
@@ -56,7 +56,7 @@ const getItemType = ({ entry }) => (entry ? 'entry' : 'heading');
 const renderItem = ({ item }) => (item.entry ? <DayEntry {...item} /> : <DayHeading {...item} />);
 
 /** `entries` grouped by day. The list returns to its top when `scrollKey` changes. */
-export const EntryList = memo(function EntryList({ entries, scrollKey, header, emptyState, onEndReached }) {
+export function EntryList({ entries, scrollKey, header, onEndReached }) {
   const styles = useStyles();
   const listRef = useRef(null);
   const refresh = usePullToRefresh();
@@ -74,7 +74,6 @@ export const EntryList = memo(function EntryList({ entries, scrollKey, header, e
       keyExtractor={getItemKey}
       getItemType={getItemType}
       ListHeaderComponent={header}
-      ListEmptyComponent={emptyState}
       contentContainerStyle={styles.content}
       maintainVisibleContentPosition={CONTENT_POSITION}
       keyboardShouldPersistTaps="handled"
@@ -84,7 +83,7 @@ export const EntryList = memo(function EntryList({ entries, scrollKey, header, e
       {...refresh}
     />
   );
-});
+}
 
 const useStyles = createStyleHook(({ colors, spacing, radius }) => ({
   content: { padding: spacing.lg, paddingBottom: FLOATING_BUTTON_CLEARANCE },

@@ -41,25 +41,33 @@ export const nearestEntriesQuery = {
   },
 };
 
+const MONTH_ENTRIES_SQL = buildEntriesSql(
+  `WHERE ${FILTER_CONDITION} AND date BETWEEN ?3 AND ?4 ${NEWEST_FIRST} LIMIT ?6`,
+);
+const MONTH_SUMS_SQL = `SELECT json_group_object(type, json_array(monthCents, upcomingCents)) FROM (
+  SELECT type, sum(amountCents) AS monthCents,
+    (SELECT total(amountCents) FROM transactions
+     WHERE ${FILTER_CONDITION} AND date BETWEEN max(?3, date(?5, '+1 day')) AND ?4
+       AND type = monthlyTotals.type AND NOT isOpeningBalance) AS upcomingCents
+  FROM monthlyTotals WHERE ${FILTER_CONDITION} AND monthKey = substr(?3, 1, 7) AND NOT isOpeningBalance
+  GROUP BY type)`;
+
 async function listMonth(store, { monthKey, type, categoryId, today, limit, isUpcomingExpanded }) {
   const { startDate, endDate } = getMonthRange(monthKey);
-  const monthCondition = `${FILTER_CONDITION} AND date BETWEEN ?3 AND ?4`;
-  const params = [type, categoryId, startDate, endDate];
-  const [entries, sums] = await Promise.all([
-    store.query(buildEntriesSql(`WHERE ${monthCondition} ${NEWEST_FIRST} LIMIT ?5`), [...params, limit]),
-    store.query(
-      `SELECT type, sum(amountCents) AS monthCents,
-         (SELECT total(amountCents) FROM transactions
-          WHERE ${FILTER_CONDITION} AND date BETWEEN max(?3, date(?5, '+1 day')) AND ?4
-            AND type = monthlyTotals.type AND NOT isOpeningBalance) AS upcomingCents
-       FROM monthlyTotals WHERE ${FILTER_CONDITION} AND monthKey = ?6 AND NOT isOpeningBalance GROUP BY type`,
-      [...params, today, monthKey],
-    ),
+  // One statement, so the sums always agree with the rows. SQLite evaluates their subquery once.
+  const entries = await store.query(`SELECT *, (${MONTH_SUMS_SQL}) AS sumsJson FROM (${MONTH_ENTRIES_SQL})`, [
+    type,
+    categoryId,
+    startDate,
+    endDate,
+    today,
+    limit,
   ]);
-  const getTotal = (entryType) => {
-    const { monthCents = 0, upcomingCents = 0 } = sums.find((sum) => sum.type === entryType) ?? {};
+  const sumsByType = JSON.parse(entries[0]?.sumsJson ?? '{}');
+  function getTotal(entryType) {
+    const [monthCents, upcomingCents] = sumsByType[entryType] ?? [0, 0];
     return { settledCents: monthCents - upcomingCents, upcomingCents };
-  };
+  }
   // The month's later bills would push today's entries off the screen, so only the nearest ones lead.
   const firstSettledIndex = entries.findIndex(({ date }) => date <= today);
   const collapsedCount = isUpcomingExpanded ? 0 : Math.max(0, firstSettledIndex - LEADING_UPCOMING_COUNT);
@@ -93,14 +101,18 @@ async function searchEntries(store, { searchText, type, categoryId, today, limit
     `WHERE date <= ?3 AND ${conditionSql} ${NEWEST_FIRST} LIMIT ?4`,
     `WHERE date > ?3 AND ${conditionSql} ${OLDEST_FIRST} LIMIT ?4`,
   );
-  return { entries: await store.query(`${entriesSql} LIMIT ?4`, params), totals: null };
+  return { entries: await store.query(`${entriesSql} LIMIT ?4`, params), collapsedCount: 0, totals: null };
 }
 
-/** The first `limit` entries of `monthKey` with its totals or, given a `searchText`, the matches of all months. */
+/**
+ * The first `limit` entries of `monthKey` with its totals or, given a `searchText`, the matches of all
+ * months. The result includes the `filters` that produced it.
+ */
 export const transactionListQuery = {
   tables: [...ENTRY_TABLES, 'receiptItems'],
-  run(store, { type = null, categoryId = null, searchText = '', ...params }) {
-    const listEntries = searchText.trim() ? searchEntries : listMonth;
-    return listEntries(store, { type, categoryId, searchText, ...params });
+  async run(store, params) {
+    const filters = { type: null, categoryId: null, ...params };
+    const listEntries = filters.searchText?.trim() ? searchEntries : listMonth;
+    return { filters, ...(await listEntries(store, filters)) };
   },
 };

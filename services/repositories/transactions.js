@@ -22,10 +22,11 @@ async function expandSchedule(transaction, entry, { schedule, today }) {
 
 /** `schedule` is absent, `{ installmentCount, firstNumber? }`, or `{ frequency, endDate? }` with `today`. */
 export function createTransaction(store, fields, { schedule, today } = {}) {
-  const entry = { id: store.generateId(), createdAt: store.getNowMs(), note: '', ...fields };
-  return store.write(async (transaction) =>
-    transaction.insert('transactions', await expandSchedule(transaction, entry, { schedule, today })),
-  );
+  return store.write(async (transaction) => {
+    if (!schedule) return transaction.insert('transactions', fields);
+    const entry = { id: store.generateId(), createdAt: store.getNowMs(), note: '', ...fields };
+    return transaction.insert('transactions', await expandSchedule(transaction, entry, { schedule, today }));
+  });
 }
 
 /** Returns the entries in `scope` and the rule that it covers, if any, after detaching the earlier entries. */
