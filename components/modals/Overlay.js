@@ -1,12 +1,49 @@
-import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
+import { Portal, PortalProvider } from '@gorhom/portal';
+import { createContext, useContext, useLayoutEffect } from 'react';
+import { Keyboard, Modal, Platform, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from '../../hooks/useReducedMotion.js';
 import { useTheme } from '../../hooks/useTheme.js';
+import { KeyboardFrame } from '../common/KeyboardFrame.js';
 
-/** A modal layer. The backdrop, the Android back button and Escape call `onClose`. */
+const IsNestedContext = createContext(false);
+
+/** A modal layer. The backdrop, the Android back button, Escape and VoiceOver's escape gesture call `onClose`. */
 export function Overlay({ label, justify, onClose, children }) {
   const { colors } = useTheme();
+  const isNested = useContext(IsNestedContext);
   const animationType = useReducedMotion() ? 'none' : 'fade';
-  const style = { flex: 1, justifyContent: justify, backgroundColor: colors.backdrop };
+
+  // KeyboardAvoidingView ignores a keyboard that was open before it mounted.
+  useLayoutEffect(() => {
+    if (Platform.OS !== 'web') Keyboard.dismiss();
+  }, []);
+
+  const content = (
+    <PortalProvider>
+      <View style={{ flex: 1, justifyContent: justify }} onAccessibilityEscape={() => onClose()}>
+        <View
+          style={StyleSheet.absoluteFill}
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={() => onClose()}
+        />
+        <IsNestedContext value>{children}</IsNestedContext>
+      </View>
+    </PortalProvider>
+  );
+
+  // When two nested Modals unmount together, iOS dismisses only the inner one and the outer blocks the app.
+  if (isNested && Platform.OS === 'ios') {
+    return (
+      <Portal>
+        <View
+          accessibilityViewIsModal
+          style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }]}
+        >
+          {content}
+        </View>
+      </Portal>
+    );
+  }
   return (
     <Modal
       transparent
@@ -16,14 +53,10 @@ export function Overlay({ label, justify, onClose, children }) {
       animationType={animationType}
       onRequestClose={() => onClose()}
     >
-      <KeyboardAvoidingView behavior="padding" style={style}>
-        <View
-          style={StyleSheet.absoluteFill}
-          onStartShouldSetResponder={() => true}
-          onResponderRelease={() => onClose()}
-        />
-        {children}
-      </KeyboardAvoidingView>
+      <KeyboardFrame backgroundColor={colors.backdrop}>
+        {/* Nested layers fill this view, because absolute positions ignore the frame's keyboard padding. */}
+        <View style={{ flex: 1 }}>{content}</View>
+      </KeyboardFrame>
     </Modal>
   );
 }
