@@ -38,6 +38,8 @@ export function StoreRanking({ comparison, list, controls, status, onRadiusChang
         data={comparison.stores}
         renderItem={renderStore}
         maintainVisibleContentPosition={SCROLL_ANCHORING}
+        // This also governs the city search in the location sheet, a descendant of the header.
+        keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ padding: spacing.lg, paddingBottom: spacing.lg + bottom }}
         ListHeaderComponent={
           <Column style={rowStyle}>
