@@ -38,6 +38,7 @@ export function Celebration({ dream, onClose }) {
     <View
       role="dialog"
       aria-modal
+      accessibilityViewIsModal
       aria-label={title}
       testID="dream-celebration"
       style={StyleSheet.absoluteFill}
