@@ -23,6 +23,19 @@ const BROWSER_ONLY_GLOBALS = Object.keys(globals.browser)
   .map((name) => ({ name, message: 'It is undefined on Hermes. Move this code to a .web.js file.' }));
 const DEV_FLAG = { name: '__DEV__', message: 'Pass a stand-in from dev/index.js instead of branching.' };
 
+// Node and Chromium define these, so no test notices them. Hermes lacks them, or has them only in newer releases.
+const UNSUPPORTED_PROPERTIES = [
+  ...`toSorted union intersection difference symmetricDifference isSubsetOf isSupersetOf isDisjointFrom
+    formatToParts formatRange`
+    .split(/\s+/)
+    .map((property) => ({ property })),
+  ...`Array.fromAsync Iterator.from Map.groupBy Object.groupBy Promise.try RegExp.escape Intl.DisplayNames
+    Intl.DurationFormat Intl.ListFormat Intl.Locale Intl.PluralRules Intl.RelativeTimeFormat Intl.Segmenter`
+    .split(/\s+/)
+    .map((path) => path.split('.'))
+    .map(([object, property]) => ({ object, property })),
+].map((restriction) => ({ ...restriction, message: 'Hermes does not reliably support it.' }));
+
 /** Returns a `no-restricted-imports` pattern for relative imports from the top-level `directories`. */
 function forbidDirectories(...directories) {
   return {
@@ -126,7 +139,10 @@ export default defineConfig([
   {
     files: APP_FILES,
     ignores: TEST_FILES,
-    rules: { 'no-restricted-globals': ['error', DEV_FLAG, ...BROWSER_ONLY_GLOBALS] },
+    rules: {
+      'no-restricted-globals': ['error', DEV_FLAG, ...BROWSER_ONLY_GLOBALS],
+      'no-restricted-properties': ['error', ...UNSUPPORTED_PROPERTIES],
+    },
   },
   { files: ['**/*.web.js'], rules: { 'no-restricted-globals': ['error', DEV_FLAG] } },
   {
