@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { FloatingScanButton } from '../components/buttons/FloatingScanButton.js';
 import { Card } from '../components/cards/Card.js';
+import { EmptyState } from '../components/common/EmptyState.js';
 import { QueryBoundary } from '../components/common/QueryBoundary.js';
 import { Screen } from '../components/common/Screen.js';
 import { HomeDreamsSection } from '../components/dreams/HomeDreamsSection.js';
@@ -12,7 +13,6 @@ import { OutlookCard } from '../components/home/OutlookCard.js';
 import { QuickActions } from '../components/home/QuickActions.js';
 import { SpendingCard } from '../components/home/SpendingCard.js';
 import { PendingReceiptsCard } from '../components/receipts/PendingReceiptsCard.js';
-import { NoEntriesState } from '../components/transactions/NoEntriesState.js';
 import { useLiveQuery } from '../hooks/useLiveQuery.js';
 import { usePullToRefresh } from '../hooks/usePullToRefresh.js';
 import { useToday } from '../hooks/useToday.js';
@@ -50,7 +50,11 @@ export default function HomeScreen() {
             {summary.hasOpeningBalance ? null : <OpeningBalanceOffer />}
             {summary.hasEntries ? null : (
               <Card>
-                <NoEntriesState message={t('home.emptyMessage')} />
+                <EmptyState
+                  icon="receipt-outline"
+                  title={t('transactions.empty.title')}
+                  message={t('home.emptyMessage')}
+                />
               </Card>
             )}
             <OutlookCard summary={summary} />

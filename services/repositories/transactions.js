@@ -49,7 +49,7 @@ function computeMovedDate(other, { entry, date, rule }) {
   return addCalendarDays(other.date, countDaysBetween(entry.date, date));
 }
 
-async function updateSeries(transaction, entry, { date, ...patch }, scope) {
+async function updateSeries(transaction, entry, { date, receiptId, ...patch }, scope) {
   const { entries, rule: currentRule } = await prepareScope(transaction, entry, scope);
   const rule = currentRule && date ? rescheduleRule(currentRule, getSeriesIndex(entry), date) : currentRule;
   await transaction.update(
@@ -57,6 +57,10 @@ async function updateSeries(transaction, entry, { date, ...patch }, scope) {
     listIds(entries),
     rule ? patch : { ...patch, recurrenceRuleId: null },
   );
+  if (receiptId) {
+    const unlinkedEntries = entries.filter((other) => !other.receiptId);
+    await transaction.update('transactions', listIds(unlinkedEntries), { receiptId });
+  }
   for (const other of date ? entries : []) {
     await transaction.update('transactions', other.id, {
       date: computeMovedDate(other, { entry, date, rule }),
@@ -65,7 +69,10 @@ async function updateSeries(transaction, entry, { date, ...patch }, scope) {
   if (rule) await transaction.update('recurrenceRules', rule.id, { ...rule, ...patch });
 }
 
-/** Applies `patch` to the entries in `scope`. A `schedule` turns an entry that has no series into one. */
+/**
+ * Applies `patch` to the entries in `scope`, but never replaces a stored `receiptId`, which the rules would
+ * refuse. A `schedule` turns an entry that has no series into one.
+ */
 export function updateTransaction(store, id, patch, { scope = 'single', schedule, today } = {}) {
   return store.write(async (transaction) => {
     const entry = await transaction.get('transactions', id);
@@ -73,7 +80,7 @@ export function updateTransaction(store, id, patch, { scope = 'single', schedule
     if (entry.seriesId) return updateSeries(transaction, entry, patch, scope);
     const [firstEntry, ...laterEntries] = await expandSchedule(
       transaction,
-      { ...entry, ...patch },
+      { ...entry, ...patch, receiptId: entry.receiptId ?? patch.receiptId ?? null },
       { schedule, today },
     );
     await transaction.update('transactions', id, firstEntry);

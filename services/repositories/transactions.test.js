@@ -66,6 +66,18 @@ test('splitting a scanned expense keeps its id and gives every installment its r
   assert.deepEqual(await listValues(store, 'receiptId'), ['receipt', 'receipt', 'receipt']);
 });
 
+test('linking a receipt leaves a stored one in place', async () => {
+  for (const [schedule, expectedIds] of [
+    [null, ['first']],
+    [{ installmentCount: 2 }, ['first', 'second']],
+  ]) {
+    const store = await createStoreWithEntry(schedule);
+    await updateTransaction(store, 'bill', { receiptId: 'first' });
+    await updateTransaction(store, 'bill', { receiptId: 'second' }, { scope: 'all' });
+    assert.deepEqual(await listValues(store, 'receiptId'), expectedIds);
+  }
+});
+
 test('an existing entry becomes the first occurrence of a rule', async () => {
   const store = await createStoreWithEntry(null);
   await updateTransaction(
