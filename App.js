@@ -1,7 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
 import { useMemo } from 'react';
 import { KeyboardAvoidingView, useColorScheme } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ThemeProvider as PaperThemeProvider } from 'react-native-paper';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { ErrorBoundary } from './components/common/ErrorBoundary.js';
@@ -26,21 +25,19 @@ export function createApp(entryServices) {
       <ServicesContext value={services}>
         <ThemeContext value={theme}>
           <PaperThemeProvider theme={paperTheme}>
-            <GestureHandlerRootView>
-              <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-                <StatusBar style="light" />
-                <KeyboardAvoidingView
-                  behavior="padding"
-                  style={{ flex: 1, backgroundColor: theme.colors.page }}
-                >
-                  <ErrorBoundary fallback={RecoveryScreen}>
-                    <ClockProvider>
-                      <SessionRouter />
-                    </ClockProvider>
-                  </ErrorBoundary>
-                </KeyboardAvoidingView>
-              </SafeAreaProvider>
-            </GestureHandlerRootView>
+            <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+              <StatusBar style="light" />
+              <KeyboardAvoidingView
+                behavior="padding"
+                style={{ flex: 1, backgroundColor: theme.colors.page }}
+              >
+                <ErrorBoundary fallback={RecoveryScreen}>
+                  <ClockProvider>
+                    <SessionRouter />
+                  </ClockProvider>
+                </ErrorBoundary>
+              </KeyboardAvoidingView>
+            </SafeAreaProvider>
           </PaperThemeProvider>
         </ThemeContext>
       </ServicesContext>

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { FeatureGate } from '../components/common/FeatureGate.js';
 import { Screen } from '../components/common/Screen.js';
 import { ScreenHeader } from '../components/common/ScreenHeader.js';
@@ -14,7 +15,13 @@ const HEADER_STYLE = { zIndex: 1 };
 /** Mounted inside the gate, so that a user without the plan is not asked for location access. */
 function ShoppingMapContent() {
   const search = useSearchLocation();
-  if (search.status === 'ready') return <StoreMap search={search} />;
+  if (search.status === 'ready') {
+    return (
+      <GestureHandlerRootView>
+        <StoreMap search={search} />
+      </GestureHandlerRootView>
+    );
+  }
   return (
     <Screen>
       <LocationPrompt search={search} />
