@@ -1,7 +1,6 @@
 import { useEffect, useReducer, useState } from 'react';
 import { useSession } from '../contexts/SessionContext.js';
-
-const LOADING_RESULT = { data: undefined, error: null, isLoading: true, paramsJson: null };
+import { getCurrentResult, observeQuery } from '../services/database/liveQueries.js';
 
 /**
  * Runs `query` (`{ tables, run(store, params) }`) now and after each commit that changes one of its tables.
@@ -10,27 +9,26 @@ const LOADING_RESULT = { data: undefined, error: null, isLoading: true, paramsJs
 export function useLiveQuery(query, params = {}) {
   const { store } = useSession();
   const paramsJson = JSON.stringify(params);
-  const [result, setResult] = useState(LOADING_RESULT);
+  const [result, setResult] = useState(() => getCurrentResult(store, query, paramsJson));
   const [attemptCount, retry] = useReducer((count) => count + 1, 0);
 
-  useEffect(() => {
-    let latestRunId = 0;
-    async function runQuery() {
-      const runId = ++latestRunId;
-      const outcome = await query.run(store, JSON.parse(paramsJson)).then(
-        (data) => ({ data, error: null }),
-        (error) => ({ data: undefined, error }),
-      );
-      if (runId === latestRunId) setResult({ ...outcome, isLoading: false, paramsJson });
-    }
-    runQuery();
-    const unsubscribe = store.subscribe(query.tables, runQuery);
-    return () => {
-      latestRunId += 1;
-      unsubscribe();
-    };
-  }, [store, query, paramsJson, attemptCount]);
+  useEffect(
+    () => observeQuery(store, query, paramsJson, setResult),
+    [store, query, paramsJson, attemptCount],
+  );
 
-  const { data, error, isLoading } = result;
-  return { data, error, isLoading, isStale: result.paramsJson !== paramsJson, retry };
+  return {
+    data: result?.data,
+    error: result?.error ?? null,
+    isLoading: result === null,
+    isStale: result?.paramsJson !== paramsJson,
+    retry,
+  };
+}
+
+/** Keeps the result of `query` current without rendering, so that a screen that mounts later has it at once. */
+export function usePreloadedQuery(query, params = {}) {
+  const { store } = useSession();
+  const paramsJson = JSON.stringify(params);
+  useEffect(() => observeQuery(store, query, paramsJson, () => {}), [store, query, paramsJson]);
 }

@@ -2,6 +2,7 @@ import { CelebrationMonitor } from '../components/dreams/CelebrationMonitor.js';
 import { PurchaseMonitor } from '../components/plans/PurchaseMonitor.js';
 import { PendingReceiptsTask } from '../components/receipts/PendingReceiptsTask.js';
 import { OccurrenceGenerator } from '../components/transactions/OccurrenceGenerator.js';
+import { TabPreloader } from './TabPreloader.js';
 
 // Each screen is required on first use, which keeps it and its libraries off the start-up path.
 export const TAB_ROUTES = [
@@ -60,4 +61,5 @@ export const BACKGROUND_TASKS = [
   PendingReceiptsTask,
   OccurrenceGenerator,
   CelebrationMonitor,
+  TabPreloader,
 ];

@@ -2,6 +2,9 @@ import { createObservable } from '../../utils/createObservable.js';
 import { reconcilers } from '../sync/reconcilers.js';
 import { createSyncEngine } from '../sync/syncEngine.js';
 
+// Loading Firebase must not compete with the first render of Home.
+const FIRST_SYNC_DEFERRAL_MS = 400;
+
 /**
  * Owns the signed-in account's local store and sync engine. The state's `status` is `restoring`,
  * `signedOut`, `storageFailed` (with `error`) or `signedIn` (with `account`, `store`, `syncEngine` and
@@ -37,7 +40,7 @@ export function createSessionManager({
       const getRemote = async () => (await loadBackend()).createRemote(account.uid);
       const syncEngine = createSyncEngine({ store, getRemote, reconcilers, getNowMs });
       syncEngine.setOnline(connectivity.getState());
-      await syncEngine.start();
+      await syncEngine.start({ deferralMs: FIRST_SYNC_DEFERRAL_MS });
       setState({ status: 'signedIn', account, store, syncEngine, callFunction });
       reportConnectivity();
     } catch (error) {

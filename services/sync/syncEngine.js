@@ -138,8 +138,11 @@ export function createSyncEngine({ store, getRemote, reconcilers, getNowMs }) {
   }
 
   return {
-    /** Loads the persisted state and begins a first cycle, without waiting for it. */
-    async start() {
+    /**
+     * Loads the persisted state and begins a first cycle, without waiting for it. A device that already has
+     * its data postpones that cycle by `deferralMs`.
+     */
+    async start({ deferralMs = 0 } = {}) {
       if (isStarted) return;
       isStarted = true;
       unsubscribeFunctions = [
@@ -149,7 +152,12 @@ export function createSyncEngine({ store, getRemote, reconcilers, getNowMs }) {
       const { isInitialPullComplete } = await readSyncState(store);
       updateState({ isInitialPullComplete });
       await inspectOutbox();
-      requestCycle();
+      if (isInitialPullComplete && deferralMs > 0 && isOnline) {
+        updateState({ status: 'syncing' });
+        scheduleCycle(deferralMs);
+      } else {
+        requestCycle();
+      }
     },
 
     /** Abandons any remote call and resolves when the engine no longer uses the store. */
