@@ -25,37 +25,15 @@ function decodeDream(record, today) {
 
 const tables = ['dreams', 'dreamContributions'];
 
-async function readDreams(store, today) {
-  const records = await store.query(
-    `SELECT ${SUMMARY_COLUMNS} FROM dreams ORDER BY isPinned DESC, targetDate NULLS LAST, createdAt, id`,
-    [getMonthStart(today)],
-  );
-  return records.map((record) => decodeDream(record, today));
-}
-
-const listCachesByStore = new WeakMap();
-
-// The cache subscribes during the first run, so a commit clears it before any live query runs again.
-function getListCache(store) {
-  if (!listCachesByStore.has(store)) {
-    const listsByDate = new Map();
-    store.subscribe(tables, () => listsByDate.clear());
-    listCachesByStore.set(store, listsByDate);
-  }
-  return listCachesByStore.get(store);
-}
-
-/** Every Dream with its progress: pinned ones first, then by nearest date. Home and the list share one read. */
+/** Every Dream with its sums and progress: pinned ones first, then by nearest date. */
 export const dreamListQuery = {
   tables,
-  run(store, { today }) {
-    const listsByDate = getListCache(store);
-    if (!listsByDate.has(today)) {
-      const listPromise = readDreams(store, today);
-      listPromise.catch(() => listsByDate.delete(today));
-      listsByDate.set(today, listPromise);
-    }
-    return listsByDate.get(today);
+  async run(store, { today }) {
+    const records = await store.query(
+      `SELECT ${SUMMARY_COLUMNS} FROM dreams ORDER BY isPinned DESC, targetDate NULLS LAST, createdAt, id`,
+      [getMonthStart(today)],
+    );
+    return records.map((record) => decodeDream(record, today));
   },
 };
 

@@ -101,7 +101,7 @@ test('undoing the deletion of a Dream restores its savings', async () => {
   await removeDream(store, 'trip', 'undo');
   assert.deepEqual(await dreamListQuery.run(store, { today }), []);
   await store.undoRemoval('undo');
-  assert.equal((await dreamListQuery.run(store, { today }))[0].savedCents, 500);
+  assert.equal((await readDream(store)).savedCents, 500);
 });
 
 test('the emergency fund averages only complete months of expenses', async () => {
