@@ -1,9 +1,10 @@
 import { StatusBar } from 'expo-status-bar';
 import { useMemo } from 'react';
-import { KeyboardAvoidingView, useColorScheme } from 'react-native';
+import { useColorScheme } from 'react-native';
 import { ThemeProvider as PaperThemeProvider } from 'react-native-paper';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { ErrorBoundary } from './components/common/ErrorBoundary.js';
+import { KeyboardFrame } from './components/common/KeyboardFrame.js';
 import { ClockProvider } from './contexts/ClockContext.js';
 import { ServicesContext } from './contexts/ServicesContext.js';
 import { ThemeContext } from './hooks/useTheme.js';
@@ -27,16 +28,13 @@ export function createApp(entryServices) {
           <PaperThemeProvider theme={paperTheme}>
             <SafeAreaProvider initialMetrics={initialWindowMetrics}>
               <StatusBar style="light" />
-              <KeyboardAvoidingView
-                behavior="padding"
-                style={{ flex: 1, backgroundColor: theme.colors.page }}
-              >
+              <KeyboardFrame backgroundColor={theme.colors.page}>
                 <ErrorBoundary fallback={RecoveryScreen}>
                   <ClockProvider>
                     <SessionRouter />
                   </ClockProvider>
                 </ErrorBoundary>
-              </KeyboardAvoidingView>
+              </KeyboardFrame>
             </SafeAreaProvider>
           </PaperThemeProvider>
         </ThemeContext>

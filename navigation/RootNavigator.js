@@ -1,6 +1,7 @@
 import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useMemo } from 'react';
+import { Platform } from 'react-native';
 import { useReducedMotion } from '../hooks/useReducedMotion.js';
 import { useTheme } from '../hooks/useTheme.js';
 import { createNavigationTheme } from '../utils/libraryThemes.js';
@@ -17,6 +18,8 @@ export function RootNavigator() {
   const screenOptions = {
     headerShown: false,
     animation: useReducedMotion() ? 'none' : 'slide_from_right',
+    // By default the swipe-back gesture is off whenever the animation is.
+    gestureEnabled: Platform.OS === 'ios',
     // A card of bounded height lets FlashList virtualize its rows on web.
     cardStyle: { flex: 1 },
   };

@@ -3,6 +3,7 @@ import { Touchable } from '../components/buttons/Touchable.js';
 import { AppText } from '../components/common/AppText.js';
 import { Icon } from '../components/common/Icon.js';
 import { RefusedWritesNotice } from '../components/sync/RefusedWritesNotice.js';
+import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible.js';
 import { createStyleHook } from '../hooks/useTheme.js';
 import { useTranslation } from '../hooks/useTranslation.js';
 import { TAB_ROUTES } from './routes.js';
@@ -10,6 +11,7 @@ import { TAB_ROUTES } from './routes.js';
 export function TabBar({ state, navigation, insets }) {
   const styles = useStyles();
   const { t } = useTranslation();
+  if (useIsKeyboardVisible()) return <View style={{ height: insets.bottom }} />;
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <RefusedWritesNotice />

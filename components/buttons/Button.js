@@ -1,6 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { StyleSheet } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { createStyleHook, useTheme } from '../../hooks/useTheme.js';
 import { AppText } from '../common/AppText.js';
 import { Icon } from '../common/Icon.js';
