@@ -1,5 +1,9 @@
 module.exports = {
   presets: ['babel-preset-expo'],
-  // Rewrites imports from react-native-paper so that a bundle contains only the components in use.
-  env: { production: { plugins: ['react-native-paper/babel'] } },
+  env: {
+    // Rewrites imports from react-native-paper so that a bundle contains only the components in use.
+    production: { plugins: ['react-native-paper/babel'] },
+    // Metro implements `import()` in the app; Jest runs CommonJS.
+    test: { plugins: ['@babel/plugin-transform-dynamic-import'] },
+  },
 };

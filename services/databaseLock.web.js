@@ -1,5 +1,5 @@
-// After a reload, the previous page can hold the lock for a moment.
-const LOCK_TIMEOUT_MS = 2000;
+// After a reload, the previous page can hold the lock for seconds on a busy machine.
+const LOCK_TIMEOUT_MS = 5000;
 
 let isLockHeld = false;
 
