@@ -22,6 +22,11 @@ export function createDeviceServices() {
       const database = await openDatabaseAsync(getDatabaseName(uid));
       return openLocalStore({ database, generateId: randomUUID, getNowMs });
     },
-    deleteStore: (uid) => deleteDatabaseAsync(getDatabaseName(uid)),
+    async deleteStore(uid) {
+      await acquireDatabaseLock();
+      await deleteDatabaseAsync(getDatabaseName(uid));
+    },
+    // Required on use, which keeps the file library off the start-up path.
+    deleteExportedFiles: () => require('./export/exportDirectory').deleteExportedFiles(),
   };
 }

@@ -1,7 +1,13 @@
 import { createObservable } from '../utils/createObservable.js';
 
 const STORAGE_KEY = 'deviceSettings';
-const DEFAULT_SETTINGS = { account: null, language: null, areAmountsHidden: false };
+const DEFAULT_SETTINGS = {
+  account: null,
+  language: null,
+  areAmountsHidden: false,
+  isSignOutPending: false,
+  erasureTimesByUid: {},
+};
 
 /** The settings of this device, including the signed-in account. The state is null until `load` resolves. */
 export function createDeviceSettings(storage) {

@@ -1,9 +1,7 @@
-import { useSessionExpiry } from '../../hooks/useSessionExpiry.js';
 import { useSyncTriggers } from '../../hooks/useSyncTriggers.js';
 
-/** Hosts the session's effects in a leaf, so that sync status changes render nothing else. */
+/** Hosts the effects that run for the whole session, including the first download. */
 export function SessionMonitor() {
   useSyncTriggers();
-  useSessionExpiry();
   return null;
 }

@@ -69,6 +69,7 @@ export async function renderApp({ account = TEST_ACCOUNT, profile, rows, backend
     }),
     openStore: async () => store,
     deleteStore: async () => {},
+    deleteExportedFiles() {},
     createBackend: async () => ({
       callFunction: rejectAsUnavailable,
       createRemote: () => ({ readProfile: rejectAsUnavailable }),

@@ -4,6 +4,7 @@ import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-nat
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
+import { deleteExportedFiles } from '../../services/export/exportDirectory';
 import { navigateTo, renderApp } from './renderApp.js';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
@@ -65,6 +66,8 @@ test('the list filters through the native picker and exports through the share s
   await fireEventAsync.press(await screen.findByText('Export transactions'));
   await waitFor(() => expect(shareAsync).toHaveBeenCalled());
   expect(await new File(shareAsync.mock.calls[0][0]).text()).toContain('-45,90;Groceries;Feira');
+  deleteExportedFiles();
+  expect(new File(shareAsync.mock.calls[0][0]).exists).toBe(false);
 });
 
 test('Categories creates one and deletes another into Other', async () => {
