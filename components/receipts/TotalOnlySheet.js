@@ -6,7 +6,7 @@ import { useForm } from 'react-hook-form';
 import { useSession } from '../../contexts/SessionContext.js';
 import { useSnackbar } from '../../contexts/SnackbarContext.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
-import { recordTotalOnly } from '../../services/repositories/pendingReceipts.js';
+import { recordTotalOnly } from '../../services/repositories/totalOnlyExpenses.js';
 import { CategoryField } from '../categories/CategoryField.js';
 import { Notice } from '../common/Notice.js';
 import { AmountField, createAmountRules } from '../inputs/AmountField.js';

@@ -13,6 +13,8 @@ const SEARCH_FIELDS = {
 /** Matches the ids of one parameter, a JSON array. */
 export const ID_LIST_CONDITION = 'id IN (SELECT value FROM json_each(?))';
 
+export const listIds = (rows) => rows.map(({ id }) => id);
+
 export const listFieldNames = (collection) => Object.keys(COLLECTIONS[collection].fields);
 
 function getDefaultValue(field) {

@@ -6,6 +6,7 @@ import {
   updatePendingReceipt,
 } from '../repositories/pendingReceipts.js';
 import { findRecordedReceipt } from '../repositories/receipts.js';
+import { findTotalOnlyExpense } from '../repositories/totalOnlyExpenses.js';
 import { flushExpenseEdits, flushReceiptDeletion } from './flushOutbox.js';
 
 const UNUSABLE_TRANSACTION_REASONS = ['transaction_deleted', 'transaction_conflict'];
@@ -15,11 +16,10 @@ const MAX_REQUEST_COUNT = 3;
 const getTotalCents = (pending) => JSON.parse(pending.previewJson).totalCents;
 
 /** Gives the printed date to a total-only expense that still has its default, the day of the scan. */
-async function correctTotalOnlyDate(store, { transactionId, scannedAt, previewJson }) {
-  const expense = await store.get('transactions', transactionId);
-  if (expense?.date !== toCalendarDate(scannedAt) || expense.seriesId !== null) return;
+async function correctTotalOnlyDate(store, expense, { scannedAt, previewJson }) {
+  if (expense.date !== toCalendarDate(scannedAt) || expense.seriesId !== null) return;
   const { date } = JSON.parse(previewJson);
-  await store.write((transaction) => transaction.update('transactions', transactionId, { date }));
+  await store.write((transaction) => transaction.update('transactions', expense.id, { date }));
 }
 
 /** Fetches an expired draft again. False when that fails; rejects when the total is not the one shown. */
@@ -42,8 +42,9 @@ async function requestConfirmation(context, input, requestCount = 1) {
   const { accessKey, categoryId, attachedExpenseId } = input;
   const pending = await getPendingReceipt(store, accessKey);
   if (pending?.status !== 'ready') return null;
-  const transactionId = attachedExpenseId ?? pending.transactionId;
-  await correctTotalOnlyDate(store, pending);
+  const totalOnlyExpense = await findTotalOnlyExpense(store, accessKey);
+  const transactionId = attachedExpenseId ?? totalOnlyExpense?.id ?? pending.transactionId;
+  if (totalOnlyExpense) await correctTotalOnlyDate(store, totalOnlyExpense, pending);
   await flushReceiptDeletion(context, accessKey);
   await flushExpenseEdits(context, { transactionId, categoryId });
 
@@ -57,12 +58,12 @@ async function requestConfirmation(context, input, requestCount = 1) {
         ? requestConfirmation(context, input, requestCount + 1)
         : null;
     }
+    // The local expense is outdated, or the server committed before the response was lost.
+    await syncEngine.synchronize();
     if (UNUSABLE_TRANSACTION_REASONS.includes(reason) && !attachedExpenseId) {
       await updatePendingReceipt(store, accessKey, { transactionId: store.generateId() });
       return requestConfirmation(context, input, requestCount + 1);
     }
-    // The server may have committed before the response was lost.
-    await syncEngine.synchronize();
     if ((await findRecordedReceipt(store, accessKey))?.transactionId === transactionId) return transactionId;
     throw error;
   }

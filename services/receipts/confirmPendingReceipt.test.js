@@ -9,7 +9,8 @@ import {
   createScanDevice,
 } from '../../tests/support/createScanDevice.js';
 import { writeServerRows } from '../../tests/support/createTestStore.js';
-import { getPendingReceipt, recordTotalOnly } from '../repositories/pendingReceipts.js';
+import { getPendingReceipt } from '../repositories/pendingReceipts.js';
+import { recordTotalOnly } from '../repositories/totalOnlyExpenses.js';
 import { confirmPendingReceipt } from './confirmPendingReceipt.js';
 
 async function createReadyDevice() {

@@ -1,6 +1,6 @@
 // A row of `pendingReceipts` is a scan that is not confirmed yet. Its `status` is `pending`, `ready` (with
 // `previewJson`) or `failed` (for good). `nextAttemptAt` is null when no automatic fetch is planned.
-// `transactionId` is the idempotency key of the confirmation, and the id of a total-only expense.
+// `transactionId` is the idempotency key of the confirmation, unless it attaches to an existing expense.
 import { upsertRecords } from '../database/tables.js';
 
 const TABLE_NAMES = ['pendingReceipts'];
@@ -69,16 +69,4 @@ export async function listDueAccessKeys(store, { includeNetworkFailures }) {
     [store.getNowMs(), Number(includeNetworkFailures)],
   );
   return rows.map(({ accessKey }) => accessKey);
-}
-
-/** Records `expense` (amountCents, date, categoryId, note). Confirming the receipt later attaches to it. */
-export function recordTotalOnly(store, accessKey, expense) {
-  return store.write(async (transaction) => {
-    const transactionId = await transaction.insert('transactions', { ...expense, type: 'expense' });
-    await transaction.execute(
-      'UPDATE pendingReceipts SET transactionId = ? WHERE accessKey = ?',
-      [transactionId, accessKey],
-      TABLE_NAMES,
-    );
-  });
 }

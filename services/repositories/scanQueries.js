@@ -2,6 +2,7 @@ import { FALLBACK_CATEGORY_IDS, GROCERIES_CATEGORY_ID } from '@sobrou/domain/cat
 import { addCalendarDays } from '@sobrou/domain/dates';
 import { IS_RECORDED_CONDITION } from './pendingReceipts.js';
 import { findRecordedReceipt } from './receipts.js';
+import { buildTotalOnlyCondition, findTotalOnlyExpense } from './totalOnlyExpenses.js';
 
 const MATCH_WINDOW_DAYS = 2;
 // Characters 7 to 20 of an access key are the store's CNPJ.
@@ -9,6 +10,7 @@ const STORE_ID_SQL = 'substr(pendingReceipts.accessKey, 7, 14)';
 const COLUMNS_SQL = `accessKey, status, failureReason, nextAttemptAt, scannedAt,
   coalesce(nickname, previewJson ->> 'storeName',
     (SELECT storeName FROM receipts WHERE storeId = ${STORE_ID_SQL} ORDER BY date DESC LIMIT 1)) AS storeName`;
+const TOTAL_ONLY_CONDITION = buildTotalOnlyCondition('pendingReceipts.accessKey');
 const FROM_SQL = `FROM pendingReceipts LEFT JOIN storePreferences ON storePreferences.id = ${STORE_ID_SQL}`;
 
 /** The pending receipts, newest first. `storeName` and `totalCents` are null while unknown. */
@@ -17,7 +19,7 @@ export const pendingReceiptsQuery = {
   run: (store) =>
     store.query(
       `SELECT ${COLUMNS_SQL}, previewJson ->> 'totalCents' AS totalCents,
-         EXISTS (SELECT 1 FROM transactions WHERE id = transactionId) AS hasTotalOnlyExpense
+         EXISTS (SELECT 1 FROM transactions WHERE ${TOTAL_ONLY_CONDITION}) AS hasTotalOnlyExpense
        ${FROM_SQL} WHERE NOT ${IS_RECORDED_CONDITION} ORDER BY status = 'ready' DESC, scannedAt DESC`,
     ),
 };
@@ -26,8 +28,8 @@ export const pendingReceiptsQuery = {
 async function findMatchingExpense(store, { date, totalCents }) {
   const [expense = null] = await store.find(
     'transactions',
-    `date BETWEEN ? AND ? AND type = 'expense' AND receiptId IS NULL AND recurrenceRuleId IS NULL
-       AND NOT isOpeningBalance AND id NOT IN (SELECT transactionId FROM pendingReceipts)
+    `date BETWEEN ? AND ? AND type = 'expense' AND receiptId IS NULL AND NOT isOpeningBalance
+       AND NOT EXISTS (SELECT 1 FROM pendingReceipts WHERE ${TOTAL_ONLY_CONDITION})
        AND ? = CASE WHEN installmentNumber IS NULL THEN amountCents WHEN installmentNumber = 1
          THEN (SELECT sum(amountCents) FROM transactions AS series WHERE seriesId = transactions.seriesId) END
      ORDER BY abs(julianday(date) - julianday(?)), createdAt DESC LIMIT 1`,
@@ -46,13 +48,13 @@ async function selectDefaultCategoryId(store, rememberedCategoryId) {
 
 async function findPendingDetails(store, accessKey) {
   const row = await store.queryFirst(
-    `SELECT ${COLUMNS_SQL}, rawUrl, transactionId, previewJson, nickname, categoryId ${FROM_SQL} WHERE accessKey = ?`,
+    `SELECT ${COLUMNS_SQL}, rawUrl, previewJson, nickname, categoryId ${FROM_SQL} WHERE accessKey = ?`,
     [accessKey],
   );
   if (!row) return null;
-  const { previewJson, transactionId, nickname, categoryId, ...columns } = row;
+  const { previewJson, nickname, categoryId, ...columns } = row;
   const receipt = previewJson && { ...JSON.parse(previewJson), nickname };
-  const totalOnlyExpense = await store.get('transactions', transactionId);
+  const totalOnlyExpense = await findTotalOnlyExpense(store, accessKey);
   return {
     ...columns,
     receipt,

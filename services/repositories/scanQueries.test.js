@@ -2,9 +2,9 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { createDraft, createScanDevice } from '../../tests/support/createScanDevice.js';
 import { writeServerRows } from '../../tests/support/createTestStore.js';
-import { recordTotalOnly } from './pendingReceipts.js';
 import { setReceiptCategory, setStoreNickname } from './receipts.js';
 import { pendingReceiptsQuery, scanQuery } from './scanQueries.js';
+import { recordTotalOnly } from './totalOnlyExpenses.js';
 
 const RECEIPT = createDraft({
   issuedAt: '2027-01-01T10:00:00-03:00',
@@ -25,13 +25,13 @@ const defineInstallments = (amountCents) =>
 for (const [description, rows, expectedId] of [
   ['an expense two days earlier', [{ date: '2026-12-30' }], 'typed'],
   ['the nearest of two expenses', [{ id: 'far', date: '2026-12-30' }, { date: '2027-01-02' }], 'typed'],
+  ['a recurring expense', [{ recurrenceRuleId: 'rule' }], 'typed'],
   ['installments that add up to the total', defineInstallments(2500), 'typed'],
   ['installments that each equal the total', defineInstallments(5000)],
   ['an expense three days later', [{ date: '2027-01-04' }]],
   ['another amount', [{ amountCents: 5001 }]],
   ['an income', [{ type: 'income' }]],
   ['an opening balance', [{ isOpeningBalance: true }]],
-  ['a recurring expense', [{ recurrenceRuleId: 'rule' }]],
   ['an expense with a receipt', [{ receiptId: 'other' }]],
 ]) {
   test(`the attach offer ${expectedId ? 'selects' : 'ignores'} ${description}`, async () => {

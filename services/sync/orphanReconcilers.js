@@ -32,6 +32,21 @@ const CASCADING_REFERENCES = [
   { collection: 'transactions', fieldName: 'recurrenceRuleId', parentCollection: 'recurrenceRules' },
 ];
 
+const RECEIPT_REFERENCE = {
+  collection: 'transactions',
+  fieldName: 'receiptId',
+  parentCollection: 'receipts',
+};
+// The rules refuse any change to a link that the server has stored.
+const UNPUSHED_LINK_CONDITION = `id IN (
+  SELECT id FROM outbox WHERE collection = 'transactions' AND versionsJson ->> '$.base.receiptId' IS NULL)`;
+
+export async function unlinkDeletedReceipts(transaction, { changedCollections }) {
+  if (!isAffected(changedCollections, RECEIPT_REFERENCE)) return;
+  const ids = await listOrphanIds(transaction, RECEIPT_REFERENCE, UNPUSHED_LINK_CONDITION);
+  await transaction.update('transactions', ids, { receiptId: null });
+}
+
 export async function moveEntriesOfDeletedCategories(transaction, { changedCollections }) {
   for (const reference of CATEGORY_REFERENCES) {
     if (!isAffected(changedCollections, reference)) continue;

@@ -2,6 +2,7 @@ import { COLLECTIONS } from '@sobrou/domain/collections';
 import { PROFILE_ID } from '../database/localStore.js';
 import { applyServerRows, clearServerRows } from '../database/serverRows.js';
 import { buildRow } from '../database/tables.js';
+import { recordSeriesConflicts } from './seriesConflicts.js';
 import { INITIAL_SYNC_STATE, readSyncState, writeSyncState } from './syncState.js';
 
 export const PULL_PAGE_SIZE = 1000;
@@ -57,6 +58,7 @@ export async function pullPages(store, remote, profile) {
       if (hasProfileChanged) await applyServerRows(transaction, 'profile', [profileRow]);
       const cursors = { ...syncState.cursors };
       for (const { collection, documents, cursor } of pages) {
+        if (collection === 'transactions') await recordSeriesConflicts(transaction, documents);
         await applyServerRows(transaction, collection, documents);
         cursors[collection] = cursor;
       }

@@ -1,7 +1,12 @@
 import { queueMergedCelebrations } from '../repositories/dreamsCelebrations.js';
-import { removeSupersededInstallments } from '../repositories/installments.js';
 import { reconcileOccurrences } from '../repositories/occurrences.js';
-import { moveEntriesOfDeletedCategories, removeChildrenOfDeletedParents } from './orphanReconcilers.js';
+import { removeSupersededTotals } from '../repositories/totalOnlyExpenses.js';
+import {
+  moveEntriesOfDeletedCategories,
+  removeChildrenOfDeletedParents,
+  unlinkDeletedReceipts,
+} from './orphanReconcilers.js';
+import { resolveSeriesConflicts } from './seriesConflicts.js';
 
 /**
  * Each is an idempotent `async (transaction, { changedCollections, today })`, run in this order after a
@@ -9,9 +14,11 @@ import { moveEntriesOfDeletedCategories, removeChildrenOfDeletedParents } from '
  * a local write since the last run, and holds all of them on the first run.
  */
 export const reconcilers = [
+  resolveSeriesConflicts,
+  unlinkDeletedReceipts,
   moveEntriesOfDeletedCategories,
   removeChildrenOfDeletedParents,
   reconcileOccurrences,
   queueMergedCelebrations,
-  removeSupersededInstallments,
+  removeSupersededTotals,
 ];
