@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { IconOnlyButton } from '../buttons/IconOnlyButton.js';
 import { DateInput } from './DateInput';
@@ -17,15 +18,17 @@ export function DateField({
   testID,
 }) {
   const { t } = useTranslation();
+  const [isFocused, setIsFocused] = useState(false);
   return (
     <Field label={label} error={error} hint={hint} flex={flex}>
-      <FieldBox hasError={Boolean(error)}>
+      <FieldBox isFocused={isFocused} hasError={Boolean(error)}>
         <DateInput
           label={label}
           value={value}
           minDate={minDate}
           maxDate={maxDate}
           onChange={onChange}
+          onFocusChange={setIsFocused}
           testID={testID}
         />
         {isOptional && value ? (

@@ -2,21 +2,21 @@ import { toCalendarDate, toLocalDate } from '@sobrou/domain/dates';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import DateTimePickerModal from 'react-native-modal-datetime-picker';
-import { createStyleHook, useTheme } from '../../hooks/useTheme.js';
+import { useTheme } from '../../hooks/useTheme.js';
 import { useToday } from '../../hooks/useToday.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { Touchable } from '../buttons/Touchable.js';
-import { AppText } from '../common/AppText.js';
-import { Icon } from '../common/Icon.js';
+import { DateValue, useDateText } from './DateValue.js';
+
+const INPUT_STYLE = { flex: 1, flexDirection: 'row' };
 
 export function DateInput({ label, value, minDate, maxDate, onChange, testID }) {
-  const styles = useStyles();
   const { isDark } = useTheme();
-  const { t, language, formatDate } = useTranslation();
+  const { t, language } = useTranslation();
   const today = useToday();
   // Holds one Date for as long as the picker is open; a new object on each render resets the selection.
   const [initialDate, setInitialDate] = useState(null);
-  const text = value ? formatDate(value) : t('common.chooseDate');
+  const text = useDateText(value);
 
   function openPicker() {
     Keyboard.dismiss();
@@ -32,12 +32,11 @@ export function DateInput({ label, value, minDate, maxDate, onChange, testID }) 
     <>
       <Touchable
         aria-label={[label, text].join(', ')}
-        style={styles.input}
+        style={INPUT_STYLE}
         onPress={openPicker}
         testID={testID}
       >
-        <AppText color={value ? 'text' : 'textSecondary'}>{text}</AppText>
-        <Icon name="calendar-outline" />
+        <DateValue value={value} />
       </Touchable>
       {initialDate ? (
         <DateTimePickerModal
@@ -57,13 +56,3 @@ export function DateInput({ label, value, minDate, maxDate, onChange, testID }) 
     </>
   );
 }
-
-const useStyles = createStyleHook(({ spacing }) => ({
-  input: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    paddingRight: spacing.sm,
-  },
-}));
