@@ -1,6 +1,6 @@
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useEffect } from 'react';
-import { AccessibilityInfo, BackHandler, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useMoneyFormat } from '../../hooks/useMoneyFormat.js';
 import { useReducedMotion } from '../../hooks/useReducedMotion.js';
 import { createStyleHook } from '../../hooks/useTheme.js';
@@ -10,9 +10,24 @@ import { Card } from '../cards/Card.js';
 import { AppText } from '../common/AppText.js';
 import { IconDisc } from '../common/IconDisc.js';
 import { Column } from '../common/Layout.js';
+import { Overlay } from '../modals/Overlay.js';
 import { Confetti } from './Confetti.js';
 
-/** A view above the navigator instead of a Modal, which iOS cannot present while a sheet is closing. */
+/** iOS cannot present a Modal while a sheet is closing, so there it is a view above the navigator. */
+function CelebrationLayer({ children, ...overlayProps }) {
+  const styles = useStyles();
+  if (Platform.OS !== 'ios') return <Overlay {...overlayProps}>{children}</Overlay>;
+  return (
+    <View
+      accessibilityViewIsModal
+      style={[StyleSheet.absoluteFill, styles.backdrop]}
+      onAccessibilityEscape={overlayProps.onClose}
+    >
+      {children}
+    </View>
+  );
+}
+
 export function Celebration({ dream, onClose }) {
   const styles = useStyles();
   const { t } = useTranslation();
@@ -25,25 +40,9 @@ export function Celebration({ dream, onClose }) {
     if (Platform.OS !== 'web') notificationAsync(NotificationFeedbackType.Success);
   }, [title]);
 
-  useEffect(() => {
-    if (Platform.OS !== 'android') return undefined;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onClose]);
-
   return (
-    <View
-      role="dialog"
-      aria-modal
-      accessibilityViewIsModal
-      aria-label={title}
-      testID="dream-celebration"
-      style={StyleSheet.absoluteFill}
-    >
-      <ScrollView contentContainerStyle={styles.backdrop}>
+    <CelebrationLayer label={title} onClose={onClose}>
+      <ScrollView contentContainerStyle={styles.content} testID="dream-celebration">
         <Card style={styles.card}>
           <Column align="center">
             <IconDisc icon={dream.icon} color={dream.color} size={104} />
@@ -61,17 +60,12 @@ export function Celebration({ dream, onClose }) {
         </Card>
       </ScrollView>
       {isMotionReduced ? null : <Confetti />}
-    </View>
+    </CelebrationLayer>
   );
 }
 
 const useStyles = createStyleHook(({ colors, spacing }) => ({
-  backdrop: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    padding: spacing.xxl,
-    backgroundColor: colors.backdrop,
-  },
+  backdrop: { backgroundColor: colors.backdrop },
+  content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.xxl },
   card: { width: '100%', maxWidth: 400, gap: spacing.xxl, padding: spacing.xxl },
 }));

@@ -43,6 +43,10 @@ test('contributions of 600 and 400 achieve a Dream of 1000 @acceptance-8 @dreams
   await submitContribution(page, '400');
   await expect(page.getByTestId('dream-celebration')).toBeVisible();
   await expect(page.getByTestId('confetti'), 'motion is reduced').toHaveCount(0);
+  for (const key of ['Tab', 'Tab', 'Shift+Tab', 'Shift+Tab']) {
+    await page.keyboard.press(key);
+    await expect(getButton(page, 'Hooray!'), 'the celebration traps the focus').toBeFocused();
+  }
   await getButton(page, 'Hooray!').click();
   await expect(card).toContainText('R$ 0,00 remaining');
   await expect(page.getByRole('heading', { name: 'Achieved (1)' })).toBeVisible();
