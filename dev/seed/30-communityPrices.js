@@ -1,10 +1,9 @@
 import { createAccount, writeRows } from '../accounts.js';
 import { saveStoreAt, waitForPriceJobs } from '../communityPrices.js';
-import { createCnpj, createReceipt } from '../portal/receiptFactory.js';
-import { confirmFetchedReceipt, fetchPrintedReceipt } from '../scanReceipt.js';
-import { SEED_PRODUCTS, SEED_STORES } from './prices/catalog.js';
+import { confirmFetchedReceipt } from '../scanReceipt.js';
+import { SEED_STORES } from './prices/catalog.js';
+import { fetchSeedReceipt, listStoreItems } from './prices/receipts.js';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 // prettier-ignore
 const LIST_ITEMS = [
   ['Leite integral', 6], ['Arroz', 1], ['Feijão carioca', 2], ['Café', 1], ['Tomate', 1.5, 'kg'],
@@ -12,17 +11,8 @@ const LIST_ITEMS = [
 ];
 
 /** Returns `[ageDays, items]` pairs: two fresh receipts and, at some stores, a stale one or an outlier. */
-function planReceipts({ priceFactor, missingIndexes }, storeIndex) {
-  const items = SEED_PRODUCTS.map(([basePrice, unit, ...spellings], productIndex) => {
-    // Up to 10% either way, so that no store is the cheapest for every product.
-    const variation = 1 + (((storeIndex * 7 + productIndex * (storeIndex + 3)) % 11) - 5) / 50;
-    const unitPrice = (Math.round(basePrice * priceFactor * variation * 10) * 10 - 1) / 100;
-    return {
-      rawName: spellings[(storeIndex + productIndex * (storeIndex >> 2)) % spellings.length],
-      unit,
-      unitPrice,
-    };
-  });
+function planReceipts({ missingIndexes }, storeIndex) {
+  const items = listStoreItems(storeIndex);
   const freshItems = items.filter((_, index) => !missingIndexes.includes(index));
   const staleItems = items.filter((_, index) => missingIndexes.includes(index));
   // A case of 12 registered as one unit.
@@ -36,21 +26,18 @@ function planReceipts({ priceFactor, missingIndexes }, storeIndex) {
 }
 
 async function seedStore(seedStoreRow, storeIndex) {
-  const { uf, name, address, location, verified } = seedStoreRow;
-  const store = { cnpj: createCnpj(String(99002200 + storeIndex)), name, address };
+  const { cnpj, name, location, verified } = seedStoreRow;
   const drafts = await Promise.all(
     planReceipts(seedStoreRow, storeIndex).map(([ageDays, items]) =>
-      fetchPrintedReceipt(createReceipt({ uf, store, items, issuedAt: Date.now() - ageDays * DAY_MS }), {
-        verified,
-      }),
+      fetchSeedReceipt(storeIndex, ageDays, items),
     ),
   );
   // The street tables need `npm run geo:import`, so the coordinates are given here.
-  await saveStoreAt({ ...store, address: drafts[0].receipt.storeAddress, verified }, location);
+  await saveStoreAt({ cnpj, name, address: drafts[0].receipt.storeAddress, verified }, location);
   const shopper = await createAccount({ profile: { extraScanCredits: drafts.length } });
   for (const draft of drafts) {
     await confirmFetchedReceipt(shopper.uid, draft);
-    await waitForPriceJobs(store.cnpj);
+    await waitForPriceJobs(cnpj);
   }
 }
 

@@ -1,3 +1,5 @@
+import { createCnpj } from '../../portal/receiptFactory.js';
+
 /** Each row is `[base price in reais, sale unit, ...spellings]`. A store prints one of the spellings. */
 // prettier-ignore
 export const SEED_PRODUCTS = [
@@ -27,7 +29,7 @@ const RECIFE = { uf: 'PE', city: 'Recife', municipalityCode: '2611606' };
 export const SEED_STORES = [
   [SAO_PAULO, 'SUPERMERCADO JABUTICABA LTDA', 'Rua Maria Paula, 210, Bela Vista', -23.5523, -46.6391, 1, []],
   [SAO_PAULO, 'ATACADISTA TUCANO S/A', 'Avenida Rangel Pestana, 1500, Brás', -23.5454, -46.6201, 0.89, []],
-  [SAO_PAULO, 'MERCADO FLOR DE MANACA LTDA', 'Rua da Glória, 640, Liberdade', -23.5594, -46.6322, 0.96, [1, 9]],
+  [SAO_PAULO, 'MERCADO FLOR DE MANACÁ LTDA', 'Rua da Glória, 640, Liberdade', -23.5594, -46.6322, 0.96, [1, 9]],
   [SAO_PAULO, 'EMPORIO VILA SERENA LTDA', 'Alameda Santos, 1800, Cerqueira César', -23.5617, -46.6581, 1.16, []],
   [SAO_PAULO, 'MERCADINHO SEU BENTO LTDA ME', 'Rua das Palmeiras, 300, Santa Cecília', -23.5372, -46.6512, 1.05, [3, 4, 7], false],
   [SAO_PAULO, 'HIPERMERCADO GIRASSOL LTDA', 'Rua Tuiuti, 2100, Tatuapé', -23.5421, -46.5752, 0.86, []],
@@ -37,8 +39,9 @@ export const SEED_STORES = [
   [RECIFE, 'EMPORIO MANGABEIRA LTDA', 'Rua do Futuro, 500, Graças', -8.0408, -34.9003, 1.14, []],
   [RECIFE, 'MERCADINHO DONA LIA LTDA ME', 'Rua Real da Torre, 700, Madalena', -8.0519, -34.9089, 1.04, [2, 8, 9], false],
   [RECIFE, 'HIPERMERCADO CORAIS LTDA', 'Rua Padre Carapuceiro, 600, Boa Viagem', -8.1178, -34.9012, 0.9, []],
-].map(([{ uf, city, municipalityCode }, name, street, lat, lng, priceFactor, missingIndexes, verified = true]) => ({
+].map(([{ uf, city, municipalityCode }, name, street, lat, lng, priceFactor, missingIndexes, verified = true], storeIndex) => ({
   uf,
+  cnpj: createCnpj(String(99002200 + storeIndex)),
   name,
   address: `${street}, ${city}, ${uf}`,
   location: { lat, lng, municipalityCode },
