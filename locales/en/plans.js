@@ -10,7 +10,8 @@ export default {
   noPlanScansHint: 'Your plan includes no scans',
   credits: 'Scan credits',
   creditsHint: 'They never expire',
-  noScansLeft: 'You have no scans left. Pending receipts are kept until you have one.',
+  noScansLeft:
+    'You have no scans left. Each receipt uses one: choose a plan or a pack below. Pending receipts are kept.',
   unavailable: 'Buying plans and scans is not available yet.',
   offline: 'Connect to the internet to buy or restore.',
   monthly: 'Monthly subscription',

@@ -56,7 +56,7 @@ export default {
   },
   privacy: {
     shared: {
-      title: 'O que uma leitura compartilha',
+      title: 'O que uma nota compartilha',
       body: 'Ao confirmar uma nota, você compartilha a loja, o dia e o nome, a unidade e o preço de cada produto. É daí que vem a comparação de preços. Ninguém na comunidade vê quem comprou.',
     },
     notShared: {
@@ -68,8 +68,8 @@ export default {
       body: 'Lançamentos, notas, sonhos, listas e investimentos ficam neste aparelho e na sua conta, no Firebase, do Google. Outros usuários não têm acesso. O link do QR Code, que às vezes traz o CPF, fica guardado com a sua nota.',
     },
     portal: {
-      title: 'O site da Fazenda',
-      body: 'Buscamos a nota no site da Secretaria da Fazenda do estado. Quando o site abre no seu aparelho, a página é enviada ao nosso servidor, que lê a compra e descarta o resto.',
+      title: 'O portal da Sefaz',
+      body: 'Buscamos a nota no portal da Sefaz, a Secretaria da Fazenda do estado. Quando o portal abre no seu aparelho, a página é enviada ao nosso servidor, que lê a compra e descarta o resto.',
     },
     location: {
       title: 'Sua localização',
@@ -81,7 +81,7 @@ export default {
     },
   },
   credits: {
-    introduction: 'Os preços vêm das notas lidas pela comunidade. Os lugares vêm destas fontes abertas.',
+    introduction: 'Os preços vêm das notas escaneadas pela comunidade. Os lugares vêm destas fontes abertas.',
     license: 'Licença %{license}',
     publicData: 'Dados públicos',
     usages: {

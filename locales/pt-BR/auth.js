@@ -27,7 +27,7 @@ export default {
   },
   passwordReset: {
     title: 'Redefinir senha',
-    subtitle: 'Enviamos um link para você escolher outra.',
+    subtitle: 'Vamos enviar um link para você escolher outra.',
     submit: 'Enviar link',
     sent: 'Se houver uma conta com este e-mail, o link chega em instantes. Olhe também o spam.',
     switchForm: 'Voltar para o login',

@@ -52,7 +52,7 @@ export default {
     features: {
       purchaseHistory: 'Veja o que você comprou em cada loja e como o preço de cada produto mudou.',
       shoppingLists: 'Monte listas de compras e marque os itens no mercado, mesmo sem internet.',
-      priceComparison: 'Descubra em qual mercado perto de você a sua lista sai mais barata.',
+      priceComparison: 'Descubra em qual loja perto de você a sua lista sai mais barata.',
       shoppingMap: 'Veja as lojas ao seu redor, o que comprou em cada uma e como chegar.',
     },
   },

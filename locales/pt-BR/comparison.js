@@ -15,8 +15,8 @@ export default {
   sameAge: 'Preços vistos %{age}',
   ageRange: 'Preços de %{min} a %{max} dias atrás',
   saving: {
-    one: 'Você economiza %{amount} em relação a %{store}, em %{count} item em comum.',
-    other: 'Você economiza %{amount} em relação a %{store}, em %{count} itens em comum.',
+    one: 'Você economiza %{amount} em relação à loja %{store}, em %{count} item em comum.',
+    other: 'Você economiza %{amount} em relação à loja %{store}, em %{count} itens em comum.',
   },
   difference: {
     more: {
@@ -47,7 +47,7 @@ export default {
     offline: 'Sem internet. Esta comparação foi feita %{age}.',
     failed: '%{reason} Esta comparação foi feita %{age}.',
     radius: 'Raio de %{radius} km.',
-    listChanged: 'As últimas mudanças na lista ainda não entraram na conta.',
+    listChanged: 'As últimas mudanças na lista ainda não entraram no cálculo.',
     minutes: {
       zero: 'agora',
       one: 'há %{count} minuto',
@@ -66,8 +66,8 @@ export default {
       other: 'Mais %{count} itens com preço',
     },
     basis: {
-      one: 'A economia é em relação a %{store}, em %{count} item em comum.',
-      other: 'A economia é em relação a %{store}, em %{count} itens em comum.',
+      one: 'A economia é em relação à loja %{store}, em %{count} item em comum.',
+      other: 'A economia é em relação à loja %{store}, em %{count} itens em comum.',
     },
   },
   store: {

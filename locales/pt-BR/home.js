@@ -10,7 +10,7 @@ export default {
   projectedOn: 'Em %{date}',
   netWorth: 'Patrimônio',
   netWorthParts: 'Saldo, investimentos e capital',
-  emptyMessage: 'Anote uma receita ou despesa, ou escaneie uma nota, para ver quanto sobra.',
+  emptyMessage: 'Lance uma receita ou despesa, ou escaneie uma nota, para ver quanto sobra.',
   recent: {
     title: 'Últimos lançamentos',
     action: 'Ver extrato',
@@ -20,7 +20,7 @@ export default {
     action: 'Ver o mês inteiro',
   },
   spending: {
-    title: 'Gastos de %{month}',
+    title: 'Despesas de %{month}',
     action: 'Ver relatórios',
     empty: 'As despesas deste mês vão aparecer aqui, por categoria.',
   },

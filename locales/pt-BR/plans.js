@@ -10,7 +10,8 @@ export default {
   noPlanScansHint: 'Seu plano não inclui leituras',
   credits: 'Leituras avulsas',
   creditsHint: 'Nunca vencem',
-  noScansLeft: 'Você está sem leituras. As notas pendentes ficam guardadas até você ter uma.',
+  noScansLeft:
+    'Você está sem leituras. Cada nota escaneada usa uma: escolha um plano ou pacote abaixo. Notas pendentes continuam guardadas.',
   unavailable: 'A compra de planos e leituras ainda não está disponível.',
   offline: 'Conecte-se à internet para comprar ou restaurar.',
   monthly: 'Assinatura mensal',
@@ -52,7 +53,7 @@ export default {
     cancelled: 'Compra cancelada. Nada foi cobrado.',
     store_error: 'A loja de aplicativos não concluiu a compra. Tente de novo.',
     unconfirmed:
-      'A loja recebeu o pagamento, mas falta a nossa confirmação. Não compre de novo: ela termina quando você reabrir o app.',
+      'A loja de aplicativos recebeu o pagamento, mas falta a nossa confirmação. Não compre de novo: concluímos a compra quando você reabrir o app.',
     rejected:
       'Não conseguimos validar esta compra. Se houve cobrança, peça o reembolso na loja de aplicativos.',
     used_by_other_account: 'Esta compra já foi usada em outra conta do Sobrou.',

@@ -10,10 +10,10 @@ export default {
   },
   empty: {
     title: 'Nenhum lançamento no período',
-    message: 'Anote uma receita ou despesa para ver aonde vai o seu dinheiro, ou escolha outros meses.',
-    action: 'Adicionar lançamento',
+    message: 'Lance uma receita ou despesa e veja para onde vai o seu dinheiro, ou escolha outros meses.',
+    action: 'Novo lançamento',
   },
-  categories: { title: 'Gastos por categoria', empty: 'Nenhuma despesa no período.' },
+  categories: { title: 'Despesas por categoria', empty: 'Nenhuma despesa no período.' },
   trend: {
     title: 'Mês a mês',
     description: 'Gráfico de receitas e despesas por mês',

@@ -82,11 +82,11 @@ export default {
   receiptLink: {
     action: 'Vincular nota fiscal',
     remove: 'Não vincular esta nota',
-    hint: 'Depois de salvar, a nota fica ligada a esta despesa.',
+    hint: 'Depois de salvar, a nota fica vinculada a esta despesa.',
   },
   empty: {
     title: 'Nenhum lançamento ainda',
-    month: 'Nada anotado em %{month}.',
+    month: 'Nada lançado em %{month}.',
   },
   noMatches: {
     title: 'Nada encontrado',

@@ -40,7 +40,7 @@ test('More edits the name, keeps the language and opens the privacy and credits 
   await captureScreen(page, 'more');
 
   for (const [routeName, expectedText] of Object.entries({
-    Privacy: 'O que uma leitura compartilha',
+    Privacy: 'O que uma nota compartilha',
     DataCredits: 'GeoNames',
   })) {
     await page.getByTestId(`more-link-${routeName}`).click();

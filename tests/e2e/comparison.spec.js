@@ -166,7 +166,7 @@ test.describe('price comparison', { tag: '@shopping' }, () => {
     const page = await openComparison(openDevice, { origin, items });
 
     await expect(getStores(page).first()).toContainText(
-      'Você economiza R$ 7,00 em relação a Atacado Sul, em 2 itens',
+      'Você economiza R$ 7,00 em relação à loja Atacado Sul, em 2 itens',
     );
     await expect(page.getByTestId('comparison-split')).toContainText('Economize R$ 5,00');
     await captureScreen(page, 'comparison');

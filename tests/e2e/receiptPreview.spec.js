@@ -81,7 +81,7 @@ test('a receipt attaches to a typed expense of the same amount unless the user d
   const page = await openDevice(account, { locale: 'pt-BR' });
 
   await submitLink(page, (await createPublishedReceipt(SMALL_PURCHASE)).qrUrl);
-  await page.getByRole('checkbox', { name: 'Anexar a nota a essa despesa' }).click();
+  await page.getByRole('checkbox', { name: 'Vincular a nota a essa despesa' }).click();
   await confirmPreview(page);
   await expect(page.getByTestId('home-balance')).toHaveText('-R$ 100,00');
 
