@@ -3,26 +3,20 @@ import { View } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { createStyleHook } from '../../hooks/useTheme.js';
 import { Touchable } from '../buttons/Touchable.js';
-import { AppText } from '../common/AppText.js';
 import { Icon } from '../common/Icon.js';
 import { IconDisc } from '../common/IconDisc.js';
+import { TitleRow } from './TitleRow.js';
 
 /** `icon`, `tone` and `color` configure the leading disc. A pressable row without `trailing` shows a chevron. */
-export function ListRow({ icon, tone, color, title, subtitle, trailing, style, ...containerProps }) {
+export function ListRow({ icon, tone, color, title, subtitle, trailing = null, style, ...containerProps }) {
   const styles = useStyles();
   const Container = containerProps.onPress ? Touchable : View;
+  const hasChevron = containerProps.onPress && trailing === null;
   return (
     <Container style={[styles.row, style]} {...containerProps}>
       {icon ? <IconDisc icon={icon} tone={tone} color={color} /> : null}
-      <View style={styles.texts}>
-        <AppText style={styles.title}>{title}</AppText>
-        {subtitle ? (
-          <AppText variant="small" color="textSecondary">
-            {subtitle}
-          </AppText>
-        ) : null}
-      </View>
-      {trailing ?? (containerProps.onPress ? <Icon name="chevron-forward" /> : null)}
+      <TitleRow title={title} subtitle={subtitle} trailing={trailing} />
+      {hasChevron ? <Icon name="chevron-forward" /> : null}
     </Container>
   );
 }
@@ -43,6 +37,4 @@ export function RowGroup({ children }) {
 
 const useStyles = createStyleHook(({ spacing }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: 10 },
-  texts: { flex: 1, gap: 2 },
-  title: { fontWeight: '600' },
 }));

@@ -7,7 +7,7 @@ import { Card } from './Card.js';
 export function SectionCard({ title, accessory, action, testID, children }) {
   return (
     <Card testID={testID}>
-      <Row justify="space-between">
+      <Row wrap justify="space-between">
         <AppText role="heading" variant="title">
           {title}
         </AppText>

@@ -1,6 +1,7 @@
 import { formatMoney } from '@sobrou/domain/money';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { Card } from '../cards/Card.js';
+import { TitleRow } from '../cards/TitleRow.js';
 import { AppText } from '../common/AppText.js';
 import { Icon } from '../common/Icon.js';
 import { IconDisc } from '../common/IconDisc.js';
@@ -41,13 +42,12 @@ export function SplitCard({ comparison, onPress }) {
     <Card testID="comparison-split" onPress={onPress}>
       <Row>
         <IconDisc icon="git-branch-outline" size={32} tone="success" />
-        <Column flex={1} gap="none">
-          <AppText variant="subtitle">{t('comparison.split.title')}</AppText>
-          <AppText variant="small" color="textSecondary">
-            {describeCoverage(split, comparison, t)}
-          </AppText>
-        </Column>
-        <Price cents={split.totalCents} variant="title" color="success" />
+        <TitleRow
+          title={t('comparison.split.title')}
+          titleVariant="subtitle"
+          subtitle={describeCoverage(split, comparison, t)}
+          trailing={<Price cents={split.totalCents} variant="title" color="success" />}
+        />
       </Row>
       <Row>
         <Column flex={1} gap="sm">

@@ -4,6 +4,7 @@ import { createStyleHook } from '../../hooks/useTheme.js';
 import { useToday } from '../../hooks/useToday.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { Card } from '../cards/Card.js';
+import { TitleRow } from '../cards/TitleRow.js';
 import { AppText } from '../common/AppText.js';
 import { Icon } from '../common/Icon.js';
 import { Column, Row } from '../common/Layout.js';
@@ -63,18 +64,19 @@ export function StoreCard({ comparison, index, onPress }) {
             {index + 1}
           </AppText>
         </View>
-        <Column flex={1} gap="none">
-          <AppText variant="subtitle">{store.name}</AppText>
-          <AppText variant="small" color="textSecondary">
-            {describePosition(store, translator)}
-          </AppText>
-        </Column>
-        <Column gap="none" align="flex-end">
-          <Price cents={store.totalCents} variant="title" color={isBest ? 'primary' : 'text'} />
-          <AppText variant="caption" color="textSecondary">
-            {t('comparison.estimatedTotal')}
-          </AppText>
-        </Column>
+        <TitleRow
+          title={store.name}
+          titleVariant="subtitle"
+          subtitle={describePosition(store, translator)}
+          trailing={
+            <Column gap="none" align="flex-end">
+              <Price cents={store.totalCents} variant="title" color={isBest ? 'primary' : 'text'} />
+              <AppText variant="caption" color="textSecondary">
+                {t('comparison.estimatedTotal')}
+              </AppText>
+            </Column>
+          }
+        />
       </Row>
       <Row>
         <Column flex={1} gap="xs">

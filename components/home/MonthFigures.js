@@ -7,19 +7,24 @@ import { useTranslation } from '../../hooks/useTranslation.js';
 import { Card } from '../cards/Card.js';
 import { AppText } from '../common/AppText.js';
 import { IconDisc } from '../common/IconDisc.js';
-import { Row } from '../common/Layout.js';
+import { Column, Row } from '../common/Layout.js';
 import { Money } from '../common/Money.js';
+
+// The gaps are padding inside the cells, so the cards are equally wide unless an amount needs more.
+const MIN_CELL_WIDTH = '33.3%';
 
 function FigureCard({ icon, tone, label, style, onPress, children }) {
   const styles = useStyles();
   return (
-    <Card style={[styles.card, style]} onPress={onPress}>
-      <IconDisc icon={icon} tone={tone} />
-      {children}
-      <AppText variant="caption" color="textSecondary" align="center">
-        {label}
-      </AppText>
-    </Card>
+    <Column style={[styles.cell, style]}>
+      <Card style={styles.card} onPress={onPress}>
+        <IconDisc icon={icon} tone={tone} />
+        {children}
+        <AppText variant="caption" color="textSecondary" align="center">
+          {label}
+        </AppText>
+      </Card>
+    </Column>
   );
 }
 
@@ -32,7 +37,7 @@ export function MonthFigures({ summary }) {
   const monthKey = getMonthKey(useToday());
   const openEntries = (type) => navigation.navigate('Transactions', { monthKey, type });
   return (
-    <Row wrap gap="sm" align="stretch">
+    <Row wrap gap="none" align="stretch" style={styles.row}>
       <FigureCard
         icon="arrow-up"
         tone="success"
@@ -50,7 +55,7 @@ export function MonthFigures({ summary }) {
         <Money cents={summary.expenseCents} testID="home-expenses" />
       </FigureCard>
       <FigureCard
-        style={styles.countCard}
+        style={styles.countCell}
         icon="qr-code"
         label={t('home.scansLeft')}
         onPress={() => navigation.navigate('Plans')}
@@ -64,14 +69,15 @@ export function MonthFigures({ summary }) {
 }
 
 const useStyles = createStyleHook(({ spacing }) => ({
+  row: { margin: -spacing.xs },
+  cell: { flexGrow: 1, minWidth: MIN_CELL_WIDTH, padding: spacing.xs },
   card: {
     flexGrow: 1,
     alignItems: 'center',
     gap: spacing.xs,
-    minWidth: '30%',
     paddingVertical: spacing.md,
     paddingHorizontal: 6,
   },
-  countCard: { flexBasis: '30%' },
+  countCell: { flexBasis: MIN_CELL_WIDTH },
   count: { fontWeight: '700' },
 }));

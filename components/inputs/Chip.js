@@ -29,6 +29,7 @@ const useStyles = createStyleHook(({ colors, spacing, radius }) => ({
     alignItems: 'center',
     gap: 6,
     maxWidth: '100%',
+    paddingVertical: spacing.xs,
     paddingHorizontal: spacing.md,
     borderRadius: radius.round,
     backgroundColor: colors.chip,

@@ -21,7 +21,7 @@ function describeEntry(entry, t) {
 export function EntryRow({ entry, dateLabel, testID = 'entry-row' }) {
   const navigation = useNavigation();
   const { t } = useTranslation();
-  const [title, ...details] = describeEntry(entry, t);
+  const [title, ...details] = new Set(describeEntry(entry, t));
   return (
     <ListRow
       icon={entry.isOpeningBalance ? 'flag' : entry.categoryIcon}
