@@ -1,6 +1,7 @@
 // Valid receipts contain captcha, firewall and cancellation markers in their scripts, so these
 // rules read elements and visible text, and `classifyFailure` applies only to pages without items.
 const MAX_MESSAGE_LENGTH = 20_000;
+const MAX_NOTICE_COUNT = 20;
 
 const NOTICE_SELECTORS = [
   '#avisos',
@@ -65,6 +66,19 @@ function readVisibleTexts(page, selectors) {
     .filter(Boolean);
 }
 
+function readNotice(page) {
+  // Paraná's form carries its message in a hidden field, whose value is otherwise `null`.
+  const fieldValues = page
+    .findAll('input')
+    .filter(({ attributes: { name, value } }) => name === 'msgErro' && value && value !== 'null')
+    .map(({ attributes }) => attributes.value);
+  return [...readVisibleTexts(page, NOTICE_SELECTORS), ...fieldValues].slice(0, MAX_NOTICE_COUNT).join('. ');
+}
+
+function hasReceiptFrame(page) {
+  return page.findAll('iframe').some(({ attributes }) => RECEIPT_FRAME_PATTERN.test(attributes.src));
+}
+
 function hasCaptchaWidget(page) {
   return (
     CAPTCHA_SELECTORS.some((selector) => page.find(selector)) ||
@@ -115,15 +129,16 @@ export function classifyMessage(message) {
 
 /** Returns the outcome of a `page` that has no item rows. */
 export function classifyFailure(page) {
-  const notice = readVisibleTexts(page, NOTICE_SELECTORS).slice(0, 20).join('. ');
+  const notice = readNotice(page);
   // A captcha form's help text can mention any failure, so only a notice overrides the widget.
-  if (hasCaptchaWidget(page)) return classifyMessage(notice) ?? 'captcha';
+  if (hasCaptchaWidget(page) && !hasReceiptFrame(page)) return classifyMessage(notice) ?? 'captcha';
   if (isCancelled(page)) return 'cancelled';
   if (!notice && RECEIPT_FRAME_PATTERN.test(page.markup)) return 'redirect';
 
-  const statedOutcome = classifyMessage(notice) ?? classifyMessage(page.text);
+  const text = page.text + page.unclosedText;
+  const statedOutcome = classifyMessage(notice) ?? classifyMessage(text);
   if (statedOutcome) return statedOutcome;
-  if (notice || GENERIC_ERROR_PATTERN.test(page.text) || isApplicationShell(page)) return 'portal_error';
+  if (notice || GENERIC_ERROR_PATTERN.test(text) || isApplicationShell(page)) return 'portal_error';
   if (CHALLENGE_SCRIPT_PATTERN.test(page.markup)) return 'captcha';
   return hasRefreshRedirect(page) ? 'redirect' : 'unknown_layout';
 }

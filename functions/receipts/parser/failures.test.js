@@ -31,6 +31,9 @@ const BODIES_BY_OUTCOME = {
     'Service Unavailable',
     '<title>Consulta NFC-e</title><h1>Página não encontrada</h1>',
     '<p>Url do QRCode mal formatado.</p>',
+    '<html><body>Url do QRCode mal formatado.',
+    '<form><input type="hidden" name="msgErro" value="QRCode mal formatado"></form>',
+    '{"mensagem":"Url do QRCode mal formatado."}',
     '<p>Sistema em manutenÃ§Ã£o</p>',
     `${IMAGE_CAPTCHA}<span id="lbl_invalido">Ocorreu um erro no processamento.</span>`,
     `${FIREWALL_SCRIPT}<p>Hash inválido</p>`,
@@ -38,7 +41,10 @@ const BODIES_BY_OUTCOME = {
     '{"erro":{"codigo":500}}',
     '<html ng-app="consulta"><script src="/recaptcha/api.js"></script><div ng-view></div></html>',
   ],
-  redirect: ['<meta http-equiv="Refresh" content="0; URL=/consulta">'],
+  redirect: [
+    '<meta http-equiv="Refresh" content="0; URL=/consulta">',
+    '<script src="/turnstile/v0/api.js"></script><iframe src="/nfce/render/danfeNFCe?chNFe=1"></iframe>',
+  ],
   incomplete: ['{"xml":"<div'],
   unknown_layout: [
     '',
@@ -76,6 +82,7 @@ for (const [layoutName, searchText, replacement, expectedOutcome] of [
     `<script>$('#hdfNotaCancelada')</script>${FIREWALL_SCRIPT}${IMAGE_CAPTCHA}`,
     'receipt',
   ],
+  ['tabresult', '</body>', '<div class="alert d-none">NFC-e cancelada</div>', 'receipt'],
   ['tabresult', '</body>', '<li>Substitui a nota cancelada 12</li>', 'receipt'],
   ['tabresult', '</body>', '<div hidden><h2>NFC-e cancelada</h2></div>', 'receipt'],
 ]) {

@@ -12,7 +12,7 @@ export function readJsonEnvelope(jsonText) {
     return { outcome: jsonText.includes('"xml"') ? 'incomplete' : 'unknown_layout' };
   }
   if (typeof envelope.xml === 'string' && envelope.xml.trim() !== '') return { markup: envelope.xml };
-  const error = envelope.erro || envelope.error;
+  const error = envelope.erro || envelope.error || envelope.mensagem || envelope.message;
   if (!error) return { outcome: 'unknown_layout' };
   return { outcome: classifyMessage(typeof error === 'string' ? error : jsonText) ?? 'portal_error' };
 }

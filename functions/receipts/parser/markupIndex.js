@@ -11,6 +11,7 @@ const FOREIGN_CONTEXT_TAGS = new Set(
 const MAX_FOREIGN_CONTEXT_COUNT = 10_000;
 const MAX_FIELD_LENGTH = 1000;
 const HIDDEN_STYLE_PATTERN = /display: ?none/i;
+const HIDDEN_CLASS_PATTERN = /(?:^|\s)(?:hidden|hide|d-none)(?:\s|$)/;
 const NON_TEXT_TAGS = new Set(['script', 'style']);
 
 export class MarkupLimitError extends Error {}
@@ -66,8 +67,9 @@ export class MarkupIndex {
     // `end()` is not called, because it would close the elements that a truncation left open.
     new Parser(handler, { recognizeSelfClosing: true, recognizeCDATA: true }).write(markup);
     this.hasUnclosedElements = this.#openElement !== this.root;
-    // Text that runs into a truncation is dropped: `76` may be the start of `769,37`.
+    // Text that runs into a truncation is kept out of `text`: `76` may be the start of `769,37`.
     if (!this.hasUnclosedElements) this.#flushText();
+    this.unclosedText = NON_TEXT_TAGS.has(this.#openElement.name) ? '' : this.#pendingText;
   }
 
   find(selector, scope = this.root) {
@@ -116,7 +118,10 @@ export class MarkupIndex {
       parent,
       depth: parent.depth + 1,
       isHidden:
-        parent.isHidden || 'hidden' in attributes || HIDDEN_STYLE_PATTERN.test(attributes.style ?? ''),
+        parent.isHidden ||
+        'hidden' in attributes ||
+        HIDDEN_STYLE_PATTERN.test(attributes.style ?? '') ||
+        HIDDEN_CLASS_PATTERN.test(attributes.class ?? ''),
       index: this.#elementCount++,
       endIndex: Infinity,
       textStart: this.text.length,

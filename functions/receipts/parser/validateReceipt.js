@@ -51,11 +51,19 @@ function deriveUnitPrice({ quantity, lineTotalCents }) {
   return Math.round(exactCents * 100) / 10_000;
 }
 
+/** `1.255` is a thousands group in most states and a decimal in others; the line's own prices decide. */
+function resolveQuantity({ quantity, unitPrice, lineTotalCents }) {
+  const computeErrorCents = (candidate) => Math.abs(candidate * unitPrice * 100 - lineTotalCents);
+  const isDecimal =
+    quantity >= 1000 && computeErrorCents(quantity / 1000) <= 1 && computeErrorCents(quantity) > 1;
+  return isDecimal ? quantity / 1000 : quantity;
+}
+
 function completeItem(item) {
-  const { rawName, quantity, unit, unitPrice, gtin = null, lineTotalCents, lineDiscountCents } = item;
+  const { rawName, unit, unitPrice, gtin = null, lineTotalCents, lineDiscountCents } = item;
   return {
     rawName,
-    quantity,
+    quantity: resolveQuantity(item),
     unit,
     unitPrice: isAmount(unitPrice * 100) ? unitPrice : deriveUnitPrice(item),
     gtin,

@@ -10,28 +10,38 @@ import {
 } from '../fields.js';
 import { MarkupIndex } from '../markupIndex.js';
 
+const UF_LABEL_PATTERN = /^UF:?$/;
+
+/** Returns the value in `cell` after its `label`, if it has one. Most states wrap the value in a span. */
+function readValue(page, cell, label) {
+  const scope = { index: (label ?? cell).index, endIndex: cell.endIndex };
+  const textEnd = page.find('label', scope)?.textStart ?? cell.textEnd;
+  return page.getText(page.find('span', scope) ?? { textStart: label?.textEnd ?? cell.textStart, textEnd });
+}
+
+function readCellValue(page, cell) {
+  return cell ? readValue(page, cell, page.find('label', cell)) : '';
+}
+
 /** Returns a function that gives the value after the first label in `scope` that matches a pattern. */
 function createFieldReader(page, scope) {
   const labels = scope ? page.findAll('label', scope) : [];
   return (labelPattern) => {
     const label = labels.find((element) => labelPattern.test(page.getText(element)));
-    return label ? page.findText('span', { index: label.index, endIndex: label.parent.endIndex }) : '';
+    return label ? readValue(page, label.parent, label) : '';
   };
 }
 
 function findTab(page, selector, titlePattern) {
   return (
-    page.find(selector) ??
+    page.findAll(selector).find((tab) => page.find('label', tab)) ??
     page.findAll('legend').find((legend) => titlePattern.test(page.getText(legend)))?.parent
   );
 }
 
 function readItem(page, scope) {
   const readField = createFieldReader(page, scope);
-  const readCell = (columnName) => {
-    const cell = page.find(`.fixo-prod-serv-${columnName}`, scope);
-    return cell ? page.findText('span', cell) : '';
-  };
+  const readCell = (columnName) => readCellValue(page, page.find(`.fixo-prod-serv-${columnName}`, scope));
   return {
     rawName: readCell('descricao'),
     quantity: parseCommaDecimal(readCell('qtd')),
@@ -47,7 +57,9 @@ function readStore(page) {
   const issuerTab = findTab(page, '#Emitente', /^Dados do Emitente/i);
   if (!issuerTab) return {};
   // Without its end tag, the tab contains the buyer's, which has the same labels. UF is the last field read.
-  const ufLabel = page.findAll('label', issuerTab).find((label) => page.getText(label) === 'UF');
+  const ufLabel = page
+    .findAll('label', issuerTab)
+    .find((label) => UF_LABEL_PATTERN.test(page.getText(label)));
   const endIndex = Math.min(
     page.find('#DestRem', issuerTab)?.index ?? issuerTab.endIndex,
     ufLabel ? ufLabel.index + 1 : Infinity,
@@ -62,9 +74,9 @@ function readStore(page) {
     address: formatAddress(
       readField(/^Endere/i),
       readPlaceName(/^Bairro/i),
-      readField(/^CEP$/),
-      readPlaceName(/^Munic\S{1,4}pio$/i),
-      readField(/^UF$/).slice(0, 2),
+      readField(/^CEP:?$/),
+      readPlaceName(/^Munic\S{1,4}pio:?$/i),
+      readField(UF_LABEL_PATTERN).slice(0, 2),
     ),
   };
 }
@@ -73,7 +85,7 @@ export function findItemRows(page) {
   // The header row's cells have a label and no value.
   return page
     .findAll('.fixo-prod-serv-descricao')
-    .filter((cell) => page.find('span', cell))
+    .filter((cell) => page.find('span', cell) ?? readCellValue(page, cell))
     .map((cell) => cell.parent);
 }
 
@@ -82,17 +94,24 @@ export function readReceipt(page, rows) {
   const totalsTab = findTab(page, '#Totais', /^Totais/i);
   const readTotalsField = createFieldReader(page, totalsTab);
   const productsTab = findTab(page, '#Prod', /^Dados dos Produtos/i);
+  // An item's details follow its row, up to the next row.
+  const items = rows.map((row, index) =>
+    readItem(page, { index: row.index, endIndex: rows[index + 1]?.index ?? Infinity }),
+  );
+  const totalCents = parseCents(readTotalsField(/^Valor Total da NF/i) || readDocumentField(/^Valor.Total/i));
+  const discountCents = totalsTab
+    ? parseOptionalCents(readTotalsField(/^Valor (?:Total )?d[eo]s? Descontos?/i))
+    : items.reduce((sumCents, item) => sumCents + item.lineDiscountCents, 0);
   return {
     accessKey: findAccessKey(page.text),
     store: readStore(page),
-    printedIssueTime: readDocumentField(/^Data de Emiss/i),
-    // An item's details follow its row, up to the next row.
-    items: rows.map((row, index) =>
-      readItem(page, { index: row.index, endIndex: rows[index + 1]?.index ?? Infinity }),
-    ),
-    grossCents: parseCents(readTotalsField(/^Valor Total dos Produtos/i)),
-    discountCents: parseOptionalCents(readTotalsField(/^Valor (?:Total )?dos? Descontos?/i)),
-    totalCents: parseCents(readTotalsField(/^Valor Total da NF/i) || readDocumentField(/^Valor.Total/i)),
+    printedIssueTime: readDocumentField(/^Data(?:\/Hora)?(?: d[ae])? Emiss/i),
+    items,
+    grossCents: totalsTab
+      ? parseCents(readTotalsField(/^Valor Total dos Produtos/i))
+      : totalCents + discountCents,
+    discountCents,
+    totalCents,
     // Either tab can come last, depending on the state.
     isTruncated: [totalsTab, productsTab].some((tab) => tab?.endIndex === Infinity),
   };

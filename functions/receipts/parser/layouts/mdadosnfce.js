@@ -9,7 +9,7 @@ import {
   removePunctuation,
 } from '../fields.js';
 import { findIssueTime } from '../issueTime.js';
-import { inferAmountPayable, readAmountPaid, readDiscount, readTotal } from '../totals.js';
+import { inferAmountPayable, readAmountPaid, readDiscount, readTotal, sumLineTotals } from '../totals.js';
 import { isItemRow, readItem } from './itemColumns.js';
 
 function readStore(page) {
@@ -18,30 +18,37 @@ function readStore(page) {
     .findAll('span')
     .filter(({ attributes }) => /Emitente/i.test(attributes.id))
     .map((element) => page.getText(element));
-  const readField = (labelPattern) => removeLabel(texts.find((text) => labelPattern.test(text)) ?? '');
+  const readField = (labelPattern, selector) =>
+    removeLabel(texts.find((text) => labelPattern.test(text)) ?? page.findText(selector));
   return {
-    cnpj: findCnpj(texts.join(' ')),
-    name: readField(/^RAZ\S{1,4}O SOCIAL/i) || removeLabel(page.findText('#lblRazaoSocialEmitente')),
-    address: formatAddress(readField(/^ENDERE\S{1,4}O/i)),
+    cnpj: findCnpj(texts.join(' ')) || removePunctuation(page.findText('#lblCPFCNPJEmitente')),
+    name: readField(/^RAZ\S{1,4}O SOCIAL/i, '#lblRazaoSocialEmitente'),
+    address: formatAddress(readField(/^ENDERE\S{1,4}O/i, '#lblEnderecoEmitente')),
   };
 }
 
 export function findItemRows(page) {
-  const table = page.find('#tbItensList');
-  return table ? page.findInnermost('tr', table).filter((row) => isItemRow(page, row)) : [];
+  // A script can copy the table, without its rows, as a fixed header.
+  return page
+    .findInnermost('#tbItensList')
+    .flatMap((table) => page.findInnermost('tr', table))
+    .filter((row) => isItemRow(page, row));
 }
 
 export function readReceipt(page, rows) {
   const textAfterItems = page.text.slice(rows.at(-1).textEnd);
-  const grossCents = parseCents(page.findText('#lblValorTotal') || readTotal(textAfterItems));
+  const items = rows.map((row) => readItem(page, row));
+  const printedCents = parseCents(page.findText('#lblValorTotal') || readTotal(textAfterItems));
   const discountCents = parseOptionalCents(
     page.findText('#lblValorDesconto') || readDiscount(textAfterItems),
   );
+  const isNetTotal = printedCents + discountCents === sumLineTotals(items);
+  const grossCents = isNetTotal ? printedCents + discountCents : printedCents;
   return {
     accessKey: findAccessKey(textAfterItems) || removePunctuation(page.findText('#lblChave')),
     store: readStore(page),
     printedIssueTime: findIssueTime(page.text),
-    items: rows.map((row) => readItem(page, row)),
+    items,
     grossCents,
     discountCents,
     totalCents: inferAmountPayable({
