@@ -72,6 +72,12 @@ test('a price per kg is not compared with a price per unit', () => {
   ]);
 });
 
+test('counted pieces are priced by estimated mass, or each where no store weighs them', () => {
+  const item = { label: 'pão francês 6 un', quantity: 0.3, unit: 'kg' };
+  assert.deepEqual(listTotals(compare([item], { bulk: { 'PAO FRANCES KG': 20 } })), ['bulk 600']);
+  assert.deepEqual(listTotals(compare([item], { bakery: { 'PAO FRANCES': 0.9 } })), ['bakery 540']);
+});
+
 test('a product of unknown size counts only where the store has no other', () => {
   const result = compare(['arroz'], {
     both: { 'ARROZ CAMIL': 5, 'ARROZ CAMIL 5KG': 25 },

@@ -1,4 +1,6 @@
 // Prices one list item at the same amount in every store. A size is `{ amount, unit: 'g'|'ml'|'un' }`.
+import { parseProductAttributes } from '../products/attributes.js';
+import { PIECE_GRAMS } from '../products/lexicon/typicalSizes.js';
 import { groupBy } from './groupBy.js';
 import { getMatchText, readSize, SIZE_BY_BULK_UNIT } from './offers.js';
 import { compareText, toMicros } from './priceHistory.js';
@@ -35,6 +37,12 @@ function findMostCommonSize(candidates) {
       compareText(left[0].unit, right[0].unit),
   );
   return largestGroup?.[0] ?? null;
+}
+
+/** Returns the estimated grams of one piece when `label` counts pieces (`limão 6 un`), otherwise undefined. */
+function findPieceGrams(label) {
+  const { type, size } = parseProductAttributes(label);
+  return size?.unit === 'un' ? PIECE_GRAMS[type] : undefined;
 }
 
 function countPacks(amount, packAmount) {
@@ -86,11 +94,11 @@ export function priceItem(item, offers) {
     findMostCommonSize(selectReferenceCandidates(item, candidates)) ?? findMostCommonSize(candidates);
   const unitSize = statedSize ?? commonSize;
   const targetSize = unitSize && { amount: unitSize.amount * item.quantity, unit: unitSize.unit };
-  // A pack of unknown size is assumed to have the most common size.
+  // A pack of unknown size is assumed to have the most common size or, without one, to be one piece.
   const unsizedPackCount =
     item.unit === 'un'
       ? countPacks(item.quantity, 1)
-      : countPacks(targetSize.amount, (commonSize ?? targetSize).amount);
+      : countPacks(targetSize.amount, commonSize?.amount ?? findPieceGrams(item.label) ?? targetSize.amount);
 
   const linesByStoreId = new Map();
   for (const candidate of filterByUnit(candidates, targetSize)) {

@@ -1,4 +1,5 @@
 import { isMinorWord } from '../titleCase.js';
+import { ABBREVIATION_SCORE } from './candidates.js';
 import { decodeDescription } from './decode.js';
 import { toSingular } from './inflection.js';
 import { memoizeByText } from './memoize.js';
@@ -6,6 +7,8 @@ import { resolveProductType } from './productType.js';
 
 // Point-of-sale systems cut descriptions at 17 characters or more.
 const MIN_TRUNCATED_LENGTH = 17;
+// A complete word this short can also be the start of another: `MEN` of `MENTA`.
+const MAX_AMBIGUOUS_LENGTH = 3;
 
 /** Lists the content words of `segments`. A word after `sem` is negated: `sem gas` differs from `gas`. */
 function listContentWords(segments) {
@@ -30,6 +33,25 @@ function computeSize(measure, count, type) {
   return { size: { amount: measure.amount * packCount, unit: measure.unit }, packCount };
 }
 
+function readTruncation(text, segments, measure) {
+  const { token, term, matchedWords } =
+    (text.length >= MIN_TRUNCATED_LENGTH && segments[segments.length - 1]) || {};
+  const word = token?.word ?? '';
+  const isSize = !measure && !term && /^\d+(?:[.,]\d+)?$/.test(word);
+  const isGuess =
+    !term ||
+    (matchedWords.length === 1 &&
+      term.kind !== 'neutral' &&
+      (word.length <= MAX_AMBIGUOUS_LENGTH || matchedWords[0].score < ABBREVIATION_SCORE));
+  // Receipts print upper case; a typed label is never cut.
+  const isWord =
+    segments.length > 1 && isGuess && /^[a-z]{2,}$/.test(word) && text.endsWith(word.toUpperCase());
+  return {
+    truncatedSize: isSize ? word : null,
+    truncatedWord: isWord ? { prefix: word, stems: term?.stems ?? [toSingular(word)] } : null,
+  };
+}
+
 /**
  * Parses a receipt description or a list label. Words are folded and singular. Callers share the result and
  * must not modify it.
@@ -39,6 +61,8 @@ function computeSize(measure, count, type) {
  * - `variants`: known qualifiers. `descriptors`: qualifiers that stores often omit. `tokens`: unknown words.
  * - `size`: `{ amount, unit: 'g' | 'ml' | 'un' }` of all `packCount` packs, or null.
  * - `truncatedSize`: the digits that end a description which may have been cut inside its size, or null.
+ * - `truncatedWord`: the `prefix` that ends one which may have been cut inside a word and the `stems` that it
+ *   was read as, or null.
  */
 export const parseProductAttributes = memoizeByText((text) => {
   const { family, segments, headIndex } = decodeDescription(text);
@@ -51,12 +75,6 @@ export const parseProductAttributes = memoizeByText((text) => {
       .filter(({ stem, term }) => kinds.includes(term?.kind) && !consumedStems.includes(stem))
       .map(({ stem }) => stem);
 
-  const lastSegment = segments[segments.length - 1];
-  const isTruncated =
-    !measure &&
-    text.length >= MIN_TRUNCATED_LENGTH &&
-    !lastSegment?.term &&
-    /^\d+$/.test(lastSegment?.token.word);
   // A name on fresh produce is the chain's own.
   const brands = type?.aisle === 'produce' ? [] : listStems('brand');
   // The measure of counted goods is a capacity, which distinguishes products: `SACO LIXO 50L C/20`.
@@ -71,6 +89,6 @@ export const parseProductAttributes = memoizeByText((text) => {
     descriptors: listStems('descriptor'),
     tokens: listStems(undefined),
     ...computeSize(measure, count, type),
-    truncatedSize: isTruncated ? lastSegment.token.word : null,
+    ...readTruncation(text, segments, measure),
   };
 });

@@ -29,37 +29,67 @@ function listProductKeys({ type, isTypeImplied, brands, firstWord, tokens }) {
   ].filter(Boolean);
 }
 
+/** Whether `truncatedSize` can be the start of the size of one pack or of all. */
+function isSizePrefix(truncatedSize, { size, packCount }) {
+  const digits = truncatedSize.replace(/^[0.,]+|[.,]/g, '');
+  return [size.amount, size.amount / packCount, packCount].some(
+    (amount) => amount > 1 && String(amount).startsWith(digits),
+  );
+}
+
 function hasMatchingSize(item, product) {
-  if (!item.size) return true;
+  if (!item.size)
+    return (
+      !item.truncatedSize ||
+      !product.size ||
+      product.tokens.includes(item.truncatedSize) ||
+      isSizePrefix(item.truncatedSize, product)
+    );
   const type = getTypeDefinition(product.type);
   // A number of pieces or a mass of loose goods is an amount to buy, not a pack size.
   if (item.size.unit === 'un' && (type?.isCountedByPiece || PIECE_GRAMS[product.type])) return true;
   if (!product.size) {
     if (item.size.unit === 'g' && type?.isWeighed) return true;
-    if (product.truncatedSize) return String(item.size.amount).startsWith(product.truncatedSize);
+    if (product.truncatedSize) return isSizePrefix(product.truncatedSize, item);
     return item.size.amount === STANDARD_PACK_AMOUNTS[product.type];
   }
   const { amount, unit } = product.size;
   return unit === item.size.unit && [amount, amount / product.packCount].includes(item.size.amount);
 }
 
+function listQualifiers({ brands, variants, descriptors, tokens }) {
+  return [...brands, ...variants, ...descriptors, ...tokens];
+}
+
+/** Whether the description with `attributes` can have been cut inside `word`, which it does not state otherwise. */
+function isCompletion(attributes, word) {
+  const { truncatedWord } = attributes;
+  return (
+    truncatedWord !== null &&
+    word.startsWith(truncatedWord.prefix) &&
+    !listQualifiers(attributes).includes(word)
+  );
+}
+
 function hasMatchingWords(item, product) {
-  const typeStems = getTypeDefinition(product.type)?.nameStems ?? [];
-  const productWords = [
-    ...typeStems,
-    ...product.brands,
-    ...product.variants,
-    ...product.descriptors,
-    ...product.tokens,
-  ];
+  const productQualifiers = listQualifiers(product);
+  const productWords = [...(getTypeDefinition(product.type)?.nameStems ?? []), ...productQualifiers];
+  const hasOtherVariant = product.variants.some((variant) => !item.variants.includes(variant));
+  const isTruncatedInLabel = (word) => Boolean(item.truncatedWord?.stems.includes(word));
+  const isTruncatedInProduct = (word) =>
+    isCompletion(product, word) && (word === item.brand ? product.brand === null : !hasOtherVariant);
   const isStated = (word) =>
-    productWords.includes(word) || product.tokens.some((token) => isAbbreviationOf(token, word));
+    productWords.includes(word) ||
+    product.tokens.some((token) => isAbbreviationOf(token, word)) ||
+    isTruncatedInProduct(word) ||
+    (isTruncatedInLabel(word) && productQualifiers.some((qualifier) => isCompletion(item, qualifier)));
   // A label taken from a receipt keeps that store's codes and truncated words.
   const isResidue = (token) =>
-    item.brand !== null && (token === item.truncatedSize || /^\D{1,2}$/.test(token));
+    item.brand !== null &&
+    (token === item.truncatedSize ||
+      (/^\D{1,2}$/.test(token) && !(isTruncatedInLabel(token) && hasOtherVariant)));
   const isTokenStated = (token) =>
     isStated(token) || isResidue(token) || productWords.some((word) => isAbbreviationOf(token, word));
-  const hasOtherVariant = product.variants.some((variant) => !item.variants.includes(variant));
   const isAssumed = (descriptor) =>
     !hasOtherVariant && (item.size !== null || !PACKAGING_STEMS.includes(descriptor));
   return (
@@ -70,6 +100,11 @@ function hasMatchingWords(item, product) {
   );
 }
 
+/** In `TEKITOS SEARA` the last brand is only the maker's, so the type that the first implies must agree. */
+function hasMatchingImpliedType(item, product) {
+  return !item.isTypeImplied || item.brands.length === 1 || item.type === product.type;
+}
+
 /** Returns a predicate on receipt descriptions: true when every attribute that `label` states agrees. */
 export function createListItemMatcher(label) {
   const item = parseProductAttributes(label);
@@ -77,7 +112,11 @@ export function createListItemMatcher(label) {
   return (rawName) => {
     if (!getProductIndexKeys(rawName).includes(itemKey)) return false;
     const product = parseProductAttributes(rawName);
-    return hasMatchingSize(item, product) && hasMatchingWords(item, product);
+    return (
+      hasMatchingImpliedType(item, product) &&
+      hasMatchingSize(item, product) &&
+      hasMatchingWords(item, product)
+    );
   };
 }
 

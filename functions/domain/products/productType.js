@@ -52,11 +52,11 @@ export function resolveProductType(words, family, measure) {
   const rule = findTypeRule(stems, family);
   const usableBrandTypes = rule?.qualifiers.length > 0 ? [] : brandTypes;
   const type = narrowType(rule?.type, { headStem: stems[0], brandTypes: usableBrandTypes, measure }) ?? null;
-  // A packaged-food brand marks a processed product: `BATATA SADIA` is no fresh potato.
+  // A volume or a packaged-food brand marks a processed product: `BATATA SADIA` is no fresh potato.
   const isOtherFamilyBrand = ({ term }) =>
     term?.kind === 'brand' && !term.rankByFamily.has(family) && !term.rankByFamily.has(null);
-  if (type?.aisle === 'produce' && !stems.includes('kg') && words.some(isOtherFamilyBrand))
-    return { type: null, isImplied: false, consumedStems: [] };
+  const isProcessed = measure?.unit === 'ml' || (!stems.includes('kg') && words.some(isOtherFamilyBrand));
+  if (type?.aisle === 'produce' && isProcessed) return { type: null, isImplied: false, consumedStems: [] };
   return {
     type,
     isImplied: false,

@@ -29,8 +29,8 @@ export const BEVERAGE_FAMILIES = [
       'Água Saborizada',
       { name: 'Gelo', aisle: 'frozen' },
     ],
-    variants: 'com Gás|Gaseificada',
-    descriptors: 'sem Gás',
+    variants: 'com Gás|Gaseificada|com G',
+    descriptors: 'sem Gás|sem G',
   },
   {
     aisle: 'beverages',

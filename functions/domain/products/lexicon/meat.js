@@ -20,7 +20,7 @@ export const MEAT_FAMILIES = [
         name: 'Frango',
         synonyms: 'Galinha',
         subtypes: `Peito de Frango, Filé de Peito, Filé de Frango, Filé de Sobrecoxa, Filé de Coxa,
-          Filezinho, Sassami, Peito, Coxa, Sobrecoxa, Asa, Coxinha da Asa, Meio da Asa, Coração, Moela,
+          Filezinho, Sassami, Peito, Meio Peito, Coxa, Sobrecoxa, Asa, Coxinha da Asa, Meio da Asa, Coração, Moela,
           Fígado de Frango, Pé de Frango, Bife de Frango, Galeto`,
       },
       {
@@ -78,7 +78,7 @@ export const MEAT_FAMILIES = [
       },
       {
         name: 'Batata Congelada',
-        synonyms: 'Batata Congelado, Batata Palito, Batata Pré-Frita',
+        synonyms: 'Batata Congelado, Batata Palito, Batata Pré-Frita, Batata Hash, Batata Crinkle',
         brands: 'McCain|Mc Cain, Bem Brasil',
       },
       'Pizza, Lasanha, Almôndega, Escondidinho, Yakisoba',

@@ -59,6 +59,7 @@ export const PERSONAL_CARE_FAMILIES = [
       { name: 'Hidratante', synonyms: 'Loção Hidratante, Creme Hidratante, Loção', brands: 'Davene, Paixão' },
       { name: 'Protetor Solar', synonyms: 'Filtro Solar', brands: 'Sundown' },
       `Creme, Gel, Protetor, Talco, Esmalte, Acetona, Algodão, Esfoliante, Curativo, Preservativo,
+        Óleo de Babosa, Óleo de Jaborandi,
         Óleo Corporal, Óleo de Amêndoas, Óleo de Rícino, Óleo de Argan, Óleo de Banana, Óleo de Cabelo,
         Sal de Banho, Água Oxigenada, Água Micelar, Leite de Rosas, Leite de Colônia, Leite de Magnésia,
         Manteiga de Cacau, Sal de Fruta, Soro Fisiológico, Esponja de Banho`,

@@ -31,7 +31,7 @@ export const SNACK_FAMILIES = [
       { name: 'Bombom', brands: 'Sonho de Valsa, Ouro Branco, Ferrero Rocher' },
       {
         name: 'Ovo de Páscoa',
-        synonyms: 'Ovo de Chocolate, Ovo Surpresa',
+        synonyms: 'Ovo de Chocolate, Ovo Surpresa, Ovo de Colher',
         brands: 'Lacta, Garoto, Kinder, Tortuguita',
       },
       'Trufa, Alfajor',
