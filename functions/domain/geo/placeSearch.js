@@ -55,7 +55,7 @@ function searchCities(cities, query, preferredUf) {
 }
 
 /** Returns `{ municipalityCode, lat?, lng? }` for eight `digits`, or null outside both tables. */
-function locateCep(digits, cepPrefixes) {
+export function locateCep(digits, cepPrefixes) {
   const cep = Number(digits);
   const prefix = digits.slice(0, 5);
   const rows = cepPrefixes.filter(([first]) => Math.floor(first / 1000) === Number(prefix));

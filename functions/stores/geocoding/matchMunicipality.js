@@ -1,4 +1,6 @@
+import { isLargeCity, locateCep } from '@sobrou/domain/geo/placeSearch';
 import { foldText } from '@sobrou/domain/text';
+import { isMinorWord } from '@sobrou/domain/titleCase';
 import { CITY_ALIASES } from './abbreviations.js';
 import { getCityTable } from './cityTable.js';
 import { findBestMatches, tokenizeName } from './names.js';
@@ -14,6 +16,16 @@ function selectPlaces(places, uf) {
 
 function getInitials(tokens) {
   return tokens.map((token) => token[0]).join('');
+}
+
+/** Whether `letters` are the initial and any further letters of each word of `name`: `ptoalegre`, `sjcampos`. */
+function isContractionOf(letters, name) {
+  const wordPatterns = foldText(name)
+    .match(/[a-z]+/g)
+    .map((word) =>
+      [...word].map((letter, index) => (index > 0 || isMinorWord(word) ? `${letter}?` : letter)),
+    );
+  return new RegExp(`^${wordPatterns.flat().join('')}$`).test(letters);
 }
 
 /** Finds the municipality that ends `text`, for an address printed without separators. */
@@ -56,10 +68,15 @@ function matchCityName({ street, city, uf }) {
         MIN_CITY_SCORE,
       ),
     () => municipalities.filter((place) => letters.length > 1 && getInitials(place.tokens) === letters),
+    () => municipalities.filter((place) => isLargeCity(place) && isContractionOf(letters, place.name)),
+    () => municipalities.filter((place) => foldText(place.name).startsWith(`${city} `)),
     () => (street ? [] : findLongestSuffix(city, municipalities)),
   ];
   for (const findMatches of strategies) {
-    const codes = new Set(findMatches().map((place) => place.municipalityCode));
+    const matches = findMatches();
+    // Within a state, a short form means the best-known city that it fits.
+    const preferredMatches = uf && matches.some(isLargeCity) ? matches.filter(isLargeCity) : matches;
+    const codes = new Set(preferredMatches.map((place) => place.municipalityCode));
     if (codes.size > 0) return codes.size === 1 ? [...codes][0] : null;
   }
   return null;
@@ -67,6 +84,14 @@ function matchCityName({ street, city, uf }) {
 
 /** Returns the city table's municipality for the fields of a parsed address, or null. */
 export function matchMunicipality(fields) {
-  const findByCode = (code) => getCityTable().municipalities.find((place) => place.municipalityCode === code);
-  return findByCode(fields.municipalityCode) ?? findByCode(matchCityName(fields)) ?? null;
+  const findByCode = (code) =>
+    getCityTable().municipalities.find(
+      (place) => place.municipalityCode === code && (!fields.uf || place.uf === fields.uf),
+    );
+  return (
+    findByCode(fields.municipalityCode) ??
+    findByCode(matchCityName(fields)) ??
+    findByCode(fields.cep && locateCep(fields.cep, [])?.municipalityCode) ??
+    null
+  );
 }

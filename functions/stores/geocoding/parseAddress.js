@@ -3,11 +3,16 @@ import { getCityTable } from './cityTable.js';
 
 /** Some portals escape accented letters twice, so entities survive HTML parsing. */
 const ACCENT_ENTITY = /&([a-z])(?:acute|grave|tilde|cedil|circ|uml);/gi;
-const CEP = /(?:\bcep:? ?|\b)(\d{2})\.?(\d{3})-?(\d{3})\b/;
-const MUNICIPALITY_CODE = /\b(\d{7}) ?-/;
+const UNKNOWN_LETTER = /\?|&#\w+;/g;
+const CEP = /(?:\bcep:? ?|\b)(\d{2})\.?(\d{3})-?(\d{3})\b/g;
+const MUNICIPALITY_CODE = /\b(\d{7})\b(?: ?-)?/g;
+const COUNTRY_OR_PHONE = /[,-] ?(?:(?:1058 ?- ?)?(?:brasil|br)|(?:tele)?fone[\W\d]*|tel[\W\d]*)\W*$/;
+const CITY_QUALIFIER = /^(?:municipio|cidade) de | capital$/g;
 const FIELD_SEPARATOR = /,| - /;
 const LEADING_NUMBER = /^(?:n[o.º°]* ?|numero )?(\d{1,2}\.\d{3}|\d+)/;
 const TRAILING_NUMBER = /^(\S+ .*[a-z]{3}.*?) (?:n[o.º°]* ?)?(\d+)$/;
+// Street, number, neighbourhood and city.
+const FIELD_COUNT_WITHOUT_STATE = 4;
 
 function splitFields(text, separator) {
   return text
@@ -20,14 +25,23 @@ function splitFields(text, separator) {
 function extractState(text) {
   const { stateNames } = getCityTable();
   const [, remainder, suffix] = text.match(/^(.*?) ?[ ,/-] ?([a-z]{2})[^a-z0-9]*$/) ?? [];
-  if (suffix?.toUpperCase() in stateNames) return { uf: suffix.toUpperCase(), remainder };
+  if (suffix?.toUpperCase() in stateNames) {
+    // Some issuers also type the UF in the city field.
+    return {
+      uf: suffix.toUpperCase(),
+      remainder: remainder.replace(new RegExp(`(?<=[a-z])[ /-]+${suffix}$`), ''),
+    };
+  }
 
-  // São Paulo is also a city, so a full name is the state only after one of its municipalities.
-  const [city, stateName] = splitFields(text, FIELD_SEPARATOR).slice(-2);
+  // São Paulo is also a city, whose neighbourhoods can share the name of another municipality.
+  const fields = splitFields(text, FIELD_SEPARATOR);
+  const [city, stateName] = fields.slice(-2);
   const uf = Object.keys(stateNames).find((key) => foldText(stateNames[key]) === stateName);
-  const isState = getCityTable().municipalities.some(
-    (place) => place.uf === uf && foldText(place.name) === city,
-  );
+  const isMunicipality = (name) =>
+    getCityTable().municipalities.some((place) => place.uf === uf && foldText(place.name) === name);
+  const isState =
+    uf === 'DF' ||
+    (isMunicipality(city) && (fields.length !== FIELD_COUNT_WITHOUT_STATE || !isMunicipality(stateName)));
   if (!isState) return { uf: null, remainder: text.replace(/\W+$/, '') };
   return { uf, remainder: text.slice(0, text.lastIndexOf(stateName)).replace(/\W+$/, '') };
 }
@@ -45,17 +59,15 @@ function parseStreetFields([streetField = '', numberField = '']) {
  * fields. A dash may replace a comma. Absent fields are '' (names) or null.
  */
 export function parseAddress(address) {
-  const text = foldText(address.replace(ACCENT_ENTITY, '$1'));
+  const text = foldText(address.replace(ACCENT_ENTITY, '$1').replace(UNKNOWN_LETTER, '\ufffd'));
+  const findLastMatch = (pattern) => [...text.matchAll(pattern)].at(-1)?.slice(1).join('') ?? null;
   const { uf, remainder } = extractState(
-    text
-      .replace(CEP, '')
-      .replace(MUNICIPALITY_CODE, '')
-      .replace(/[,-] ?brasil\W*$/, ''),
+    text.replace(CEP, '').replace(MUNICIPALITY_CODE, '').replace(COUNTRY_OR_PHONE, ''),
   );
   // A dash separates fields only in the last one, or where commas do not: "BR 101 - KM 5" is one name.
   const commaFields = remainder.split(',');
   const lastFields = splitFields(commaFields.pop(), FIELD_SEPARATOR);
-  const city = lastFields.pop() ?? '';
+  const city = lastFields.pop()?.replace(CITY_QUALIFIER, '') ?? '';
   const separator = commaFields.length >= 3 ? ',' : FIELD_SEPARATOR;
   const fields = [...splitFields(commaFields.join(), separator), ...lastFields];
   const hasNeighborhood = fields.length > 2 || /[a-z]{3}/.test(fields[1] ?? '');
@@ -65,7 +77,7 @@ export function parseAddress(address) {
     neighborhood,
     city,
     uf,
-    municipalityCode: text.match(MUNICIPALITY_CODE)?.[1] ?? null,
-    cep: text.match(CEP)?.slice(1).join('') ?? null,
+    municipalityCode: findLastMatch(MUNICIPALITY_CODE),
+    cep: findLastMatch(CEP),
   };
 }
