@@ -32,7 +32,7 @@ export function CategorySheet({ category, onSaved, onClose }) {
   }
 
   async function submitCategory(values) {
-    const categoryId = await saveCategory(store, values);
+    const categoryId = await saveCategory(store, category, values);
     onSaved?.(categoryId);
   }
 

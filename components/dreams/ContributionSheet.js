@@ -54,7 +54,7 @@ export function ContributionSheet({ dream, kind, contribution, onClose }) {
       title={t(`dreams.${kind}.${contribution ? 'edit' : 'create'}`)}
       submitLabel={contribution ? undefined : t(`dreams.${kind}.action`)}
       onSubmit={({ date }) =>
-        saveContribution(store, { id: contribution?.id, dreamId: dream.id, amountCents, date })
+        saveContribution(store, { original: contribution, dreamId: dream.id, amountCents, date })
       }
       onDelete={contribution && deleteContribution}
       onClose={onClose}

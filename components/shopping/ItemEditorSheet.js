@@ -6,10 +6,12 @@ import {
 } from '@sobrou/domain/lists/listItems';
 import { estimatePieceMass } from '@sobrou/domain/lists/listLine';
 import { collapseWhitespace } from '@sobrou/domain/text';
+import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useSession } from '../../contexts/SessionContext.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { useUndoableRemoval } from '../../hooks/useUndoableRemoval.js';
+import { pickChangedFields } from '../../services/database/tables.js';
 import { removeListItems, updateListItems } from '../../services/repositories/shoppingLists.js';
 import { CheckboxField } from '../inputs/CheckboxField.js';
 import { ChipGroup } from '../inputs/ChipGroup.js';
@@ -22,6 +24,8 @@ export function ItemEditorSheet({ item, onClose }) {
   const { store } = useSession();
   const { t } = useTranslation();
   const removeWithUndo = useUndoableRemoval();
+  // Only edited fields are saved, which keeps another device's edit that arrives while the sheet is open.
+  const [originalItem] = useState(item);
   const form = useForm({
     defaultValues: {
       label: item.label,
@@ -42,7 +46,7 @@ export function ItemEditorSheet({ item, onClose }) {
   function saveItem({ label, quantity, unit, keepsPin, keepsExclusions }) {
     const fields = { label: collapseWhitespace(label), quantity: parseQuantity(quantity), unit };
     return updateListItems(store, item.id, {
-      ...(item.productId && keepsPin ? fields : estimatePieceMass(fields)),
+      ...pickChangedFields(originalItem, item.productId && keepsPin ? fields : estimatePieceMass(fields)),
       ...(!keepsPin && { productId: null, productRawName: null }),
       ...(!keepsExclusions && { excludedProductIds: [] }),
     });

@@ -1,6 +1,7 @@
 import { FALLBACK_CATEGORY_IDS, listDefaultCategories } from '@sobrou/domain/categories';
 import { getMonthKey, shiftMonthKey } from '@sobrou/domain/dates';
 import { collapseWhitespace } from '@sobrou/domain/text';
+import { pickChangedFields } from '../database/tables.js';
 
 const FREQUENCY_MONTH_COUNT = 3;
 const DEFAULT_CATEGORY_IDS = listDefaultCategories().map(({ id }) => id);
@@ -50,13 +51,16 @@ export const frequentCategoriesQuery = {
   },
 };
 
-/** Updates the category `id`, or creates one when `id` is undefined. Returns its id. */
-export function saveCategory(store, { id, name, kind, color, icon }) {
-  const fields = { name: collapseWhitespace(name), kind, color, icon };
+/**
+ * Creates a category when `original` has no id. Otherwise writes only the fields that differ from `original`,
+ * the row as the editor opened it. Returns the id.
+ */
+export function saveCategory(store, original, { name, color, icon }) {
+  const fields = { name: collapseWhitespace(name), kind: original.kind, color, icon };
   return store.write(async (transaction) => {
-    if (!id) return transaction.insert('categories', fields);
-    await transaction.update('categories', id, fields);
-    return id;
+    if (!original.id) return transaction.insert('categories', fields);
+    await transaction.update('categories', original.id, pickChangedFields(original, fields));
+    return original.id;
   });
 }
 

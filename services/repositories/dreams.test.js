@@ -18,7 +18,7 @@ async function createStore(rows) {
 const readDream = (store, dreamId = 'trip') =>
   dreamDetailQuery.run(store, { dreamId, today, contributionLimit: 2 });
 const saveAmount = (store, amountCents, id) =>
-  saveContribution(store, { id, dreamId: 'trip', amountCents, date: today });
+  saveContribution(store, { original: id && { id }, dreamId: 'trip', amountCents, date: today });
 const buildEntry = (type, date, amountCents, isOpeningBalance = false) => ({
   type,
   date,
@@ -135,4 +135,12 @@ test('each month with a leftover is offered until answered, without the opening 
   await declineLeftoverOffer(store, '2027-02');
   assert.equal(await readOffer(today), null);
   assert.deepEqual(await readOffer('2027-04-01'), { monthKey: '2027-03', amountCents: 700 });
+});
+
+test('editing a contribution keeps a field that another device changed meanwhile', async () => {
+  const original = buildContribution(500, { id: 'deposit', date: '2027-03-01' });
+  const store = await createStore({ dreamContributions: { ...original, amountCents: 700 } });
+  await saveContribution(store, { original, dreamId: 'trip', amountCents: 500, date: today });
+  const { amountCents, date } = await store.get('dreamContributions', 'deposit');
+  assert.deepEqual([amountCents, date], [700, today]);
 });

@@ -1,3 +1,4 @@
+import { pickChangedFields } from '../database/tables.js';
 import { queueCelebrations } from './dreamsCelebrations.js';
 
 async function readNetCents(transaction, dreamId) {
@@ -30,16 +31,23 @@ export async function insertDeposit(transaction, deposit, nowMs) {
   await queueCelebrations(transaction, nowMs, deposit.dreamId);
 }
 
-/** Updates the contribution `id`, or creates one when `id` is omitted. A withdrawal's amount is negative. */
-export function saveContribution(store, { id, dreamId, amountCents, date }) {
-  if (!id && amountCents > 0) {
+/**
+ * Creates a contribution, or writes the fields that differ from `original`, the row as the editor opened it.
+ * A withdrawal's amount is negative.
+ */
+export function saveContribution(store, { original, dreamId, amountCents, date }) {
+  if (!original && amountCents > 0) {
     return store.write((transaction) =>
       insertDeposit(transaction, { dreamId, amountCents, date }, store.getNowMs()),
     );
   }
   return writeWithinSavings(store, dreamId, (transaction) =>
-    id
-      ? transaction.update('dreamContributions', id, { amountCents, date })
+    original
+      ? transaction.update(
+          'dreamContributions',
+          original.id,
+          pickChangedFields(original, { amountCents, date }),
+        )
       : transaction.insert('dreamContributions', { dreamId, amountCents, date }),
   );
 }

@@ -7,7 +7,7 @@ import Papa from 'papaparse';
 import { getTranslator } from '../../locales/translator.js';
 import { createTestStore, writeServerRows } from '../../tests/support/createTestStore.js';
 import { buildCsv } from '../export/buildCsv.js';
-import { deleteCategory } from './categories.js';
+import { deleteCategory, saveCategory } from './categories.js';
 import { createOpeningBalance, openingBalanceIdQuery } from './openingBalance.js';
 import { balanceSummaryQuery, categoryTotalsQuery } from './totals.js';
 import { categorySuggestionQuery } from './transactionEditor.js';
@@ -148,6 +148,14 @@ test('the opening balance precedes the first entry and can be set again after a 
   await createOpeningBalance(store, { type: 'expense', amountCents: 900, today: TODAY });
   assert.equal((await store.get('transactions', await openingBalanceIdQuery.run(store))).date, '2026-11-03');
   assert.equal((await balanceSummaryQuery.run(store, { today: TODAY })).balanceCents, -1000);
+});
+
+test('editing a category keeps a field that another device changed meanwhile', async () => {
+  const store = await createStoreWithEntries([]);
+  const original = await store.get('categories', 'pets');
+  await writeServerRows(store, { categories: { ...original, name: 'Gatos' } });
+  await saveCategory(store, original, { ...original, icon: 'star' });
+  assert.deepEqual(await store.get('categories', 'pets'), { ...original, name: 'Gatos', icon: 'star' });
 });
 
 test('deleting a category moves its entries and rules to Other, which cannot be deleted', async () => {
