@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 
 /**
  * Holds back navigation away from a screen while `isDirty`. `discardPrompt` is then the props of a
- * `DiscardDialog`. `leave()` goes back without asking.
+ * `DiscardDialog`. `leaveScreen()` goes back without asking.
  */
 export function useLeaveGuard(isDirty) {
   const navigation = useNavigation();
@@ -22,5 +22,5 @@ export function useLeaveGuard(isDirty) {
       navigation.dispatch(blockedAction);
     },
   };
-  return { isLeaving, leave: () => setIsLeaving(true), discardPrompt };
+  return { isLeaving, leaveScreen: () => setIsLeaving(true), discardPrompt };
 }

@@ -30,7 +30,7 @@ export function useTransactionEditor({ entry, type, categories }) {
     entry ? toFormValues(entry) : createBlankValues({ type, date: today }),
   );
   const form = useForm({ defaultValues });
-  const { isLeaving, leave, discardPrompt } = useLeaveGuard(form.formState.isDirty);
+  const { isLeaving, leaveScreen, discardPrompt } = useLeaveGuard(form.formState.isDirty);
   const action = useAsyncAction((operation) => isLeaving || operation());
   const [scopePrompt, setScopePrompt] = useState(null);
 
@@ -56,18 +56,18 @@ export function useTransactionEditor({ entry, type, categories }) {
   function submitChanges(values) {
     const patch = pickChangedFields(toEntryFields(defaultValues), toEntryFields(values));
     const schedule = toSchedule(values);
-    if (!schedule && Object.keys(patch).length === 0) return leave();
+    if (!schedule && Object.keys(patch).length === 0) return leaveScreen();
     return runWithScope('save', async (scope) => {
       await updateTransaction(store, entry.id, patch, { scope, schedule, today });
       showSnackbar(t('transactions.updated'));
-      leave();
+      leaveScreen();
     });
   }
 
   async function deleteEntries(scope) {
     const message = t(scope === 'single' ? 'transactions.deleted' : 'transactions.deletedSeveral');
     await removeWithUndo(message, (undoToken) => deleteTransaction(store, entry.id, { scope, undoToken }));
-    leave();
+    leaveScreen();
   }
 
   const submitNewEntry = (onCreated) => (values) => action.run(() => createEntry(values, onCreated));
@@ -76,7 +76,7 @@ export function useTransactionEditor({ entry, type, categories }) {
     error: action.error,
     scopePrompt,
     discardPrompt,
-    saveEntry: form.handleSubmit(entry ? submitChanges : submitNewEntry(leave)),
+    saveEntry: form.handleSubmit(entry ? submitChanges : submitNewEntry(leaveScreen)),
     saveAndAddEntry: form.handleSubmit(submitNewEntry((values) => form.reset(createBlankValues(values)))),
     deleteEntry: () => runWithScope('delete', deleteEntries),
   };

@@ -2,7 +2,7 @@
 import { COLLECTIONS } from '@sobrou/domain/collections';
 import { ValidationError, validatePatch, validateRow } from '@sobrou/domain/validation';
 import { createEntry, findEntries, findEntriesById, getEntryRow, saveEntries } from './outbox.js';
-import { ID_LIST_CONDITION, buildRow, pickChangedFields } from './tables.js';
+import { ID_LIST_CONDITION, buildRow, listIds, pickChangedFields } from './tables.js';
 
 const toArray = (value) => (Array.isArray(value) ? value : [value]);
 const isUnpushed = (entry) => entry.base === null && !entry.isDeleted;
@@ -39,7 +39,7 @@ export function createMutations(transaction, { generateId, getNowMs }) {
          OR EXISTS (SELECT 1 FROM tombstones WHERE collection = ? AND id = candidate.value)`,
       [JSON.stringify(ids), collection, collection],
     );
-    return new Set(records.map(({ id }) => id));
+    return new Set(listIds(records));
   }
 
   function buildCreationEntry(collection, values) {
@@ -67,14 +67,14 @@ export function createMutations(transaction, { generateId, getNowMs }) {
       assertOwnerCollection(collection);
       const rows = toArray(rowOrRows);
       const entries = rows.map((row) => buildCreationEntry(collection, row));
-      const usedIds = await findUsedIds(collection, rows.map(({ id }) => id).filter(Boolean));
+      const usedIds = await findUsedIds(collection, listIds(rows).filter(Boolean));
       const newEntries = [];
       for (const entry of entries) {
         if (!usedIds.has(entry.id)) newEntries.push(entry);
         usedIds.add(entry.id);
       }
       await saveEntries(transaction, newEntries);
-      return Array.isArray(rowOrRows) ? entries.map(({ id }) => id) : entries[0].id;
+      return Array.isArray(rowOrRows) ? listIds(entries) : entries[0].id;
     },
 
     /** Creates or updates the row. `fields` win over a row with this `id` that another device created. */
@@ -113,11 +113,6 @@ export function createMutations(transaction, { generateId, getNowMs }) {
         transaction,
         entries.filter(isUnpushed).map(({ id }) => createEntry(collection, id, null)),
       );
-    },
-
-    async listUnpushedIds(collection) {
-      const entries = await findEntries(transaction, 'collection = ?', [collection]);
-      return entries.filter(isUnpushed).map(({ id }) => id);
     },
   };
 }

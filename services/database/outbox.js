@@ -5,7 +5,7 @@
 //   isDeleted  the row is deleted; `undoToken` and `heldAt` are set while Undo is possible
 //   refusal    the error code with which the server refused the entry, or null
 // The collection's table always shows `getEntryRow(entry)`, or no row for a deleted entry.
-import { ID_LIST_CONDITION, deleteRows, upsertRecords, upsertRows } from './tables.js';
+import { ID_LIST_CONDITION, deleteRows, listIds, upsertRecords, upsertRows } from './tables.js';
 
 export const UNDO_WINDOW_MS = 8000;
 
@@ -83,8 +83,7 @@ function encodeEntry({ base, created, patch, ...columns }) {
   return COLUMN_NAMES.map((name) => record[name]);
 }
 
-const listIdsWithout = (entries, predicate) =>
-  entries.filter((entry) => !predicate(entry)).map(({ id }) => id);
+const listIdsWithout = (entries, predicate) => listIds(entries.filter((entry) => !predicate(entry)));
 
 /** Writes `entries` of one collection to the outbox alone, dropping those without local changes. */
 export async function writeEntries(transaction, collection, entries) {

@@ -7,7 +7,7 @@ import {
   saveEntries,
   writeEntries,
 } from './outbox.js';
-import { buildRow, deleteRows, pickChangedFields, upsertRecords, upsertRows } from './tables.js';
+import { buildRow, deleteRows, listIds, pickChangedFields, upsertRecords, upsertRows } from './tables.js';
 
 async function applyTombstones(transaction, collection, ids, entriesById) {
   await upsertRecords(
@@ -34,11 +34,7 @@ async function applyTombstones(transaction, collection, ids, entriesById) {
  */
 export async function applyServerRows(transaction, collection, documents) {
   if (documents.length === 0) return;
-  const entriesById = await findEntriesById(
-    transaction,
-    collection,
-    documents.map(({ id }) => id),
-  );
+  const entriesById = await findEntriesById(transaction, collection, listIds(documents));
   const rebasedEntries = [];
   const changedRows = [];
   for (const document of documents.filter(({ deleted }) => !deleted)) {
@@ -56,7 +52,7 @@ export async function applyServerRows(transaction, collection, documents) {
   }
   await writeEntries(transaction, collection, rebasedEntries);
   await upsertRows(transaction, collection, changedRows);
-  const deletedIds = documents.filter(({ deleted }) => deleted).map(({ id }) => id);
+  const deletedIds = listIds(documents.filter(({ deleted }) => deleted));
   await applyTombstones(transaction, collection, deletedIds, entriesById);
 }
 

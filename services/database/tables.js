@@ -15,7 +15,7 @@ export const ID_LIST_CONDITION = 'id IN (SELECT value FROM json_each(?))';
 
 export const listIds = (rows) => rows.map(({ id }) => id);
 
-export const listFieldNames = (collection) => Object.keys(COLLECTIONS[collection].fields);
+const listFieldNames = (collection) => Object.keys(COLLECTIONS[collection].fields);
 
 function getDefaultValue(field) {
   if (field.isNullable) return null;

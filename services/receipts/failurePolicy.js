@@ -1,8 +1,8 @@
 const MINUTE_MS = 60_000;
-export const FIRST_BACKOFF_MS = MINUTE_MS;
-export const MAX_BACKOFF_MS = 6 * 60 * MINUTE_MS;
+const FIRST_BACKOFF_MS = MINUTE_MS;
+const MAX_BACKOFF_MS = 6 * 60 * MINUTE_MS;
 // About two weeks of attempts with the app always open.
-export const MAX_AUTOMATIC_ATTEMPT_COUNT = 64;
+const MAX_AUTOMATIC_ATTEMPT_COUNT = 64;
 
 // isRetried: fetched again automatically. opensPortal: the device fetch follows without a question.
 // offersPortal: the user may choose the device fetch. isFinal: no route can read the receipt.

@@ -1,10 +1,10 @@
 import { FALLBACK_CATEGORY_IDS, listDefaultCategories } from '@sobrou/domain/categories';
 import { getMonthKey, shiftMonthKey } from '@sobrou/domain/dates';
 import { collapseWhitespace } from '@sobrou/domain/text';
-import { pickChangedFields } from '../database/tables.js';
+import { listIds, pickChangedFields } from '../database/tables.js';
 
 const FREQUENCY_MONTH_COUNT = 3;
-const DEFAULT_CATEGORY_IDS = listDefaultCategories().map(({ id }) => id);
+const DEFAULT_CATEGORY_IDS = listIds(listDefaultCategories());
 
 /** Joins the category of the rows of `alias`, or "Other" until an entry of a deleted one has been moved. */
 export function buildCategoryJoin(alias) {
@@ -72,7 +72,7 @@ export function deleteCategory(store, category) {
       const rows = await transaction.query(`SELECT id FROM ${collection} WHERE categoryId = ?`, [
         category.id,
       ]);
-      const ids = rows.map(({ id }) => id);
+      const ids = listIds(rows);
       await transaction.update(collection, ids, { categoryId: FALLBACK_CATEGORY_IDS[category.kind] });
     }
     await transaction.remove('categories', category.id);

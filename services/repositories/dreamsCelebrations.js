@@ -1,6 +1,7 @@
 // The first device to see a target reached sets the synced `celebratedAt` and queues the celebration for
 // itself. Both happen before the contribution is pushed, so no other device finds it uncelebrated.
 import { toLocalDate } from '@sobrou/domain/dates';
+import { ID_LIST_CONDITION, listIds } from '../database/tables.js';
 
 const QUEUE_KEY = 'dreamCelebrationIds';
 
@@ -14,7 +15,7 @@ export async function queueCelebrations(transaction, nowMs, dreamId = null) {
     [dreamId],
   );
   if (records.length === 0) return;
-  const ids = records.map(({ id }) => id);
+  const ids = listIds(records);
   await transaction.update('dreams', ids, { celebratedAt: nowMs });
   await transaction.setLocalValue(QUEUE_KEY, [...(await readQueue(transaction)), ...ids]);
 }
@@ -31,9 +32,7 @@ export const nextCelebrationQuery = {
   async run(store) {
     const ids = await readQueue(store);
     if (ids.length === 0) return null;
-    const dreams = await store.find('dreams', 'id IN (SELECT value FROM json_each(?))', [
-      JSON.stringify(ids),
-    ]);
+    const dreams = await store.find('dreams', ID_LIST_CONDITION, [JSON.stringify(ids)]);
     return dreams[0] ?? null;
   },
 };

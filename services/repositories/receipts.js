@@ -1,3 +1,5 @@
+import { listIds } from '../database/tables.js';
+
 /** The Receipt `receiptId` with its `items` and the store's `nickname`, or null. */
 export const receiptQuery = {
   tables: ['receipts', 'receiptItems', 'storePreferences'],
@@ -37,7 +39,7 @@ export function setReceiptCategory(store, { storeId, transactionId, categoryId }
       'SELECT id FROM transactions WHERE receiptId = (SELECT receiptId FROM transactions WHERE id = ?) OR id = ?',
       [transactionId, transactionId],
     );
-    const expenseIds = expenses.map(({ id }) => id);
+    const expenseIds = listIds(expenses);
     await transaction.update('transactions', expenseIds, { categoryId });
   });
 }

@@ -5,6 +5,7 @@ import {
   truncateText,
 } from '@sobrou/domain/lists/listItems';
 import { collapseWhitespace } from '@sobrou/domain/text';
+import { receiptQuery } from './receipts.js';
 
 const getDraftKey = (listId) => `listDraft:${listId}`;
 const normalizeName = (name) => truncateText(collapseWhitespace(name), MAX_LIST_NAME_LENGTH);
@@ -58,14 +59,8 @@ export function createList(store, name, items = []) {
 }
 
 export async function createListFromReceipt(store, receiptId, name) {
-  const receipt = await store.get('receipts', receiptId);
-  const purchases = await store.find('receiptItems', 'receiptId = ? ORDER BY lineIndex', [receiptId]);
-  const nickname = (await store.get('storePreferences', receipt.storeId))?.nickname;
-  return createList(
-    store,
-    name || nickname || receipt.storeName,
-    mergeItems([], purchases.map(createItemFromPurchase)),
-  );
+  const { items, nickname, storeName } = await receiptQuery.run(store, { receiptId });
+  return createList(store, name || nickname || storeName, mergeItems([], items.map(createItemFromPurchase)));
 }
 
 export function renameList(store, listId, name) {

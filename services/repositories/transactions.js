@@ -8,8 +8,7 @@ import {
 } from '@sobrou/domain/transactions/recurrence';
 import { getSeriesIndex, selectScope } from '@sobrou/domain/transactions/series';
 import { requeueEntry } from '../database/outbox.js';
-
-const listIds = (rows) => rows.map(({ id }) => id);
+import { listIds } from '../database/tables.js';
 
 /** Returns the entries that `schedule` makes of `entry`, and creates the rule of a recurring one. */
 async function expandSchedule(transaction, entry, { schedule, today }) {

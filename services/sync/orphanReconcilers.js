@@ -1,6 +1,7 @@
 // Repairs rows that reference a deleted parent, which another device can add at any time. A deletion
 // held for Undo is not in `finalDeletions`, so Undo finds the children unchanged.
 import { FALLBACK_CATEGORY_IDS } from '@sobrou/domain/categories';
+import { listIds } from '../database/tables.js';
 
 async function listOrphanIds(
   transaction,
@@ -13,7 +14,7 @@ async function listOrphanIds(
      WHERE ${fieldName} IN (SELECT id FROM finalDeletions WHERE collection = ?) AND ${conditionSql}`,
     [parentCollection, ...params],
   );
-  return records.map(({ id }) => id);
+  return listIds(records);
 }
 
 function isAffected(changedCollections, { collection, parentCollection }) {

@@ -1,5 +1,6 @@
 import { markRefused } from '../database/outbox.js';
 import { applyServerRows } from '../database/serverRows.js';
+import { listIds } from '../database/tables.js';
 import { pullPages } from './pull.js';
 import {
   MAX_PUSH_SIZE,
@@ -58,7 +59,7 @@ async function sendBatch(context, profile, { entries, push }) {
     await store.write((transaction) => acknowledgePush(transaction, push));
     return { ...profile, revisions: push.revisions, recentPushIds: push.recentPushIds };
   }
-  await remote.deleteScannedExpenses(entries.map(({ id }) => id));
+  await remote.deleteScannedExpenses(listIds(entries));
   const tombstones = entries.map(({ id }) => ({ id, deleted: true }));
   await store.write((transaction) => applyServerRows(transaction, 'transactions', tombstones));
   return pullChanges(context);
