@@ -5,7 +5,7 @@ import { buildOccurrence } from '@sobrou/domain/transactions/recurrence';
 import { SERIES_SCOPES, getSeriesIndex } from '@sobrou/domain/transactions/series';
 import fc from 'fast-check';
 import { createMemoryRemote } from '../../tests/support/sync/memoryRemote.js';
-import { createTestDevice, loseRequest } from '../../tests/support/sync/testDevice.js';
+import { createTestDevice, loseRequest, synchronizeDevices } from '../../tests/support/sync/testDevice.js';
 import { generateOccurrences } from './occurrences.js';
 import { createTransaction, deleteTransaction, updateTransaction } from './transactions.js';
 
@@ -13,13 +13,6 @@ const START_DATE = '2027-01-05';
 const RENT = { id: 'rent', type: 'expense', amountCents: 100, date: START_DATE, categoryId: 'housing' };
 
 const listEntries = (device) => device.store.find('transactions', 'true ORDER BY date, id');
-
-async function synchronize(...devices) {
-  for (const device of devices) {
-    await device.reconnectAndFlush({ includeHeld: true });
-    device.engine.setOnline(false);
-  }
-}
 
 /** Runs `scenario` on two offline devices that share a series, then returns the state they converge on. */
 async function runScenario(scenario, { entry = RENT, frequency = 'monthly' } = {}) {
@@ -33,9 +26,9 @@ async function runScenario(scenario, { entry = RENT, frequency = 'monthly' } = {
   }
   try {
     await createTransaction(editing.store, entry, { schedule: { frequency }, today });
-    await synchronize(editing, stale);
+    await synchronizeDevices(editing, stale);
     await scenario({ editing, stale, openLater });
-    await synchronize(editing, stale, editing);
+    await synchronizeDevices(editing, stale, editing);
     const entries = await listEntries(editing);
     assert.deepEqual(await listEntries(stale), entries);
     for (const { store } of [editing, stale])
@@ -52,9 +45,9 @@ for (const firstDeviceName of ['editing', 'stale']) {
   const runRace = (change) =>
     runScenario(async (context) => {
       await change(context.editing.store);
-      if (firstDeviceName === 'editing') await synchronize(context.editing);
+      if (firstDeviceName === 'editing') await synchronizeDevices(context.editing);
       await context.openLater(context.stale, 3);
-      await synchronize(context.stale);
+      await synchronizeDevices(context.stale);
     });
 
   test(`a new amount and day reach stale occurrences (${firstDeviceName} device pushes first)`, async () => {
@@ -81,7 +74,7 @@ for (const firstDeviceName of ['editing', 'stale']) {
 test('a corrected occurrence does not overwrite an edit that reaches the server first', async () => {
   const { amounts } = await runScenario(async ({ editing, stale, openLater }) => {
     await updateTransaction(editing.store, 'rent', { amountCents: 200 }, { scope: 'all' });
-    await synchronize(editing);
+    await synchronizeDevices(editing);
     await openLater(stale, 1);
     stale.interceptors.commitPush = loseRequest;
     stale.engine.setOnline(true);
@@ -105,7 +98,7 @@ test('ending a long series keeps its past when the push stops between batches', 
       editing.engine.setOnline(true);
       await editing.engine.synchronize();
       editing.engine.setOnline(false);
-      await synchronize(stale);
+      await synchronizeDevices(stale);
     },
     { entry: { ...RENT, date: '2022-01-05' }, frequency: 'weekly' },
   );
@@ -124,7 +117,7 @@ test('after random series edits on two devices, every upcoming occurrence agrees
     const entries = await listEntries(device);
     const entry = entries[number % entries.length];
     if (action === 'wait') return context.openLater(device, 1);
-    if (action === 'sync' || !entry) return synchronize(device);
+    if (action === 'sync' || !entry) return synchronizeDevices(device);
     if (action === 'delete') return deleteTransaction(device.store, entry.id, { scope });
     const patch = action === 'date' ? { date: entry.date.slice(0, 8) + number } : { amountCents: number };
     return updateTransaction(device.store, entry.id, patch, { scope });

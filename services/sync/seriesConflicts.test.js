@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { toLocalDate } from '@sobrou/domain/dates';
+import fc from 'fast-check';
 import { createMemoryRemote } from '../../tests/support/sync/memoryRemote.js';
-import { EXPENSE, createTestDevice } from '../../tests/support/sync/testDevice.js';
+import { EXPENSE, createTestDevice, synchronizeDevices } from '../../tests/support/sync/testDevice.js';
 import { deleteTransaction, updateTransaction } from '../repositories/transactions.js';
 
 const applySchedule = (schedule) => (store, id) =>
@@ -18,6 +19,18 @@ const CHANGES = {
   'a receipt': (store, id) => updateTransaction(store, id, { receiptId: 'receipt' }),
   'a deletion': deleteTransaction,
 };
+
+const listEntries = ({ store }) => store.find('transactions', 'true ORDER BY date, id');
+
+/** Returns two offline `devices` that share the expense `id`. */
+async function createDevicePair() {
+  const remote = createMemoryRemote();
+  const options = { isOnline: false, getNowMs: () => toLocalDate(EXPENSE.date).getTime() };
+  const devices = [await createTestDevice(remote, options), await createTestDevice(remote, options)];
+  const id = await devices[0].insert('transactions', EXPENSE);
+  await synchronizeDevices(...devices);
+  return { devices, id };
+}
 
 for (const [firstChange, secondChange, expectedAmounts] of [
   ['a split in 3', 'a split in 2', [500, 500]],
@@ -40,23 +53,14 @@ for (const [firstChange, secondChange, expectedAmounts] of [
   ['a rule of two months', 'a deletion', []],
 ]) {
   test(`${firstChange} on one device and then ${secondChange} on an offline one count once`, async (context) => {
-    const remote = createMemoryRemote();
-    const options = { getNowMs: () => toLocalDate(EXPENSE.date).getTime() };
-    const [first, second] = [
-      await createTestDevice(remote, options),
-      await createTestDevice(remote, options),
-    ];
-    for (const device of [first, second]) context.after(device.close);
-    const id = await first.insert('transactions', EXPENSE);
-    for (const device of [first, second]) await device.engine.flush();
+    const { devices, id } = await createDevicePair();
+    for (const device of devices) context.after(device.close);
+    await CHANGES[firstChange](devices[0].store, id);
+    await CHANGES[secondChange](devices[1].store, id);
+    await synchronizeDevices(...devices, devices[0]);
 
-    second.engine.setOnline(false);
-    await CHANGES[firstChange](first.store, id);
-    await CHANGES[secondChange](second.store, id);
-    for (const device of [first, second, first]) await device.reconnectAndFlush();
-
-    for (const { store } of [first, second]) {
-      const entries = await store.find('transactions', 'true ORDER BY date');
+    for (const device of devices) {
+      const entries = await listEntries(device);
       assert.deepEqual(
         entries.map(({ amountCents }) => amountCents),
         expectedAmounts,
@@ -65,3 +69,30 @@ for (const [firstChange, secondChange, expectedAmounts] of [
     }
   });
 }
+
+test('random changes to one entry on two devices never stop sync, and converge', async () => {
+  const changes = [
+    ...Object.values(CHANGES),
+    (store, id) => updateTransaction(store, id, { date: '2027-01-31' }, { scope: 'all' }),
+    (store, id) => deleteTransaction(store, id, { scope: 'all', undoToken: 'token' }),
+    (store) => store.undoRemoval('token'),
+  ];
+  const stepArbitrary = fc.tuple(fc.nat(1), fc.nat(changes.length - 1), fc.nat(3));
+  async function runHistory(steps) {
+    const { devices, id } = await createDevicePair();
+    try {
+      for (const [deviceIndex, changeIndex, syncDraw] of steps) {
+        const device = devices[deviceIndex];
+        await changes[changeIndex](device.store, id).catch(({ code }) => assert.equal(code, 'entry_deleted'));
+        if (syncDraw === 0) await synchronizeDevices(device);
+      }
+      await synchronizeDevices(...devices, ...devices);
+      assert.deepEqual(await listEntries(devices[0]), await listEntries(devices[1]));
+      for (const { store } of devices) assert.deepEqual(await store.query('SELECT id FROM outbox'), []);
+    } finally {
+      await Promise.all(devices.map((device) => device.close()));
+    }
+  }
+  const historyArbitrary = fc.array(stepArbitrary, { minLength: 2, maxLength: 6 });
+  await fc.assert(fc.asyncProperty(historyArbitrary, runHistory), { seed: 1, numRuns: 30 });
+});

@@ -14,6 +14,14 @@ export async function loseResponse(sendRequest) {
   throw createUnavailableError('The response was lost');
 }
 
+/** Synchronizes `devices` in order and leaves each offline. */
+export async function synchronizeDevices(...devices) {
+  for (const device of devices) {
+    await device.reconnectAndFlush({ includeHeld: true });
+    device.engine.setOnline(false);
+  }
+}
+
 /**
  * Returns a store with a started engine. `interceptors[methodName] = (sendRequest, ...args) => result`
  * replaces calls to `remote`, and `callNames` records them.
