@@ -15,7 +15,7 @@ function computeHmac(hashSecret, message) {
 }
 
 /** Returns the id of the PricePoint of the receipt line at `lineIndex`. */
-export function computeSourceReceiptHash({ hashSecret, accessKey, lineIndex }) {
+function computeSourceReceiptHash({ hashSecret, accessKey, lineIndex }) {
   return computeHmac(hashSecret, `${accessKey}:${lineIndex}`);
 }
 

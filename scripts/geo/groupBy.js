@@ -1,11 +1,6 @@
-/** Groups `items` into a Map by `getKey`, skipping empty keys. Node 20 has no `Map.groupBy`. */
+import { groupBy as groupByAnyKey } from '@sobrou/domain/comparison/groupBy';
+
+/** Groups `items` into a Map by `getKey`, skipping empty keys. */
 export function groupBy(items, getKey) {
-  const groups = new Map();
-  for (const item of items) {
-    const key = getKey(item);
-    if (!key) continue;
-    if (groups.has(key)) groups.get(key).push(item);
-    else groups.set(key, [item]);
-  }
-  return groups;
+  return new Map([...groupByAnyKey(items, getKey)].filter(([key]) => key));
 }

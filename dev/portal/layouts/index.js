@@ -1,5 +1,5 @@
 // Invented pages with the structure of each state portal's layout.
-import { sumLineTotals } from '../../../functions/receipts/parser/totals.js';
+import { sumLineTotals } from '@sobrou/domain/nfce/receiptAmounts';
 import { renderCompleta } from './completa.js';
 import { renderDecvisualizador } from './decvisualizador.js';
 import { renderEscaped, renderEscapedXml, renderJsonEnvelope, renderShell } from './envelopes.js';

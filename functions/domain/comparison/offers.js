@@ -43,7 +43,7 @@ export function findOffers(histories, today) {
   );
 }
 
-function statesOnlyType(text) {
+function hasOnlyType(text) {
   const { type, isTypeImplied, brand, size, variants, descriptors, tokens } = parseProductAttributes(text);
   return (
     Boolean(type) &&
@@ -70,7 +70,7 @@ export function createOfferSelector(offers, items) {
       : [];
     const pinnedStoreIds = new Set(pinnedOffers.map((offer) => offer.storeId));
     // A shared index key already proves the type, which saves parsing every name of that type.
-    const matchesName = statesOnlyType(matchText) ? () => true : createListItemMatcher(matchText);
+    const matchesName = hasOnlyType(matchText) ? () => true : createListItemMatcher(matchText);
     const candidateOffers = getLabelIndexKeys(matchText).flatMap((key) => offersByKey.get(key));
     const matchingOffers = [...new Set(candidateOffers)].filter(
       (offer) => isAllowed(offer) && !pinnedStoreIds.has(offer.storeId) && matchesName(offer.rawName),

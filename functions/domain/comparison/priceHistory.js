@@ -32,13 +32,13 @@ function compareNewestFirst(left, right) {
   );
 }
 
-function selectInfluentialPoints(sortedPoints) {
+function selectRetainedPoints(sortedPoints) {
   const seenPrices = new Set();
   return sortedPoints
     .filter(({ unitPrice }, index) => {
-      const isInfluential = index < MEDIAN_POINTS_PER_STORE || !seenPrices.has(unitPrice);
+      const isRetained = index < MEDIAN_POINTS_PER_STORE || !seenPrices.has(unitPrice);
       seenPrices.add(unitPrice);
-      return isInfluential;
+      return isRetained;
     })
     .slice(0, MEDIAN_POINTS_PER_STORE + MAX_FALLBACK_POINTS);
 }
@@ -51,9 +51,7 @@ function selectInfluentialPoints(sortedPoints) {
 export function buildPriceHistory(pricePoints) {
   const sortedPoints = [...pricePoints].sort(compareNewestFirst);
   return [true, false]
-    .flatMap((verified) =>
-      selectInfluentialPoints(sortedPoints.filter((point) => point.verified === verified)),
-    )
+    .flatMap((verified) => selectRetainedPoints(sortedPoints.filter((point) => point.verified === verified)))
     .sort(compareNewestFirst);
 }
 

@@ -13,8 +13,12 @@ export function formatUnitPrice(unitPrice) {
   return `R$\u00a0${UNIT_PRICE_FORMAT.format(unitPrice)}`;
 }
 
+export function sumLineTotals(items) {
+  return items.reduce((sumCents, item) => sumCents + item.lineTotalCents, 0);
+}
+
 /** Returns the sum of the lines, and the signed part of `totalCents` that lines and discount do not explain. */
 export function computeBreakdown({ items, discountCents, totalCents }) {
-  const subtotalCents = items.reduce((sum, { lineTotalCents }) => sum + lineTotalCents, 0);
+  const subtotalCents = sumLineTotals(items);
   return { subtotalCents, differenceCents: totalCents - subtotalCents + discountCents };
 }

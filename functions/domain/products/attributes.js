@@ -38,14 +38,14 @@ function readTruncation(text, segments, measure) {
     (text.length >= MIN_TRUNCATED_LENGTH && segments[segments.length - 1]) || {};
   const word = token?.word ?? '';
   const isSize = !measure && !term && /^\d+(?:[.,]\d+)?$/.test(word);
-  const isGuess =
+  const isInferred =
     !term ||
     (matchedWords.length === 1 &&
       term.kind !== 'neutral' &&
       (word.length <= MAX_AMBIGUOUS_LENGTH || matchedWords[0].score < ABBREVIATION_SCORE));
   // Receipts print upper case; a typed label is never cut.
   const isWord =
-    segments.length > 1 && isGuess && /^[a-z]{2,}$/.test(word) && text.endsWith(word.toUpperCase());
+    segments.length > 1 && isInferred && /^[a-z]{2,}$/.test(word) && text.endsWith(word.toUpperCase());
   return {
     truncatedSize: isSize ? word : null,
     truncatedWord: isWord ? { prefix: word, stems: term?.stems ?? [toSingular(word)] } : null,

@@ -7,7 +7,7 @@ const MIN_DISTINCTIVE_LENGTH = 5;
 
 const isSpelledOut = ({ score }) => score >= INFLECTED_SCORE;
 /** A single word that is neither spelled out nor a listed abbreviation. */
-const isGuess = ({ matchedWords, score }) => matchedWords.length === 1 && score < ABBREVIATION_SCORE;
+const isInferred = ({ matchedWords, score }) => matchedWords.length === 1 && score < ABBREVIATION_SCORE;
 
 /** `C SAL` is `com Sal`; the initial in `D BENTA` or at the end of a description is no preposition. */
 function precedesKnownNoun({ candidatesByIndex, index, reading }) {
@@ -48,7 +48,7 @@ export function isSafeExpansion(candidate, position) {
 
   const isRepetition = (other) => other.term.text === term.text && isSpelledOut(other);
   if (candidatesByIndex.some((candidates) => candidates.some(isRepetition))) return false;
-  if (!isGuess(candidate)) return true;
+  if (!isInferred(candidate)) return true;
   if (token.length > 3 && getLexicon().knownWords.has(token)) return false;
   if (token.length >= MIN_DISTINCTIVE_LENGTH) return true;
   if (term.kind === 'type') return token.length > 3 && term.impliedTypes.includes(reading.type);
@@ -56,12 +56,12 @@ export function isSafeExpansion(candidate, position) {
   const isLastToken = index === candidatesByIndex.length - 1;
   if (token.length > 2) return isLastToken || token.length > 3 || term.rankByFamily.has(reading.family);
   // Two letters are completed only at the end of a description, and only to a single term of the family.
-  const isRival = (rival) =>
-    isGuess(rival) &&
-    rival.term.kind !== 'type' &&
-    rival.term.text !== term.text &&
-    rival.term.rankByFamily.has(reading.family);
-  return isLastToken && !candidatesByIndex[index].some(isRival);
+  const isAlternative = (alternative) =>
+    isInferred(alternative) &&
+    alternative.term.kind !== 'type' &&
+    alternative.term.text !== term.text &&
+    alternative.term.rankByFamily.has(reading.family);
+  return isLastToken && !candidatesByIndex[index].some(isAlternative);
 }
 
 /** Whether `candidate` may select a family. A short head needs another term of that family as evidence. */
@@ -69,7 +69,7 @@ export function isSafeHead(candidate, { hasFamilyTerm }) {
   const { term, matchedWords, score, isContraction } = candidate;
   const { token } = matchedWords[0];
   if (matchedWords.length > 1 || isContraction || isSpelledOut(candidate)) return true;
-  if (!isGuess(candidate)) return token.length > 2 || hasFamilyTerm || !/[aeiou]/.test(token);
+  if (!isInferred(candidate)) return token.length > 2 || hasFamilyTerm || !/[aeiou]/.test(token);
   if (token.length <= 2 || getLexicon().knownWords.has(token)) return false;
   if (term.kind === 'brand') return score > 0 && token.length >= MIN_DISTINCTIVE_LENGTH && hasFamilyTerm;
   return token.length >= MIN_DISTINCTIVE_LENGTH || (score > 0 && hasFamilyTerm);

@@ -84,12 +84,12 @@ function hasMatchingWords(item, product) {
     isTruncatedInProduct(word) ||
     (isTruncatedInLabel(word) && productQualifiers.some((qualifier) => isCompletion(item, qualifier)));
   // A label taken from a receipt keeps that store's codes and truncated words.
-  const isResidue = (token) =>
+  const isIgnorable = (token) =>
     item.brand !== null &&
     (token === item.truncatedSize ||
       (/^\D{1,2}$/.test(token) && !(isTruncatedInLabel(token) && hasOtherVariant)));
   const isTokenStated = (token) =>
-    isStated(token) || isResidue(token) || productWords.some((word) => isAbbreviationOf(token, word));
+    isStated(token) || isIgnorable(token) || productWords.some((word) => isAbbreviationOf(token, word));
   const isAssumed = (descriptor) =>
     !hasOtherVariant && (item.size !== null || !PACKAGING_STEMS.includes(descriptor));
   return (

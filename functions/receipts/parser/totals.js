@@ -8,10 +8,6 @@ export const readTotal = createValueReader(/Valor total(?: dos produtos)?/);
 export const readDiscount = createValueReader(/Descontos?/);
 export const readAmountPaid = createValueReader(/Valor pago/);
 
-export function sumLineTotals(items) {
-  return items.reduce((sumCents, item) => sumCents + item.lineTotalCents, 0);
-}
-
 /** Reads the national DANFE summary, which prints the gross and discount rows only when they apply. */
 export function readDanfeTotals(textAfterItems) {
   const [textBeforeAmountPayable] = textAfterItems.split(AMOUNT_PAYABLE_LABEL, 1);

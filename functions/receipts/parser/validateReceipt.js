@@ -1,6 +1,6 @@
+import { sumLineTotals } from '@sobrou/domain/nfce/receiptAmounts';
 import { MAX_AMOUNT_CENTS } from '@sobrou/domain/money';
 import { parseIssueTime } from './issueTime.js';
-import { sumLineTotals } from './totals.js';
 
 // The authorizer accepts a gross total within one centavo of the sum of the lines.
 const GROSS_TOLERANCE_CENTS = 1;

@@ -1,4 +1,5 @@
 // Rio Grande do Norte's mobile viewer.
+import { sumLineTotals } from '@sobrou/domain/nfce/receiptAmounts';
 import {
   findAccessKey,
   findCnpj,
@@ -9,7 +10,7 @@ import {
   removePunctuation,
 } from '../fields.js';
 import { findIssueTime } from '../issueTime.js';
-import { inferAmountPayable, readAmountPaid, readDiscount, readTotal, sumLineTotals } from '../totals.js';
+import { inferAmountPayable, readAmountPaid, readDiscount, readTotal } from '../totals.js';
 import { isItemRow, readItem } from './itemColumns.js';
 
 function readStore(page) {

@@ -1,4 +1,5 @@
 // Rio Grande do Sul's lookup by access key.
+import { sumLineTotals } from '@sobrou/domain/nfce/receiptAmounts';
 import {
   findAccessKey,
   findCnpj,
@@ -8,7 +9,7 @@ import {
   parsePointDecimal,
 } from '../fields.js';
 import { findIssueTime } from '../issueTime.js';
-import { inferAmountPayable, readDiscount, readTotal, sumLineTotals } from '../totals.js';
+import { inferAmountPayable, readDiscount, readTotal } from '../totals.js';
 import { isItemRow, readItem } from './itemColumns.js';
 
 function readStore(page) {

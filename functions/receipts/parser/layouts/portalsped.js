@@ -1,4 +1,5 @@
 // Minas Gerais. It prints no unit price and no discount row.
+import { sumLineTotals } from '@sobrou/domain/nfce/receiptAmounts';
 import {
   findAccessKey,
   findCnpj,
@@ -7,7 +8,7 @@ import {
   parsePointDecimal,
   removeLabel,
 } from '../fields.js';
-import { readAmountPaid, readItemCount, readTotal, sumLineTotals } from '../totals.js';
+import { readAmountPaid, readItemCount, readTotal } from '../totals.js';
 
 function readItem(page, row) {
   const [description = '', quantity = '', unit = '', lineTotal = ''] = page.findTexts('td', row);
