@@ -1,7 +1,7 @@
 // The write methods of a store transaction. Each changes a row and its outbox entry together.
 import { COLLECTIONS } from '@sobrou/domain/collections';
 import { ValidationError, validatePatch, validateRow } from '@sobrou/domain/validation';
-import { createEntry, findEntries, findEntriesById, getEntryRow, saveEntries } from './outbox.js';
+import { createEntry, findEntriesById, getEntryRow, saveEntries } from './outbox.js';
 import { ID_LIST_CONDITION, buildRow, listIds, pickChangedFields } from './tables.js';
 
 const toArray = (value) => (Array.isArray(value) ? value : [value]);
