@@ -17,7 +17,7 @@ export default {
   },
   upcoming: {
     title: 'Próximos lançamentos',
-    action: 'Ver o mês inteiro',
+    action: 'Ver os previstos',
   },
   spending: {
     title: 'Despesas de %{month}',
