@@ -35,12 +35,7 @@ function DetailFields({ form, entry, categories, type, scheduleMode, receiptId }
       {entry ? (
         <FormField component={CategoryField} control={control} name="categoryId" kind={type} />
       ) : (
-        <SuggestedCategoryField
-          key={type}
-          form={form}
-          type={type}
-          defaultId={getDefaultCategoryId(categories, type)}
-        />
+        <SuggestedCategoryField key={type} form={form} type={type} categories={categories} />
       )}
       <FormField
         component={TextField}

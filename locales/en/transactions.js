@@ -45,6 +45,7 @@ export default {
       income: 'Optional, as in paycheck',
       expense: 'Optional, as in bakery',
     },
+    keywordCategory: 'Suggested from the note.',
     suggestedCategory: 'Suggested because you used it for “%{note}”.',
   },
   schedule: {

@@ -45,6 +45,7 @@ export default {
       income: 'Opcional. Ex.: salário',
       expense: 'Opcional. Ex.: padaria',
     },
+    keywordCategory: 'Sugerida pela descrição.',
     suggestedCategory: 'Sugerida porque você já usou em “%{note}”.',
   },
   schedule: {

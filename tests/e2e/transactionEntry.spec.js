@@ -173,3 +173,21 @@ test('entries made offline survive a reload and reach a second device @transacti
   await expectBalance(secondPage, 'R$ 180,10');
   await expect(secondPage.getByTestId('home-recent-row').first()).toContainText('Feira');
 });
+
+test('a keyword suggests a category unless the note was used or a category chosen @transactions', async ({
+  page,
+}) => {
+  await signInAt(
+    page,
+    await createAccountWithEntries([{ amountCents: 100, categoryId: 'leisure', note: 'Pizza' }]),
+  );
+  await openNewEntry(page);
+  for (const [fields, expectedName] of [
+    [{ note: 'Aluguel de janeiro' }, 'Housing'],
+    [{ note: 'Pizza' }, 'Leisure'],
+    [{ note: 'Gasolina', category: 'Groceries' }, 'Groceries'],
+  ]) {
+    await fillEntry(page, fields);
+    await expect(getEditor(page).getByRole('radio', { name: expectedName })).toBeChecked();
+  }
+});
