@@ -1,13 +1,25 @@
+import { memo } from 'react';
 import { useController } from 'react-hook-form';
 
+// A submission renders every controller twice, with nothing changed.
+const MemoizedInput = memo(function MemoizedInput({ component: Input, ...inputProps }) {
+  return <Input {...inputProps} />;
+});
+
 /** Binds `component` (any input with `value`, `onChange` and `error`) to a react-hook-form field. */
-export function FormField({ component: Input, control, name, rules, ...inputProps }) {
+export function FormField({ control, name, rules, ...inputProps }) {
   const {
     field: { ref, value, onChange },
     fieldState,
   } = useController({ control, name, rules });
   return (
-    <Input ref={ref} value={value} onChange={onChange} error={fieldState.error?.message} {...inputProps} />
+    <MemoizedInput
+      ref={ref}
+      value={value}
+      onChange={onChange}
+      error={fieldState.error?.message}
+      {...inputProps}
+    />
   );
 }
 

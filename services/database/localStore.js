@@ -3,6 +3,7 @@ import { migrateDatabase } from './migrate.js';
 import { createMutations } from './mutations.js';
 import { restoreHeldEntries } from './outbox.js';
 import { runInTransaction } from './runInTransaction.js';
+import { createStatementCache } from './statementCache.js';
 import { findRows, upsertRecords } from './tables.js';
 
 export { UNDO_WINDOW_MS } from './outbox.js';
@@ -39,7 +40,8 @@ export async function openLocalStore({ database, generateId, getNowMs }) {
   await database.execAsync(CONNECTION_PRAGMAS);
   await migrateDatabase(database);
   const subscriptions = new Set();
-  const runQuery = (sql, params = []) => database.getAllAsync(sql, params);
+  const statements = createStatementCache(database);
+  const runQuery = async (sql, params) => (await statements.execute(sql, params)).rows;
   let queueTail = Promise.resolve();
 
   // There is one connection, so a read outside the queue would see another caller's uncommitted rows.
@@ -57,7 +59,7 @@ export async function openLocalStore({ database, generateId, getNowMs }) {
           changedTables.add(tableName);
           DERIVED_TABLE_NAMES[tableName]?.forEach((derivedName) => changedTables.add(derivedName));
         }
-        return database.runAsync(sql, params);
+        return statements.execute(sql, params);
       },
       setLocalValue: (key, value) =>
         upsertRecords(transaction, 'localValues', ['key', 'value'], [[key, JSON.stringify(value ?? null)]]),
@@ -100,6 +102,6 @@ export async function openLocalStore({ database, generateId, getNowMs }) {
         subscriptions.delete(subscription);
       };
     },
-    close: () => enqueueOperation(() => database.closeAsync()),
+    close: () => enqueueOperation(() => statements.clear().then(() => database.closeAsync())),
   };
 }

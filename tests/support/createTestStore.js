@@ -9,23 +9,24 @@ export async function createTestDatabase() {
   const { Database } = await initSqlJs();
   const database = new Database();
 
-  async function getAllAsync(sql, params = []) {
+  async function prepareAsync(sql) {
     const statement = database.prepare(sql);
-    try {
-      statement.bind(Array.isArray(params) ? params.map((value) => value ?? null) : params);
-      const rows = [];
-      while (statement.step()) rows.push(statement.getAsObject());
-      return rows;
-    } finally {
-      statement.free();
-    }
+    return {
+      async executeAsync(params) {
+        statement.bind(Array.isArray(params) ? params.map((value) => value ?? null) : params);
+        const rows = [];
+        while (statement.step()) rows.push(statement.getAsObject());
+        return { changes: database.getRowsModified(), getAllAsync: async () => rows };
+      },
+      finalizeAsync: async () => statement.free(),
+    };
   }
 
   return {
-    getAllAsync,
-    async runAsync(sql, params) {
-      await getAllAsync(sql, params);
-      return { changes: database.getRowsModified() };
+    prepareAsync,
+    async getAllAsync(sql, params = []) {
+      const statement = await prepareAsync(sql);
+      return (await statement.executeAsync(params).finally(statement.finalizeAsync)).getAllAsync();
     },
     async execAsync(sql) {
       database.exec(sql);
