@@ -14,7 +14,7 @@ const TEST_FILES = ['**/*.test.js'];
 
 // The web globals that React Native and Expo also define on Hermes.
 const NATIVE_GLOBALS =
-  `AbortController AbortSignal Blob FormData Headers Request Response TextDecoder TextEncoder
+  `AbortController AbortSignal Blob FormData Headers Intl Request Response TextDecoder TextEncoder
   URL URLSearchParams atob btoa cancelAnimationFrame cancelIdleCallback clearInterval clearTimeout console fetch
   performance queueMicrotask requestAnimationFrame requestIdleCallback setInterval setTimeout
   structuredClone`.split(/\s+/);

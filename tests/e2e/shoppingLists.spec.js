@@ -167,7 +167,7 @@ test.describe('shopping lists', { tag: '@shopping' }, () => {
 
     const page = await openShopping(openDevice, account);
     await clickButton(page, 'Nova lista');
-    await expect(page.getByText('Ou repita uma compra')).toBeVisible();
+    await expect(page.getByText('Ou repita uma compra', { exact: true })).toBeVisible();
     await captureScreen(page, 'list-new');
     await page.getByLabel('Nome da lista').fill('Semana');
     await clickButton(page, 'Criar lista');
