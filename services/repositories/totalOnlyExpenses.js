@@ -1,11 +1,12 @@
-// A total-only expense stands for a receipt that is not confirmed yet. Its id derives from the access key,
+// A total-only expense stands for a receipt that is not confirmed yet. Its id contains the access key,
 // so the receipt finds it on every device, and after being discarded and scanned again.
 import { listIds } from '../database/tables.js';
 
-// An id is this prefix, the access key, `-` and the number of earlier total-only expenses of that key.
+// An id is this prefix, the access key, `-` and a random id. Devices must not share an id, because the
+// tombstone of one device's expense would delete the other's.
 const ID_PREFIX = 'total-';
 const ACCESS_KEY_LENGTH = 44;
-const NUMBER_POSITION = ID_PREFIX.length + ACCESS_KEY_LENGTH + 2;
+const ACCESS_KEY_SQL = `substr(expense.id, ${ID_PREFIX.length + 1}, ${ACCESS_KEY_LENGTH})`;
 
 /** The later occurrences of a rule inherit the id's prefix but are other purchases. */
 const ATTACHABLE_CONDITION = `type = 'expense' AND receiptId IS NULL
@@ -14,6 +15,7 @@ const ATTACHABLE_CONDITION = `type = 'expense' AND receiptId IS NULL
 /** Matches the ids that start with the value of `prefixSql`, as a range of the primary key. */
 const buildPrefixCondition = (prefixSql) => `id BETWEEN ${prefixSql} AND ${prefixSql} || '~'`;
 const buildKeyCondition = (accessKeySql) => buildPrefixCondition(`'${ID_PREFIX}' || ${accessKeySql}`);
+const ANY_TOTAL_ONLY_CONDITION = `${buildPrefixCondition(`'${ID_PREFIX}'`)} AND ${ATTACHABLE_CONDITION}`;
 
 /** Matches the total-only expense of `accessKeySql`, or each of its installments. */
 export function buildTotalOnlyCondition(accessKeySql) {
@@ -28,15 +30,8 @@ export async function findTotalOnlyExpense(reader, accessKey) {
 /** Records `expense` (amountCents, date, categoryId, note). Confirming the receipt later attaches to it. */
 export function recordTotalOnly(store, accessKey, expense) {
   return store.write(async (transaction) => {
-    const { nextNumber } = await transaction.queryFirst(
-      `SELECT coalesce(max(CAST(substr(id, ${NUMBER_POSITION}) AS INTEGER)) + 1, 0) AS nextNumber
-       FROM (SELECT 'transactions' AS collection, id FROM transactions
-         UNION ALL SELECT collection, id FROM tombstones UNION ALL SELECT collection, id FROM outbox)
-       WHERE collection = 'transactions' AND ${buildKeyCondition('?1')}`,
-      [accessKey],
-    );
-    const existingExpense = await findTotalOnlyExpense(transaction, accessKey);
-    const id = existingExpense?.id ?? `${ID_PREFIX}${accessKey}-${nextNumber}`;
+    if (await findTotalOnlyExpense(transaction, accessKey)) return;
+    const id = `${ID_PREFIX}${accessKey}-${store.generateId()}`;
     await transaction.insert('transactions', { ...expense, id, type: 'expense' });
   });
 }
@@ -46,10 +41,31 @@ export async function removeSupersededTotals(transaction, { changedCollections }
   if (!changedCollections.has('transactions')) return;
   const rows = await transaction.query(
     `SELECT id FROM transactions AS expense
-     WHERE ${buildPrefixCondition(`'${ID_PREFIX}'`)} AND ${ATTACHABLE_CONDITION} AND EXISTS (
+     WHERE ${ANY_TOTAL_ONLY_CONDITION} AND EXISTS (
        SELECT 1 FROM recordedReceipts AS receipt
-       WHERE accessKey = substr(expense.id, ${ID_PREFIX.length + 1}, ${ACCESS_KEY_LENGTH}) AND NOT EXISTS (
+       WHERE accessKey = ${ACCESS_KEY_SQL} AND NOT EXISTS (
          SELECT 1 FROM transactions WHERE receiptId = receipt.id AND seriesId = expense.seriesId))`,
   );
   await transaction.remove('transactions', listIds(rows));
+}
+
+/** A sync reconciler: keeps one total-only expense per receipt, preferring a series, then the server's. */
+export async function removeDuplicateTotals(transaction, { changedCollections }) {
+  if (!changedCollections.has('transactions')) return;
+  const duplicates = await transaction.query(
+    `SELECT DISTINCT rootId FROM (
+       SELECT coalesce(seriesId, id) AS rootId, first_value(coalesce(seriesId, id)) OVER (
+         PARTITION BY ${ACCESS_KEY_SQL}
+         ORDER BY seriesId IS NULL, EXISTS (SELECT 1 FROM outbox WHERE collection = 'transactions'
+           AND outbox.id = expense.id AND versionsJson ->> '$.base' IS NULL), createdAt, id) AS keptRootId
+       FROM transactions AS expense WHERE ${ANY_TOTAL_ONLY_CONDITION})
+     WHERE rootId != keptRootId`,
+  );
+  for (const { rootId } of duplicates) {
+    const entries = await transaction.find('transactions', 'id = ?1 OR seriesId = ?1', [rootId]);
+    await transaction.remove('transactions', listIds(entries.filter(({ receiptId }) => !receiptId)));
+    // An occurrence that has its own receipt stays, so it must not reference the removed rule.
+    await transaction.update('transactions', listIds(entries), { recurrenceRuleId: null });
+    await transaction.remove('recurrenceRules', rootId);
+  }
 }

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { buildRecordedRows, createDraft, createScanDevice } from '../../tests/support/createScanDevice.js';
 import { writeServerRows } from '../../tests/support/createTestStore.js';
+import { createOfflineDevices, synchronizeDevices } from '../../tests/support/sync/testDevice.js';
 import { confirmPendingReceipt } from '../receipts/confirmPendingReceipt.js';
 import { reconcilers } from '../sync/reconcilers.js';
 import { createReconciliation } from '../sync/reconciliation.js';
@@ -49,11 +50,43 @@ test("a receipt attaches to another device's total-only expense", async () => {
   assert.equal(await scanAndConfirm(secondDevice), expense.id);
 });
 
-test('two devices that record the total of one receipt write one expense', async () => {
-  const [first, second] = [await createDeviceWithTotal(), await createDeviceWithTotal()];
-  await writeServerRows(second.device.store, { transactions: first.expense });
-  assert.deepEqual(await listEntryIds(second.device), [first.expense.id]);
-});
+/** Returns two offline `devices` that each recorded the total of RECEIPT, and the `ids` of the expenses. */
+async function createDevicesWithTotals() {
+  const devices = await createOfflineDevices({ getNowMs: () => Date.parse('2027-03-20T15:00:00Z') });
+  for (const { store } of devices) await recordTotalOnly(store, RECEIPT.accessKey, TYPED_TOTAL);
+  return { devices, ids: (await Promise.all(devices.map(listEntryIds))).flat() };
+}
+
+const MONTHLY = { frequency: 'monthly', endDate: '2027-02-15' };
+for (const [description, schedules, keptIndex] of [
+  ['the first to sync', [], 0],
+  ['the one in installments', [undefined, { installmentCount: 2 }], 1],
+  ['one of two splits', [{ installmentCount: 3 }, { installmentCount: 2 }], 0],
+  ['one of two recurring series', [MONTHLY, MONTHLY], 0],
+]) {
+  test(`two devices that record the total of one receipt keep ${description}`, async () => {
+    const { devices, ids } = await createDevicesWithTotals();
+    for (const [index, schedule] of schedules.entries()) {
+      await updateTransaction(devices[index].store, ids[index], {}, { schedule, today: '2027-03-20' });
+    }
+    const expectedIds = await listEntryIds(devices[keptIndex]);
+    await synchronizeDevices(...devices, ...devices);
+    for (const device of devices) assert.deepEqual(await listEntryIds(device), expectedIds);
+  });
+}
+
+for (const deletingIndex of [0, 1]) {
+  for (const receiptId of [null, 'receipt']) {
+    test(`deleting a total offline on device ${deletingIndex} keeps the other's, with receiptId ${receiptId}`, async () => {
+      const { devices, ids } = await createDevicesWithTotals();
+      const keptIndex = 1 - deletingIndex;
+      await updateTransaction(devices[keptIndex].store, ids[keptIndex], { receiptId });
+      await deleteTransaction(devices[deletingIndex].store, ids[deletingIndex]);
+      await synchronizeDevices(...devices, ...devices);
+      for (const device of devices) assert.deepEqual(await listEntryIds(device), [ids[keptIndex]]);
+    });
+  }
+}
 
 test('a receipt attaches to the remaining installments of its total-only expense', async () => {
   const { device, expense } = await createDeviceWithTotal();

@@ -1,6 +1,6 @@
 import { queueMergedCelebrations } from '../repositories/dreamsCelebrations.js';
 import { reconcileOccurrences } from '../repositories/occurrences.js';
-import { removeSupersededTotals } from '../repositories/totalOnlyExpenses.js';
+import { removeDuplicateTotals, removeSupersededTotals } from '../repositories/totalOnlyExpenses.js';
 import {
   moveEntriesOfDeletedCategories,
   removeChildrenOfDeletedParents,
@@ -21,4 +21,5 @@ export const reconcilers = [
   reconcileOccurrences,
   queueMergedCelebrations,
   removeSupersededTotals,
+  removeDuplicateTotals,
 ];

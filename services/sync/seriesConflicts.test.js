@@ -2,8 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { toLocalDate } from '@sobrou/domain/dates';
 import fc from 'fast-check';
-import { createMemoryRemote } from '../../tests/support/sync/memoryRemote.js';
-import { EXPENSE, createTestDevice, synchronizeDevices } from '../../tests/support/sync/testDevice.js';
+import { EXPENSE, createOfflineDevices, synchronizeDevices } from '../../tests/support/sync/testDevice.js';
 import { deleteTransaction, updateTransaction } from '../repositories/transactions.js';
 
 const applySchedule = (schedule) => (store, id) =>
@@ -24,9 +23,7 @@ const listEntries = ({ store }) => store.find('transactions', 'true ORDER BY dat
 
 /** Returns two offline `devices` that share the expense `id`. */
 async function createDevicePair() {
-  const remote = createMemoryRemote();
-  const options = { isOnline: false, getNowMs: () => toLocalDate(EXPENSE.date).getTime() };
-  const devices = [await createTestDevice(remote, options), await createTestDevice(remote, options)];
+  const devices = await createOfflineDevices({ getNowMs: () => toLocalDate(EXPENSE.date).getTime() });
   const id = await devices[0].insert('transactions', EXPENSE);
   await synchronizeDevices(...devices);
   return { devices, id };

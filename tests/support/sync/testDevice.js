@@ -2,6 +2,7 @@ import { createUnavailableError } from '../../../services/sync/guardRemote.js';
 import { reconcilers as productionReconcilers } from '../../../services/sync/reconcilers.js';
 import { createSyncEngine } from '../../../services/sync/syncEngine.js';
 import { createTestDatabase, createTestStore } from '../createTestStore.js';
+import { createMemoryRemote } from './memoryRemote.js';
 
 export const EXPENSE = { type: 'expense', amountCents: 1000, date: '2027-01-05', categoryId: 'groceries' };
 
@@ -67,4 +68,11 @@ export async function createTestDevice(
 
   await device.restart(isOnline);
   return device;
+}
+
+/** Returns two offline devices of one account on a new in-memory server. */
+export async function createOfflineDevices(options) {
+  const remote = createMemoryRemote();
+  const createDevice = () => createTestDevice(remote, { ...options, isOnline: false });
+  return [await createDevice(), await createDevice()];
 }
