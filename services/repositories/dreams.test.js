@@ -2,10 +2,16 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { createTestStore, writeServerRows } from '../../tests/support/createTestStore.js';
 import { buildContribution, buildDream } from '../../tests/support/dreamRows.js';
+import { createOfflineDevices, synchronizeDevices } from '../../tests/support/sync/testDevice.js';
 import { createDream, dreamDetailQuery, dreamListQuery, removeDream, updateDream } from './dreams.js';
 import { dequeueCelebration, nextCelebrationQuery } from './dreamsCelebrations.js';
 import { removeContribution, saveContribution } from './dreamsContributions.js';
-import { declineLeftoverOffer, emergencyFundQuery, leftoverOfferQuery } from './dreamsProposals.js';
+import {
+  acceptLeftoverOffer,
+  declineLeftoverOffer,
+  emergencyFundQuery,
+  leftoverOfferQuery,
+} from './dreamsProposals.js';
 
 const today = '2027-03-15';
 
@@ -135,6 +141,21 @@ test('each month with a leftover is offered until answered, without the opening 
   await declineLeftoverOffer(store, '2027-02');
   assert.equal(await readOffer(today), null);
   assert.deepEqual(await readOffer('2027-04-01'), { monthKey: '2027-03', amountCents: 700 });
+});
+
+test("two offline devices that accept a month's leftover deposit it once", async () => {
+  const devices = await createOfflineDevices();
+  const deposit = { dreamId: 'trip', amountCents: 3000, date: today };
+  for (const { store } of devices) await acceptLeftoverOffer(store, '2027-02', deposit);
+  await acceptLeftoverOffer(devices[1].store, '2027-03', { ...deposit, amountCents: 700 });
+  await synchronizeDevices(...devices, ...devices);
+  for (const { store } of devices) {
+    const contributions = await store.find('dreamContributions', 'true ORDER BY amountCents');
+    assert.deepEqual(
+      contributions.map(({ amountCents }) => amountCents),
+      [700, 3000],
+    );
+  }
 });
 
 test('editing a contribution keeps a field that another device changed meanwhile', async () => {

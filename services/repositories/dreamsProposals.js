@@ -42,9 +42,10 @@ export function declineLeftoverOffer(store, monthKey) {
   return setPreference(store, ANSWERED_MONTH_PREFERENCE, monthKey);
 }
 
+/** The deposit's id derives from `monthKey`, so two devices that accept the offer write one row. */
 export function acceptLeftoverOffer(store, monthKey, deposit) {
   return store.write(async (transaction) => {
-    await insertDeposit(transaction, deposit, store.getNowMs());
+    await insertDeposit(transaction, { ...deposit, id: `leftover-${monthKey}` }, store.getNowMs());
     await transaction.upsert('preferences', ANSWERED_MONTH_PREFERENCE, { value: monthKey });
   });
 }
