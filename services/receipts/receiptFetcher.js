@@ -7,6 +7,7 @@ import {
   deleteRecordedPendingReceipts,
   getPendingReceipt,
   listDueAccessKeys,
+  listRecordedAccessKeys,
   updatePendingReceipt,
 } from '../repositories/pendingReceipts.js';
 import { profileQuery } from '../repositories/profile.js';
@@ -47,8 +48,19 @@ export function createReceiptFetcher({ store, syncEngine, callFunction, connecti
     }
   }
 
+  /** Deletes the scans that are still recorded after a sync. Without a sync they wait for the next sweep. */
+  async function verifyRecordedScans() {
+    const accessKeys = await listRecordedAccessKeys(store);
+    if (accessKeys.length === 0 || !connectivity.getState()) return;
+    await syncEngine.flush().then(
+      () => deleteRecordedPendingReceipts(store, accessKeys),
+      () => {},
+    );
+  }
+
   /** Resolves to `receipt`, `offline`, `absent` (no row awaits this fetch) or a failure reason. */
   async function attemptFetch(accessKey, page = null) {
+    if (await findRecordedReceipt(store, accessKey)) await verifyRecordedScans();
     const pending = await getPendingReceipt(store, accessKey);
     if (!pending || (await findRecordedReceipt(store, accessKey))) return 'absent';
     if (pending.status === 'ready') return 'receipt';
@@ -103,7 +115,7 @@ export function createReceiptFetcher({ store, syncEngine, callFunction, connecti
   }
 
   async function sweepDueReceipts({ includeNetworkFailures = false, onResult }) {
-    await deleteRecordedPendingReceipts(store);
+    await verifyRecordedScans();
     const attemptedKeys = new Set();
     while (connectivity.getState()) {
       const dueKeys = await listDueAccessKeys(store, { includeNetworkFailures });

@@ -11,6 +11,7 @@ import {
 import { writeServerRows } from '../../tests/support/createTestStore.js';
 import { waitUntil } from '../../tests/support/waitUntil.js';
 import { deletePendingReceipt, getPendingReceipt } from '../repositories/pendingReceipts.js';
+import { pendingReceiptsQuery, scanQuery } from '../repositories/scanQueries.js';
 import { MAX_AUTOMATIC_FETCHES_PER_HOUR } from './receiptFetcher.js';
 
 const MINUTE_MS = 60_000;
@@ -166,13 +167,15 @@ test('a receipt discarded during its fetch stays discarded', async () => {
   assert.equal(await getPendingReceipt(device.store, receipt.accessKey), null);
 });
 
-test('a recorded receipt is not saved, and a rescan after its deletion pushes the deletion first', async () => {
+test('a recorded receipt does not stay pending, and a rescan after its deletion pushes the deletion first', async () => {
   const device = await createScanDevice();
   const receipt = createDraft();
   await writeServerRows(device.store, buildRecordedRows(receipt, 'expense'));
   await device.saveScan(receipt);
+  assert.equal(await device.fetcher.fetchFromServer(receipt.accessKey), 'absent');
   assert.equal(await getPendingReceipt(device.store, receipt.accessKey), null);
 
+  device.calls = [];
   await device.store.write((transaction) =>
     transaction.remove('transactions', 'expense', { undoToken: 'undo' }),
   );
@@ -189,3 +192,41 @@ test('a receipt confirmed on another device leaves the pending table', async () 
   assert.deepEqual(await fetchDueOutcomes(device), []);
   assert.equal(await getPendingReceipt(device.store, receipt.accessKey), null);
 });
+
+/** Returns a `device` that scanned a recorded `receipt`, and the flush that pulls its deletion. */
+async function createStaleDevice() {
+  const device = await createScanDevice();
+  const receipt = createDraft();
+  const rows = buildRecordedRows(receipt, 'expense');
+  await writeServerRows(device.store, rows);
+  await device.saveScan(receipt);
+  device.responses.push({ outcome: 'receipt', receipt });
+  const pullDeletion = () =>
+    writeServerRows(device.store, {
+      transactions: { id: 'expense', deleted: true },
+      receipts: { id: rows.receipts.id, deleted: true },
+    });
+  return { device, receipt, pullDeletion };
+}
+
+test('a scan is fetched when a sync shows that its receipt was deleted elsewhere', async () => {
+  const { device, receipt, pullDeletion } = await createStaleDevice();
+  device.syncEngine.flush = pullDeletion;
+  assert.equal(await device.fetcher.fetchFromServer(receipt.accessKey), 'receipt');
+});
+
+for (const isOnline of [false, true]) {
+  test(`a duplicate shows its expense and is kept ${isOnline ? 'while syncs fail' : 'offline'}`, async () => {
+    const { device, receipt, pullDeletion } = await createStaleDevice();
+    device.connectivity.setState(isOnline);
+    device.syncEngine.flush = () => Promise.reject(createNetworkError());
+    assert.equal(await device.fetcher.fetchFromServer(receipt.accessKey), 'absent');
+    assert.deepEqual(await fetchDueOutcomes(device), []);
+    assert.equal((await scanQuery.run(device.store, receipt)).recorded.transactionId, 'expense');
+    assert.deepEqual(await pendingReceiptsQuery.run(device.store), []);
+
+    device.connectivity.setState(true);
+    device.syncEngine.flush = pullDeletion;
+    assert.deepEqual(await fetchDueOutcomes(device), ['receipt']);
+  });
+}

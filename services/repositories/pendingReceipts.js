@@ -15,15 +15,18 @@ export function getPendingReceipt(reader, accessKey) {
   return reader.queryFirst('SELECT * FROM pendingReceipts WHERE accessKey = ?', [accessKey]);
 }
 
-/** Saves a valid result of `parseQrCode` unless it is recorded. A second scan replaces only the URL. */
+/**
+ * Saves a valid result of `parseQrCode`. A second scan replaces only the URL. A recorded key is saved too,
+ * since another device may have deleted its expense; the queries hide that row.
+ */
 export function savePendingReceipt(store, { accessKey, url }) {
   const nowMs = store.getNowMs();
   return executeStatement(
     store,
     `INSERT INTO pendingReceipts (accessKey, rawUrl, transactionId, status, nextAttemptAt, scannedAt)
-     SELECT ?, ?, ?, 'pending', 0, ? WHERE NOT EXISTS (SELECT 1 FROM recordedReceipts WHERE accessKey = ?)
+     VALUES (?, ?, ?, 'pending', 0, ?)
      ON CONFLICT DO UPDATE SET rawUrl = excluded.rawUrl`,
-    [accessKey, url, store.generateId(), nowMs, accessKey],
+    [accessKey, url, store.generateId(), nowMs],
   );
 }
 
@@ -53,10 +56,20 @@ export function restorePendingReceipt(store, row) {
   );
 }
 
-/** Deletes the rows that were confirmed on another device, or here without a response. */
-export async function deleteRecordedPendingReceipts(store) {
-  const fromSql = `FROM pendingReceipts WHERE ${IS_RECORDED_CONDITION}`;
-  if (await store.queryFirst(`SELECT 1 ${fromSql}`)) await executeStatement(store, `DELETE ${fromSql}`);
+/** Returns the keys that were scanned again, or confirmed on another device or here without a response. */
+export async function listRecordedAccessKeys(store) {
+  const rows = await store.query(`SELECT accessKey FROM pendingReceipts WHERE ${IS_RECORDED_CONDITION}`);
+  return rows.map(({ accessKey }) => accessKey);
+}
+
+/** Deletes the rows of those `accessKeys` that are recorded. */
+export function deleteRecordedPendingReceipts(store, accessKeys) {
+  return executeStatement(
+    store,
+    `DELETE FROM pendingReceipts
+     WHERE accessKey IN (SELECT value FROM json_each(?)) AND ${IS_RECORDED_CONDITION}`,
+    [JSON.stringify(accessKeys)],
+  );
 }
 
 /** Returns the keys whose backoff has ended, the least attempted first. */
