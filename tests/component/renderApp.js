@@ -1,6 +1,7 @@
 import { listDefaultCategories } from '@sobrou/domain/categories';
 import { addCalendarMonths, getMonthKey, toLocalDate, toSaoPauloDate } from '@sobrou/domain/dates';
-import { act, configure, render, screen } from '@testing-library/react-native';
+import { act, configure, render, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { createApp } from '../../App.js';
 import { navigationRef } from '../../navigation/RootNavigator.js';
 import { unavailableBilling } from '../../services/billing/unavailableBilling.js';
@@ -46,6 +47,7 @@ async function rejectAsUnavailable() {
  * `backend` overrides `auth` and `callFunction`; `services` adds to or overrides the entry point's services.
  */
 export async function renderApp({ account = TEST_ACCOUNT, profile, rows, backend, services } = {}) {
+  AccessibilityInfo.announceForAccessibility.mockClear();
   const store = await createTestStore();
   await writeServerRows(store, {
     profile: buildProfile(profile),
@@ -85,4 +87,9 @@ export async function renderApp({ account = TEST_ACCOUNT, profile, rows, backend
 
 export function navigateTo(routeName, params) {
   return act(async () => navigationRef.navigate(routeName, params));
+}
+
+/** Waits for a snackbar's announcement. Its element can expire while a cold transform blocks the test. */
+export function waitForSnackbar(message) {
+  return waitFor(() => expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(message));
 }

@@ -4,7 +4,7 @@ import { notificationAsync } from 'expo-haptics';
 import { openSettings } from 'expo-linking';
 import { PortalWebView } from '../../components/receipts/PortalWebView.js';
 import { buildRecordedRows, createDraft } from '../support/createScanDevice.js';
-import { navigateTo, renderApp } from './renderApp.js';
+import { navigateTo, renderApp, waitForSnackbar } from './renderApp.js';
 
 jest.mock('expo-camera', () => ({
   CameraView: require('react-native').View,
@@ -57,7 +57,7 @@ test('a repeated code is fetched once, and success waits for the server', async 
   expect(screen.queryByText('Receipt recorded')).toBeNull();
 
   await act(async () => respondToConfirmation({}));
-  expect(await screen.findByText('Receipt recorded')).toBeOnTheScreen();
+  await waitForSnackbar('Receipt recorded');
   expect(callFunction.mock.calls.map(([name]) => name)).toEqual(['fetchReceipt', 'confirmReceipt']);
   expect(notificationAsync.mock.calls).toEqual([['error'], ['success']]);
 });
@@ -91,7 +91,8 @@ test('a portal that fails to load can be retried or replaced by the total', asyn
   await pressButton('Record only the total');
   fireEvent.changeText(await screen.findByLabelText('Amount'), '1.234,50');
   await pressButton('Save');
-  expect(await screen.findByText('Total recorded')).toBeOnTheScreen();
+  await waitForSnackbar('Total recorded');
+  expect(await screen.findByText(/· Total recorded/)).toBeOnTheScreen();
   expect(await store.find('transactions')).toMatchObject([{ amountCents: 123_450, categoryId: 'groceries' }]);
 });
 
