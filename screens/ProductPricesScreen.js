@@ -1,7 +1,4 @@
-import { QueryBoundary } from '../components/common/QueryBoundary.js';
-import { Screen } from '../components/common/Screen.js';
-import { ScreenHeader } from '../components/common/ScreenHeader.js';
-import { NoPurchasesCard } from '../components/history/NoPurchasesCard.js';
+import { HistoryFrame } from '../components/history/HistoryFrame.js';
 import { PriceSummaryCard } from '../components/history/PriceSummaryCard.js';
 import { ProductPurchaseRow } from '../components/history/ProductPurchaseRow.js';
 import { PurchaseList } from '../components/history/PurchaseList.js';
@@ -12,26 +9,20 @@ import { productPricesQuery } from '../services/repositories/purchaseHistory.js'
 export default function ProductPricesScreen({ route }) {
   const { t } = useTranslation();
   const query = useLiveQuery(productPricesQuery, { productId: route.params.productId });
-  const hasPurchases = query.data?.purchases.length > 0;
   return (
-    <Screen
-      header={<ScreenHeader title={t('history.product.title')} />}
-      isScrollable={!hasPurchases}
+    <HistoryFrame
+      title={t('history.product.title')}
+      query={query}
+      hasRows={query.data?.purchases.length > 0}
       testID="product-prices-screen"
     >
-      <QueryBoundary query={query}>
-        {({ purchases, comparablePurchases }) =>
-          hasPurchases ? (
-            <PurchaseList
-              rows={purchases}
-              rowComponent={ProductPurchaseRow}
-              header={<PriceSummaryCard purchases={comparablePurchases} />}
-            />
-          ) : (
-            <NoPurchasesCard />
-          )
-        }
-      </QueryBoundary>
-    </Screen>
+      {({ purchases, comparablePurchases }) => (
+        <PurchaseList
+          rows={purchases}
+          rowComponent={ProductPurchaseRow}
+          header={<PriceSummaryCard purchases={comparablePurchases} />}
+        />
+      )}
+    </HistoryFrame>
   );
 }

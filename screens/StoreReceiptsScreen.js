@@ -1,7 +1,4 @@
-import { QueryBoundary } from '../components/common/QueryBoundary.js';
-import { Screen } from '../components/common/Screen.js';
-import { ScreenHeader } from '../components/common/ScreenHeader.js';
-import { NoPurchasesCard } from '../components/history/NoPurchasesCard.js';
+import { HistoryFrame } from '../components/history/HistoryFrame.js';
 import { StoreReceiptList } from '../components/history/StoreReceiptList.js';
 import { useLiveQuery } from '../hooks/useLiveQuery.js';
 import { useTranslation } from '../hooks/useTranslation.js';
@@ -10,16 +7,14 @@ import { storeReceiptsQuery } from '../services/repositories/purchaseHistory.js'
 export default function StoreReceiptsScreen({ route }) {
   const { t } = useTranslation();
   const query = useLiveQuery(storeReceiptsQuery, { storeId: route.params.storeId });
-  const hasReceipts = query.data?.length > 0;
   return (
-    <Screen
-      header={<ScreenHeader title={t('history.store.title')} />}
-      isScrollable={!hasReceipts}
+    <HistoryFrame
+      title={t('history.store.title')}
+      query={query}
+      hasRows={query.data?.length > 0}
       testID="store-receipts-screen"
     >
-      <QueryBoundary query={query}>
-        {(receipts) => (hasReceipts ? <StoreReceiptList receipts={receipts} /> : <NoPurchasesCard />)}
-      </QueryBoundary>
-    </Screen>
+      {(receipts) => <StoreReceiptList receipts={receipts} />}
+    </HistoryFrame>
   );
 }

@@ -18,7 +18,7 @@ const CARD_STYLE = { flex: 1, justifyContent: 'flex-start' };
 export function ShoppingShortcuts() {
   const navigation = useNavigation();
   const { t } = useTranslation();
-  const { canUse } = useEntitlements();
+  const { canRead } = useEntitlements();
   return (
     <Row align="stretch">
       {SHORTCUTS.map(({ routeName, feature, icon, color }) => (
@@ -30,12 +30,12 @@ export function ShoppingShortcuts() {
         >
           <Row justify="space-between">
             <IconDisc icon={icon} color={color} />
-            <Icon name={canUse(feature) ? 'chevron-forward' : 'lock-closed-outline'} />
+            <Icon name={canRead(feature) ? 'chevron-forward' : 'lock-closed-outline'} />
           </Row>
           <Column gap="xs">
             <AppText variant="label">{t(`shopping.shortcuts.${feature}.title`)}</AppText>
             <AppText variant="small" color="textSecondary">
-              {canUse(feature)
+              {canRead(feature)
                 ? t(`shopping.shortcuts.${feature}.message`)
                 : t('shopping.shortcuts.plan', {
                     plan: t(`common.plans.${MINIMUM_PLAN_BY_FEATURE[feature]}`),

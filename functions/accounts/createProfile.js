@@ -19,6 +19,7 @@ function buildProfile({ uid, displayName, nowMs }) {
     adultConfirmedAt: nowMs,
     plan: 'explorer',
     planRenewsAt: null,
+    planEndedAt: null,
     scansUsedThisMonth: 0,
     monthKey: getMonthKey(toSaoPauloDate(nowMs)),
     extraScanCredits: 0,

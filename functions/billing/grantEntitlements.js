@@ -29,6 +29,7 @@ export async function grantEntitlements({ firestore, auth, nowMs }, grant) {
     const profile = requireActiveProfile(profileSnapshot);
     const patch = {
       ...(plan && { plan, planRenewsAt: plan === 'explorer' ? null : nowMs + days * DAY_MS }),
+      ...(plan === 'explorer' && profile.planRenewsAt !== null && { planEndedAt: nowMs }),
       extraScanCredits: profile.extraScanCredits + credits,
     };
     queueSyncedWrites(transaction, profileSnapshot, { profile: patch });

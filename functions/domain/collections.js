@@ -37,6 +37,7 @@ export const COLLECTIONS = {
       adultConfirmedAt: EPOCH_MS,
       plan: defineEnum(...PLAN_IDS),
       planRenewsAt: makeNullable(EPOCH_MS),
+      planEndedAt: makeNullable(EPOCH_MS),
       scansUsedThisMonth: SERVER_NUMBER,
       monthKey: MONTH_KEY,
       extraScanCredits: SERVER_NUMBER,

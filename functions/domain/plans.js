@@ -38,6 +38,15 @@ export function computeEntitlements(profile, nowMs) {
   };
 }
 
+/** Purchase history stays readable after a paid plan ends; any other `feature` needs the current plan. */
+export function canReadFeature(profile, feature, nowMs) {
+  const hadPaidPlan = Boolean(profile.planRenewsAt ?? profile.planEndedAt);
+  return (
+    (feature === 'purchaseHistory' && hadPaidPlan) ||
+    hasFeature(computeEntitlements(profile, nowMs).plan, feature)
+  );
+}
+
 /** Returns the Profile patch that spends one scan (plan allowance first), or null when none is left. */
 export function spendScan(profile, nowMs) {
   const { monthKey, scansUsedThisMonth, planScansLeft, extraScanCredits } = computeEntitlements(

@@ -1,7 +1,14 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import * as fc from 'fast-check';
-import { computeEntitlements, hasFeature, MINIMUM_PLAN_BY_FEATURE, PLAN_IDS, spendScan } from './plans.js';
+import {
+  canReadFeature,
+  computeEntitlements,
+  hasFeature,
+  MINIMUM_PLAN_BY_FEATURE,
+  PLAN_IDS,
+  spendScan,
+} from './plans.js';
 
 const NOW_MS = Date.parse('2027-01-15T12:00:00-03:00');
 const NEXT_MONTH_MS = Date.parse('2027-02-01T00:00:00-03:00');
@@ -86,4 +93,14 @@ test('spendScan succeeds exactly scansLeft times and spends credits last', () =>
     assert.equal(spendScan(profile, NOW_MS), null);
   });
   fc.assert(property, { seed: 1, numRuns: 500 });
+});
+
+test('only purchase history stays readable, and only after a paid plan', () => {
+  const explorer = { plan: 'explorer', planRenewsAt: null, planEndedAt: null, extraScanCredits: 2 };
+  assert.equal(canReadFeature(createProfile(explorer), 'purchaseHistory', NOW_MS), false);
+  for (const fields of [{ plan: 'visionary', planRenewsAt: NOW_MS }, { planEndedAt: NOW_MS }]) {
+    const profile = createProfile({ ...explorer, ...fields });
+    assert.equal(canReadFeature(profile, 'purchaseHistory', NOW_MS), true);
+    assert.equal(canReadFeature(profile, 'shoppingMap', NOW_MS), false);
+  }
 });

@@ -26,9 +26,15 @@ function refreshEntitlements({ firestore, profileRef, nowMs }) {
     if (!profile) return;
     const { plan, planRenewsAt, monthKey, scansUsedThisMonth } = computeEntitlements(profile, nowMs);
     const isMonthStale = profile.monthKey < monthKey;
-    if (!isMonthStale && planRenewsAt === profile.planRenewsAt) return;
+    const hasPlanEnded = planRenewsAt !== profile.planRenewsAt;
+    if (!isMonthStale && !hasPlanEnded) return;
     queueSyncedWrites(transaction, profileSnapshot, {
-      profile: { plan, planRenewsAt, ...(isMonthStale && { monthKey, scansUsedThisMonth }) },
+      profile: {
+        plan,
+        planRenewsAt,
+        ...(hasPlanEnded && { planEndedAt: profile.planRenewsAt }),
+        ...(isMonthStale && { monthKey, scansUsedThisMonth }),
+      },
     });
   });
 }

@@ -3,15 +3,25 @@ import { MARKET, RICE, buildHouseholdRows, buildReceiptRows } from '../support/r
 import { expect, openTab, test } from './fixtures.js';
 import { getRadio, navigateBack, openFromMore } from './support/reports.js';
 
-test('an Explorer without purchases sees the upgrade card @history', async ({ openDevice }) => {
-  const page = await openDevice(await createAccount());
+test('an Explorer who never had a plan sees the upgrade card @history', async ({ openDevice }) => {
+  const account = await createAccount();
+  await writeRows(account.uid, buildHouseholdRows());
+  const page = await openDevice(account);
   await openTab(page, 'Shopping');
   await page.getByRole('button', { name: /Purchase history/ }).click();
   await expect(page.getByTestId('history-screen').getByTestId('upgrade-card')).toContainText('Strategist');
+  await navigateBack(page);
+
+  await openFromMore(page, 'Reports');
+  for (const testId of ['top-stores', 'top-products']) {
+    await page.getByTestId(testId).getByRole('button').first().click();
+    await expect(page.getByRole('button', { name: 'See plans' })).toBeVisible();
+    await navigateBack(page);
+  }
 });
 
 test('stores, receipts and prices stay readable after the plan expires @history', async ({ openDevice }) => {
-  const account = await createAccount({ plan: 'strategist', profile: { planRenewsAt: Date.now() - 1 } });
+  const account = await createAccount({ profile: { planEndedAt: Date.now() - 1 } });
   await writeRows(account.uid, buildHouseholdRows());
   const page = await openDevice(account);
   await openFromMore(page, 'PurchaseHistory');

@@ -1,5 +1,5 @@
 import { addCalendarDays, toSaoPauloDate } from '@sobrou/domain/dates';
-import { createAccount } from '../../dev/accounts.js';
+import { createAccount, writeRows } from '../../dev/accounts.js';
 import { buildEntry, buildHouseholdRows, buildIncome } from '../support/reportRows.js';
 import { expect, openTab, test } from './fixtures.js';
 import { createAccountWithRows, getButton } from './support/dreams.js';
@@ -59,7 +59,9 @@ test('every section follows the month range @reports', async ({ openDevice }) =>
 });
 
 test('hidden amounts stay hidden in figures, chart axes and labels @reports', async ({ openDevice }) => {
-  const page = await openDevice(await createAccountWithRows(buildHouseholdRows()));
+  const account = await createAccount({ plan: 'strategist' });
+  await writeRows(account.uid, buildHouseholdRows());
+  const page = await openDevice(account);
   async function expectMasked(testId) {
     await expect(page.getByTestId(testId)).toContainText('••••');
     expect(await page.getByTestId(testId).innerHTML()).not.toMatch(/R\$(\s|&nbsp;)\d/);

@@ -41,7 +41,13 @@ test("expires a plan and keeps the credits and the current month's usage", async
   const [account] = await createAccounts(backend, [{ planRenewsAt: MONTH_START_MS, monthKey: '2027-02' }]);
   await runAt(backend, MONTH_START_MS);
   await runAt(backend, MONTH_START_MS);
-  await assertProfile(account, { plan: 'explorer', planRenewsAt: null, monthKey: '2027-02', revision: 2 });
+  await assertProfile(account, {
+    plan: 'explorer',
+    planRenewsAt: null,
+    planEndedAt: MONTH_START_MS,
+    monthKey: '2027-02',
+    revision: 2,
+  });
 });
 
 test('deletes only the expired drafts', async () => {

@@ -16,7 +16,7 @@ export const INITIAL_SCHEMA = `
 CREATE TABLE profile (
   id TEXT PRIMARY KEY, authId TEXT, displayName TEXT, availableCapitalCents INTEGER,
   adultConfirmedAt INTEGER, plan TEXT, planRenewsAt INTEGER, scansUsedThisMonth INTEGER, monthKey TEXT,
-  extraScanCredits INTEGER, deletionRequestedAt INTEGER, createdAt INTEGER
+  planEndedAt INTEGER, extraScanCredits INTEGER, deletionRequestedAt INTEGER, createdAt INTEGER
 );
 CREATE TABLE preferences (id TEXT PRIMARY KEY, value TEXT);
 CREATE TABLE categories (id TEXT PRIMARY KEY, name TEXT, kind TEXT, color TEXT, icon TEXT);
