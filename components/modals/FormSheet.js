@@ -7,16 +7,19 @@ import { ErrorNotice } from '../common/Notice.js';
 import { Sheet } from './Sheet.js';
 
 /**
- * A sheet editor for a react-hook-form `form`. It closes once `onSubmit(values)` or `onDelete()` resolves;
- * a rejection is shown and the form keeps its values.
+ * A sheet editor for a react-hook-form `form`. It closes once the local write `onSubmit(values)` or
+ * `onDelete()` resolves; a rejection is shown and the form keeps its values.
  */
 export function FormSheet({ form, submitLabel, onSubmit, onDelete, onClose, ...sheetProps }) {
   const { t } = useTranslation();
   const { isDirty } = useFormState({ control: form.control });
-  const action = useAsyncAction(async (operation) => {
-    await operation();
-    onClose();
-  });
+  const action = useAsyncAction(
+    async (operation) => {
+      await operation();
+      onClose();
+    },
+    { isInstant: true },
+  );
   const submitForm = form.handleSubmit((values) => action.run(() => onSubmit(values)));
   const footer = (
     <>
@@ -30,12 +33,7 @@ export function FormSheet({ form, submitLabel, onSubmit, onDelete, onClose, ...s
             onPress={() => action.run(onDelete)}
           />
         ) : null}
-        <Button
-          flex={1}
-          label={submitLabel ?? t('common.save')}
-          isLoading={action.isPending}
-          onPress={submitForm}
-        />
+        <Button flex={1} label={submitLabel ?? t('common.save')} onPress={submitForm} />
       </Row>
     </>
   );
