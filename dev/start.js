@@ -2,6 +2,7 @@
 import { statSync } from 'node:fs';
 import { networkInterfaces } from 'node:os';
 import { relative, resolve } from 'node:path';
+import { setTimeout } from 'node:timers/promises';
 import { parseArgs } from 'node:util';
 import { LOOPBACK_HOST, ports } from './environment.js';
 import { startBackend } from './runner/backend.js';
@@ -12,6 +13,7 @@ import { seedDatabase } from './runner/seedDatabase.js';
 import { watchFunctions } from './runner/watchFunctions.js';
 import { TEST_LOGINS, TEST_PASSWORD } from './testLogins.js';
 
+const POLL_INTERVAL_MS = 250;
 const OPTIONS = {
   'backend-only': { type: 'boolean' },
   lan: { type: 'boolean' },
@@ -33,6 +35,12 @@ function resolvePagesDirectory(path) {
     throw new SetupError(`--pages ${path} is not a directory.`);
   }
   return resolve(path);
+}
+
+/** Resolves once Expo answers. The polling does not keep the process alive after Expo fails. */
+async function waitForExpo() {
+  const requestStatus = () => fetch(`http://localhost:${ports.app}/status`).catch(() => null);
+  while (!(await requestStatus())) await setTimeout(POLL_INTERVAL_MS, null, { ref: false });
 }
 
 function printSummary(hostname, flags) {
@@ -64,13 +72,16 @@ await runMain(async () => {
   });
   if (!flags['no-seed']) await seedDatabase();
   await watchFunctions();
-  printSummary(hostname, flags);
 
   const backendFailure = backend.exitCode.then((exitCode) => {
     throw new SetupError(`The emulators exited with code ${exitCode}: see ${emulatorLogPath}.`);
   });
-  if (flags['backend-only']) return backendFailure;
+  if (flags['backend-only']) {
+    printSummary(hostname, flags);
+    return backendFailure;
+  }
   const expoArgs = ['start', 'dev', '--port', String(ports.app), flags.lan ? '--lan' : '--localhost'];
   const expoEnv = flags.lan ? { REACT_NATIVE_PACKAGER_HOSTNAME: hostname } : {};
+  waitForExpo().then(() => printSummary(hostname, flags));
   return Promise.race([runExpo(expoArgs, expoEnv), backendFailure]);
 });
