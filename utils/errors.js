@@ -10,7 +10,7 @@ const NETWORK_ERROR_CODES = [
 ];
 
 /** True when `error` means that the server was not reached or did not answer, so a retry can succeed. */
-export function isNetworkError(error) {
+function isNetworkError(error) {
   return NETWORK_ERROR_CODES.includes(error?.code);
 }
 
