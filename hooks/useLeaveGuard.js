@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useRef, useState } from 'react';
 
 /**
  * Holds back navigation away from a screen while `isDirty`. `discardPrompt` is then the props of a
@@ -8,12 +8,18 @@ import { useEffect, useState } from 'react';
 export function useLeaveGuard(isDirty) {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState(null);
-  const [isLeaving, setIsLeaving] = useState(false);
+  // A ref, because rendering the screen again only to close it would delay the next one.
+  const isLeavingRef = useRef(false);
 
-  usePreventRemove(isDirty && !isLeaving, ({ data }) => setBlockedAction(data.action));
-  useEffect(() => {
-    if (isLeaving) navigation.goBack();
-  }, [isLeaving, navigation]);
+  usePreventRemove(isDirty, ({ data: { action } }) =>
+    isLeavingRef.current ? navigation.dispatch(action) : setBlockedAction(action),
+  );
+
+  function leaveScreen() {
+    if (isLeavingRef.current) return;
+    isLeavingRef.current = true;
+    navigation.goBack();
+  }
 
   const discardPrompt = blockedAction && {
     onClose: () => setBlockedAction(null),
@@ -22,5 +28,5 @@ export function useLeaveGuard(isDirty) {
       navigation.dispatch(blockedAction);
     },
   };
-  return { isLeaving, leaveScreen: () => setIsLeaving(true), discardPrompt };
+  return { isLeaving: () => isLeavingRef.current, leaveScreen, discardPrompt };
 }

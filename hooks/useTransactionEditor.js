@@ -31,7 +31,7 @@ export function useTransactionEditor({ entry, type, categories }) {
   );
   const form = useForm({ defaultValues });
   const { isLeaving, leaveScreen, discardPrompt } = useLeaveGuard(form.formState.isDirty);
-  const action = useAsyncAction((operation) => isLeaving || operation(), { isInstant: true });
+  const action = useAsyncAction((operation) => isLeaving() || operation(), { isInstant: true });
   const [scopePrompt, setScopePrompt] = useState(null);
 
   /** Runs `operation(scope)`, after asking for the scope when the entry belongs to a series. */

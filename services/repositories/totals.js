@@ -1,6 +1,8 @@
 // Sums read `monthlyTotals` and at most one month of entries, so their cost does not follow the history.
 import { buildCategoryJoin } from './categories.js';
 
+const UPCOMING_CONDITION = `date > ?1 AND date <= substr(?1, 1, 7) || '-31'`;
+
 /**
  * A subquery with the columns of `monthlyTotals` that sums to the entries dated up to parameter `?1`
  * (today): whole months, and a negative row for each upcoming entry of the current one.
@@ -10,24 +12,24 @@ export const SETTLED_TOTALS_SQL = `(
   WHERE monthKey <= substr(?1, 1, 7)
   UNION ALL
   SELECT substr(?1, 1, 7), type, categoryId, isOpeningBalance, -amountCents, -1 FROM transactions
-  WHERE date > ?1 AND date <= substr(?1, 1, 7) || '-31')`;
+  WHERE ${UPCOMING_CONDITION})`;
 
 const SIGNED_SUM_SQL = `total(iif(type = 'income', amountCents, -amountCents))`;
-const CURRENT_MONTH_CONDITION = 'monthKey = substr(?1, 1, 7) AND NOT isOpeningBalance';
 
 /** The balance and the month's figures as of `today`. */
 export const balanceSummaryQuery = {
   tables: ['monthlyTotals', 'investments', 'profile'],
   async run(store, { today }) {
     const { assetsCents, hasEntries, hasOpeningBalance, ...summary } = await store.queryFirst(
-      `SELECT ${SIGNED_SUM_SQL} AS balanceCents,
-         total(amountCents) FILTER (WHERE type = 'income' AND ${CURRENT_MONTH_CONDITION}) AS incomeCents,
-         total(amountCents) FILTER (WHERE type = 'expense' AND ${CURRENT_MONTH_CONDITION}) AS expenseCents,
-         max(isOpeningBalance) AS hasOpeningBalance, EXISTS (SELECT 1 FROM monthlyTotals) AS hasEntries,
-         (SELECT ${SIGNED_SUM_SQL} FROM monthlyTotals WHERE monthKey <= substr(?1, 1, 7)) AS projectedCents,
+      `SELECT projectedCents, hasOpeningBalance, incomeCents, expenseCents,
+         projectedCents - (SELECT ${SIGNED_SUM_SQL} FROM transactions WHERE ${UPCOMING_CONDITION}) AS balanceCents,
          (SELECT total(currentValueCents) FROM investments)
            + (SELECT total(availableCapitalCents) FROM profile) AS assetsCents
-       FROM ${SETTLED_TOTALS_SQL}`,
+       FROM (SELECT ${SIGNED_SUM_SQL} AS projectedCents, total(isOpeningBalance) AS hasOpeningBalance
+             FROM monthlyTotals WHERE monthKey <= substr(?1, 1, 7)),
+            (SELECT total(amountCents) FILTER (WHERE type = 'income') AS incomeCents,
+               total(amountCents) FILTER (WHERE type = 'expense') AS expenseCents
+             FROM ${SETTLED_TOTALS_SQL} WHERE monthKey = substr(?1, 1, 7) AND NOT isOpeningBalance)`,
       [today],
     );
     return {
