@@ -1,8 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../hooks/useTheme.js';
 import { Column } from '../common/Layout.js';
+import { VirtualList } from '../common/VirtualList.js';
 import { SparsePricesCard } from './SparsePricesCard.js';
 import { SplitCard, SplitSheet } from './Split.js';
 import { StoreCard } from './StoreCard.js';
@@ -34,7 +34,7 @@ export function StoreRanking({ comparison, list, controls, status, onRadiusChang
 
   return (
     <>
-      <FlashList
+      <VirtualList
         data={comparison.stores}
         renderItem={renderStore}
         maintainVisibleContentPosition={SCROLL_ANCHORING}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { DREAM_STATUSES, sumSavedCents } from '@sobrou/domain/dreams/progress';
 import { View } from 'react-native';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh.js';
@@ -8,6 +7,7 @@ import { AppText } from '../common/AppText.js';
 import { Row } from '../common/Layout.js';
 import { Money } from '../common/Money.js';
 import { Skeleton } from '../common/Skeleton.js';
+import { VirtualList } from '../common/VirtualList.js';
 import { DreamCard } from './DreamCard.js';
 
 // Without this, the list scrolls to follow a card that moves to another group.
@@ -37,7 +37,7 @@ export function DreamList({ dreams, onContribute }) {
   const styles = useStyles();
   const refresh = usePullToRefresh();
   return (
-    <FlashList
+    <VirtualList
       data={buildListItems(dreams)}
       keyExtractor={(item) => item.id}
       getItemType={(item) => (item.members ? 'heading' : 'dream')}

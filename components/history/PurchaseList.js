@@ -1,8 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh.js';
 import { useTheme } from '../../hooks/useTheme.js';
+import { VirtualList } from '../common/VirtualList.js';
 
 const CONTENT_POSITION = { disabled: true };
 
@@ -13,7 +13,7 @@ export function PurchaseList({ rows, rowComponent: RowComponent, idField = 'id',
   const refresh = usePullToRefresh();
   const cellStyle = { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs };
   return (
-    <FlashList
+    <VirtualList
       data={rows}
       keyExtractor={(row) => row[idField]}
       renderItem={({ item }) => (

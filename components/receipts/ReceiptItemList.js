@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { View } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -6,6 +5,7 @@ import { createStyleHook } from '../../hooks/useTheme.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { AppText } from '../common/AppText.js';
 import { Column } from '../common/Layout.js';
+import { VirtualList } from '../common/VirtualList.js';
 import { ReceiptItemRow } from './ReceiptItemRow.js';
 import { StoreTotalsCard } from './StoreTotalsCard.js';
 
@@ -44,7 +44,7 @@ export function ReceiptItemList({ receipt, children }) {
     </>
   );
   return (
-    <FlashList
+    <VirtualList
       testID="receipt-items"
       data={receipt.items}
       keyExtractor={getItemKey}

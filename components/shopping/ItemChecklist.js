@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { groupByAisle } from '@sobrou/domain/lists/listItems';
 import { selectionAsync } from 'expo-haptics';
 import { useCallback, useMemo, useState } from 'react';
@@ -11,6 +10,7 @@ import { updateListItems } from '../../services/repositories/shoppingLists.js';
 import { AppText } from '../common/AppText.js';
 import { Icon } from '../common/Icon.js';
 import { Row } from '../common/Layout.js';
+import { VirtualList } from '../common/VirtualList.js';
 import { ItemEditorSheet } from './ItemEditorSheet.js';
 import { ItemRow } from './ItemRow.js';
 import { SECTION_ICONS } from './sectionIcons.js';
@@ -63,7 +63,7 @@ export function ItemChecklist({ items, emptyState }) {
 
   return (
     <>
-      <FlashList
+      <VirtualList
         testID="item-checklist"
         data={rows}
         renderItem={renderRow}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef } from 'react';
 import { View } from 'react-native';
 import { useDayLabel } from '../../hooks/useDayLabel.js';
@@ -9,6 +8,7 @@ import { useTranslation } from '../../hooks/useTranslation.js';
 import { AppText } from '../common/AppText.js';
 import { Row } from '../common/Layout.js';
 import { FLOATING_BUTTON_CLEARANCE } from '../common/Screen.js';
+import { VirtualList } from '../common/VirtualList.js';
 import { EntryRow } from './EntryRow.js';
 
 // A new entry at the top must appear, instead of the list holding its position below it.
@@ -67,7 +67,7 @@ export function EntryList({ entries, scrollKey, header, onEndReached }) {
   }, [scrollKey]);
 
   return (
-    <FlashList
+    <VirtualList
       ref={listRef}
       data={items}
       renderItem={renderItem}
