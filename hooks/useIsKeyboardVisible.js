@@ -2,7 +2,9 @@ import { useSyncExternalStore } from 'react';
 import { Keyboard } from 'react-native';
 
 function subscribeToKeyboard(listener) {
-  const subscriptions = ['keyboardDidShow', 'keyboardDidHide'].map((name) => Keyboard.addListener(name, listener));
+  const subscriptions = ['keyboardDidShow', 'keyboardDidHide'].map((name) =>
+    Keyboard.addListener(name, listener),
+  );
   return () => subscriptions.forEach((subscription) => subscription.remove());
 }
 
