@@ -4,11 +4,14 @@ import { buildHouseholdRows } from '../../dev/seed/transactions/household.js';
 import { captureScreen, expect, openTab, test } from './fixtures.js';
 import {
   TODAY,
+  addEntry,
   chooseListOption,
   createAccountWithEntries,
+  deleteEntry,
   fillEntry,
   getEntryRows,
   openNewEntry,
+  saveEntry,
   signInAt,
   stepMonth,
 } from './support/transactions.js';
@@ -120,4 +123,28 @@ test('the largest amounts and long notes fit in dark mode @transactions', async 
   );
   const page = await openDevice(null, { locale: 'pt-BR', colorScheme: 'dark' });
   await captureMainScreens(await signInAt(page, account), 'dark');
+});
+
+test('a list that became empty behind another tab shows rows again @transactions', async ({ page }) => {
+  await signInAt(page, await createAccountWithEntries([ENTRIES[1], ENTRIES[4]]));
+  await openTab(page, 'Transactions');
+  await expect(getEntryRows(page)).toHaveText([/Feira/]);
+  await openTab(page, 'Home');
+  // Each change makes the hidden list measure its rows again.
+  for (const amount of ['1', '2', '3']) {
+    await page.getByTestId('home-recent-row').filter({ hasText: 'Feira' }).click();
+    await fillEntry(page, { amount });
+    await saveEntry(page);
+  }
+  await page.getByTestId('home-recent-row').filter({ hasText: 'Feira' }).click();
+  await deleteEntry(page);
+
+  await openTab(page, 'Transactions');
+  await stepMonth(page, 'Previous month');
+  await expect(getEntryRows(page)).toHaveText([/Pão/]);
+  await stepMonth(page);
+  await expect(getEntryRows(page)).toHaveCount(0);
+  await addEntry(page, { amount: '5', note: 'Sorvete' });
+  await openTab(page, 'Transactions');
+  await expect(getEntryRows(page, 'Sorvete')).toBeVisible();
 });
