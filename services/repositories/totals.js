@@ -22,6 +22,7 @@ export const balanceSummaryQuery = {
   async run(store, { today }) {
     const { assetsCents, hasEntries, hasOpeningBalance, ...summary } = await store.queryFirst(
       `SELECT projectedCents, hasOpeningBalance, incomeCents, expenseCents,
+         EXISTS (SELECT 1 FROM monthlyTotals) AS hasEntries,
          projectedCents - (SELECT ${SIGNED_SUM_SQL} FROM transactions WHERE ${UPCOMING_CONDITION}) AS balanceCents,
          (SELECT total(currentValueCents) FROM investments)
            + (SELECT total(availableCapitalCents) FROM profile) AS assetsCents
