@@ -7,11 +7,11 @@ import { Icon } from '../common/Icon.js';
 export function SyncIndicator() {
   const { t } = useTranslation();
   const status = useSyncState('status');
-  const pendingCount = useSyncState('pendingCount');
+  const unsyncedCount = useSyncState('pendingCount') + useSyncState('refusedCount');
   const isUnreachable = status === 'offline' || status === 'failed';
   const idleMessageKey = isUnreachable ? 'sync.status.unreachable' : 'sync.status.synced';
-  const reachableIcon = pendingCount > 0 ? 'cloud-upload-outline' : 'cloud-done-outline';
-  const label = pendingCount > 0 ? t('sync.status.pending', { count: pendingCount }) : t(idleMessageKey);
+  const reachableIcon = unsyncedCount > 0 ? 'cloud-upload-outline' : 'cloud-done-outline';
+  const label = unsyncedCount > 0 ? t('sync.status.pending', { count: unsyncedCount }) : t(idleMessageKey);
   return (
     <View accessible role="img" aria-label={label} testID="sync-indicator">
       <Icon name={isUnreachable ? 'cloud-offline-outline' : reachableIcon} color="onBrand" />

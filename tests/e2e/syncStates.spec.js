@@ -26,6 +26,7 @@ test('a refused write can be discarded or retried @transactions', async ({ page 
   await page.route(COMMIT_URL_PATTERN, (route) => route.fulfill(REFUSAL));
   await addEntry(page, { amount: '10' });
   await expect(notice).toContainText('1 change was refused');
+  await expect(page.getByRole('img', { name: '1 change to send' })).toBeVisible();
   await captureScreen(page, 'refused-write');
   await notice.getByRole('button', { name: 'Discard' }).click();
   await page.getByRole('dialog').getByRole('button', { name: 'Discard' }).click();
