@@ -4,8 +4,10 @@ const CACHE_KEY = 'nearbyStores';
 export async function fetchNearbyStores({ store, callFunction }, { lat, lng, municipalityCode }, radiusKm) {
   const { stores } = await callFunction('nearbyStores', { lat, lng, radius: radiusKm, municipalityCode });
   const result = { stores, municipalityCode };
-  // The map neither waits for the cache nor fails with it.
-  store.setLocalValue(CACHE_KEY, result).catch((error) => console.warn('Caching nearbyStores failed', error));
+  // Awaited, so that pins on screen are also on disk. A failed write does not fail the map.
+  await store
+    .setLocalValue(CACHE_KEY, result)
+    .catch((error) => console.warn('Caching nearbyStores failed', error));
   return result;
 }
 
