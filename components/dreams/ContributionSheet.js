@@ -7,7 +7,7 @@ import { useToday } from '../../hooks/useToday.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { useUndoableRemoval } from '../../hooks/useUndoableRemoval.js';
 import { removeContribution, saveContribution } from '../../services/repositories/dreamsContributions.js';
-import { AmountField, createAmountRules } from '../inputs/AmountField.js';
+import { AmountFormField } from '../inputs/AmountFormField.js';
 import { Chip } from '../inputs/Chip.js';
 import { DateField } from '../inputs/DateField.js';
 import { FormField } from '../inputs/FormField.js';
@@ -38,9 +38,9 @@ export function ContributionSheet({ dream, kind, contribution, onClose }) {
 
   // An existing withdrawal can always be lowered, even while the Dream stays overdrawn.
   const withdrawalLimitCents = Math.max(otherNetCents, Math.abs(contribution?.amountCents ?? 0));
-  const validateLimit = (text) =>
+  const validateLimit = (cents) =>
     !isWithdrawal ||
-    parseAmountCents(text) <= withdrawalLimitCents ||
+    cents <= withdrawalLimitCents ||
     t('dreams.withdrawal.tooLarge', { amount: formatMoney(withdrawalLimitCents) });
   const deleteContribution = () =>
     removeWithUndo(t(`dreams.${kind}.deleted`), (undoToken) =>
@@ -59,11 +59,9 @@ export function ContributionSheet({ dream, kind, contribution, onClose }) {
       onDelete={contribution && deleteContribution}
       onClose={onClose}
     >
-      <FormField
-        component={AmountField}
+      <AmountFormField
         control={form.control}
-        name="amount"
-        rules={{ validate: { format: createAmountRules(t).validate, limit: validateLimit } }}
+        validateCents={validateLimit}
         label={t('dreams.contribution.amount')}
         autoFocus={!defaultCents}
         selectTextOnFocus

@@ -3,7 +3,7 @@ import { parseAmountCents } from '@sobrou/domain/money';
 import { collapseWhitespace } from '@sobrou/domain/text';
 import { useToday } from '../../hooks/useToday.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
-import { AmountField, createAmountRules } from '../inputs/AmountField.js';
+import { AmountFormField } from '../inputs/AmountFormField.js';
 import { ColorPicker, IconPicker } from '../inputs/AppearancePickers.js';
 import { DateField } from '../inputs/DateField.js';
 import { createRequiredRules, FormField } from '../inputs/FormField.js';
@@ -30,11 +30,10 @@ export function DreamFields({ control, dateHint, children }) {
         placeholder={t('dreams.editor.titlePlaceholder')}
         maxLength={COLLECTIONS.dreams.fields.title.maxLength}
       />
-      <FormField
-        component={AmountField}
+      <AmountFormField
         control={control}
         name="targetAmount"
-        rules={createAmountRules(t)}
+
         label={t('dreams.editor.targetAmount')}
       />
       {children}

@@ -1,16 +1,11 @@
-import { useState } from 'react';
 import { useSession } from '../../contexts/SessionContext.js';
-import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useLiveQuery } from '../../hooks/useLiveQuery.js';
 import { useMoneyFormat } from '../../hooks/useMoneyFormat.js';
 import { useToday } from '../../hooks/useToday.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { declineLeftoverOffer, leftoverOfferQuery } from '../../services/repositories/dreamsProposals.js';
-import { Button } from '../buttons/Button.js';
-import { Card } from '../cards/Card.js';
 import { ListRow } from '../cards/ListRow.js';
-import { Row } from '../common/Layout.js';
-import { ErrorNotice } from '../common/Notice.js';
+import { OfferCard } from '../cards/OfferCard.js';
 
 // Required on first use, which keeps the editor off the start-up path.
 function LazyLeftoverSheet(sheetProps) {
@@ -24,8 +19,6 @@ export function LeftoverOffer({ dreams }) {
   const { t, formatMonth } = useTranslation();
   const formatMoney = useMoneyFormat();
   const { data: offer } = useLiveQuery(leftoverOfferQuery, { today: useToday() });
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const refusal = useAsyncAction(() => declineLeftoverOffer(store, offer.monthKey));
   if (!offer) return null;
 
   const title = t('dreams.leftover.title', {
@@ -33,21 +26,15 @@ export function LeftoverOffer({ dreams }) {
     month: formatMonth(offer.monthKey, 'month'),
   });
   return (
-    <Card testID="leftover-offer">
+    <OfferCard
+      testID="leftover-offer"
+      declineLabel={t('dreams.leftover.decline')}
+      acceptLabel={t('dreams.leftover.accept')}
+      acceptVariant="success"
+      onDecline={() => declineLeftoverOffer(store, offer.monthKey)}
+      renderSheet={(onClose) => <LazyLeftoverSheet offer={offer} dreams={dreams} onClose={onClose} />}
+    >
       <ListRow icon="sparkles" tone="success" title={title} subtitle={t('dreams.leftover.message')} />
-      <ErrorNotice error={refusal.error} />
-      <Row gap="sm" align="stretch">
-        <Button variant="neutral" label={t('dreams.leftover.decline')} onPress={refusal.run} />
-        <Button
-          flex={1}
-          variant="success"
-          label={t('dreams.leftover.accept')}
-          onPress={() => setIsSheetOpen(true)}
-        />
-      </Row>
-      {isSheetOpen ? (
-        <LazyLeftoverSheet offer={offer} dreams={dreams} onClose={() => setIsSheetOpen(false)} />
-      ) : null}
-    </Card>
+    </OfferCard>
   );
 }

@@ -6,9 +6,8 @@ import { useSnackbar } from '../../contexts/SnackbarContext.js';
 import { useToday } from '../../hooks/useToday.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { acceptLeftoverOffer } from '../../services/repositories/dreamsProposals.js';
-import { AmountField, createAmountRules } from '../inputs/AmountField.js';
+import { AmountFormField } from '../inputs/AmountFormField.js';
 import { ChipGroup } from '../inputs/ChipGroup.js';
-import { FormField } from '../inputs/FormField.js';
 import { FormSheet } from '../modals/FormSheet.js';
 import { ProgressPreview } from './ProgressPreview.js';
 
@@ -36,11 +35,9 @@ export function LeftoverSheet({ offer, dreams, onClose }) {
       onSubmit={acceptOffer}
       onClose={onClose}
     >
-      <FormField
-        component={AmountField}
+      <AmountFormField
         control={form.control}
-        name="amount"
-        rules={createAmountRules(t)}
+
         label={t('dreams.contribution.amount')}
         selectTextOnFocus
         isLarge

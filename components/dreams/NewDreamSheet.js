@@ -10,9 +10,8 @@ import { createDream } from '../../services/repositories/dreams.js';
 import { emergencyFundQuery } from '../../services/repositories/dreamsProposals.js';
 import { ACCENT_COLORS } from '../../utils/theme.js';
 import { Notice } from '../common/Notice.js';
-import { AmountField, createAmountRules } from '../inputs/AmountField.js';
+import { AmountFormField } from '../inputs/AmountFormField.js';
 import { ChipGroup } from '../inputs/ChipGroup.js';
-import { FormField } from '../inputs/FormField.js';
 import { FormSheet } from '../modals/FormSheet.js';
 import { DreamFields, parseDreamValues } from './DreamFields.js';
 import { DREAM_SUGGESTIONS } from './suggestions.js';
@@ -89,11 +88,11 @@ function NewDreamForm({ initialSuggestionKey, emergencyFund, onClose }) {
       />
       {suggestionKey === 'emergencyFund' ? <Notice icon="bulb" message={emergencyFundMessage} /> : null}
       <DreamFields control={control} dateHint={dateHint}>
-        <FormField
-          component={AmountField}
+        <AmountFormField
           control={control}
           name="initialAmount"
-          rules={createAmountRules(t, { allowZero: true, isOptional: true })}
+          allowZero
+          isOptional
           label={t('dreams.editor.initialAmount')}
         />
       </DreamFields>

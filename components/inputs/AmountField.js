@@ -4,16 +4,6 @@ import { useTranslation } from '../../hooks/useTranslation.js';
 import { AppText } from '../common/AppText.js';
 import { TextField } from './TextField.js';
 
-/** Returns the `FormField` rules of an amount. An `isOptional` amount may be empty. */
-export function createAmountRules(t, { allowZero = false, isOptional = false } = {}) {
-  return {
-    validate(text) {
-      const { error } = parseAmount(text, { allowZero });
-      return !error || (isOptional && error === 'empty') || t(`common.amountErrors.${error}`);
-    },
-  };
-}
-
 /** `value` is the text as typed or pasted; the amount that it parses to is shown below the field. */
 export function AmountField({ value, hint, isLarge = false, ...fieldProps }) {
   const { t } = useTranslation();

@@ -4,8 +4,7 @@ import { useProfile, useSession } from '../../contexts/SessionContext.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { updateProfile } from '../../services/repositories/profile.js';
 import { AppText } from '../common/AppText.js';
-import { AmountField, createAmountRules } from '../inputs/AmountField.js';
-import { FormField } from '../inputs/FormField.js';
+import { AmountFormField } from '../inputs/AmountFormField.js';
 import { FormSheet } from '../modals/FormSheet.js';
 
 /** Edits the Profile's available capital. An empty amount is zero. */
@@ -27,11 +26,10 @@ export function CapitalSheet({ onClose }) {
       testID="capital-sheet"
     >
       <AppText color="textSecondary">{t('investments.capital.explanation')}</AppText>
-      <FormField
-        component={AmountField}
+      <AmountFormField
         control={form.control}
-        name="amount"
-        rules={createAmountRules(t, { allowZero: true, isOptional: true })}
+        allowZero
+        isOptional
         label={t('investments.currentValue')}
         isLarge
         autoFocus

@@ -6,7 +6,7 @@ import { useToday } from '../../hooks/useToday.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { useUndoableRemoval } from '../../hooks/useUndoableRemoval.js';
 import { deleteInvestment, saveInvestment } from '../../services/repositories/investments.js';
-import { AmountField, createAmountRules } from '../inputs/AmountField.js';
+import { AmountFormField } from '../inputs/AmountFormField.js';
 import { ChipGroup } from '../inputs/ChipGroup.js';
 import { FormField, createRequiredRules } from '../inputs/FormField.js';
 import { TextField } from '../inputs/TextField.js';
@@ -50,13 +50,7 @@ export function InvestmentSheet({ investment, onClose }) {
         maxLength={FIELDS.name.maxLength}
         autoFocus={!id}
       />
-      <FormField
-        component={AmountField}
-        control={form.control}
-        name="amount"
-        rules={createAmountRules(t, { allowZero: true })}
-        label={t('investments.currentValue')}
-      />
+      <AmountFormField control={form.control} allowZero label={t('investments.currentValue')} />
       <FormField
         component={ChipGroup}
         control={form.control}

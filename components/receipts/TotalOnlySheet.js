@@ -9,7 +9,7 @@ import { useTranslation } from '../../hooks/useTranslation.js';
 import { recordTotalOnly } from '../../services/repositories/totalOnlyExpenses.js';
 import { CategoryField } from '../categories/CategoryField.js';
 import { Notice } from '../common/Notice.js';
-import { AmountField, createAmountRules } from '../inputs/AmountField.js';
+import { AmountFormField } from '../inputs/AmountFormField.js';
 import { DateField } from '../inputs/DateField.js';
 import { FormField } from '../inputs/FormField.js';
 import { FormSheet } from '../modals/FormSheet.js';
@@ -45,11 +45,9 @@ export function TotalOnlySheet({ pending, onClose }) {
 
   return (
     <FormSheet title={t('receipts.totalOnly.action')} form={form} onSubmit={saveExpense} onClose={onClose}>
-      <FormField
-        component={AmountField}
+      <AmountFormField
         control={form.control}
-        name="amount"
-        rules={createAmountRules(t)}
+
         label={t('receipts.totalOnly.amount')}
         isLarge
         autoFocus

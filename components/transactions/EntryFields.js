@@ -7,7 +7,7 @@ import { useTranslation } from '../../hooks/useTranslation.js';
 import { getDefaultCategoryId } from '../../utils/entryForm.js';
 import { CategoryField } from '../categories/CategoryField.js';
 import { Notice } from '../common/Notice.js';
-import { AmountField, createAmountRules } from '../inputs/AmountField.js';
+import { AmountFormField } from '../inputs/AmountFormField.js';
 import { FormField } from '../inputs/FormField.js';
 import { TextField } from '../inputs/TextField.js';
 import { LinkedReceiptSection } from '../receipts/LinkedReceiptSection.js';
@@ -82,11 +82,9 @@ export const EntryFields = memo(function EntryFields({ form, entry, categories }
       {receiptId || entry?.seriesId ? null : (
         <EntryTypeField isOpeningBalance={isOpeningBalance} value={type} onChange={changeType} />
       )}
-      <FormField
-        component={AmountField}
+      <AmountFormField
         control={control}
-        name="amount"
-        rules={createAmountRules(t)}
+
         label={t(`transactions.fields.${selectAmountLabel(entry, scheduleMode)}`)}
         hint={BLANK_HINT}
         autoFocus={!entry}

@@ -5,7 +5,7 @@ import { useToday } from '../../hooks/useToday.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { createOpeningBalance } from '../../services/repositories/openingBalance.js';
 import { AppText } from '../common/AppText.js';
-import { AmountField, createAmountRules } from '../inputs/AmountField.js';
+import { AmountFormField } from '../inputs/AmountFormField.js';
 import { FormField } from '../inputs/FormField.js';
 import { FormSheet } from '../modals/FormSheet.js';
 import { EntryTypeField } from './EntryTypeField.js';
@@ -25,11 +25,9 @@ export function OpeningBalanceSheet({ onClose }) {
       onClose={onClose}
     >
       <AppText color="textSecondary">{t('transactions.openingBalance.explanation')}</AppText>
-      <FormField
-        component={AmountField}
+      <AmountFormField
         control={form.control}
-        name="amount"
-        rules={createAmountRules(t)}
+
         label={t('transactions.fields.amount')}
         isLarge
         autoFocus
