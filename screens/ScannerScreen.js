@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { CameraView, useCameraPermissions } from 'expo-camera';
 import { useLayoutEffect, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { Button } from '../components/buttons/Button.js';
 import { IconOnlyButton } from '../components/buttons/IconOnlyButton.js';
 import { Row } from '../components/common/Layout.js';
@@ -17,6 +17,9 @@ import { useTranslation } from '../hooks/useTranslation.js';
 import { prepareBarcodeDecoder } from '../services/receipts/barcodeDecoder';
 
 const SCANNER_SETTINGS = { barcodeTypes: ['qr'] };
+// An iPhone's main camera cannot focus close enough for a receipt's code to fill the frame. The magnification
+// is the camera's maximum raised to this power: 1.5 for a maximum of 16, and 2.1 for 128.
+const CAMERA_ZOOM = Platform.OS === 'ios' ? 0.15 : undefined;
 
 export default function ScannerScreen() {
   const { t } = useTranslation();
@@ -38,6 +41,7 @@ export default function ScannerScreen() {
       testID="camera"
       style={StyleSheet.absoluteFill}
       facing="back"
+      zoom={CAMERA_ZOOM}
       enableTorch={isTorchOn}
       barcodeScannerSettings={SCANNER_SETTINGS}
       onBarcodeScanned={({ data }) => submitCameraText(data)}

@@ -7,9 +7,16 @@ import { EmptyState } from '../common/EmptyState.js';
 export function CameraAccessCard({ permission, onRequest, onRetry }) {
   const { t } = useTranslation();
   const state = permission.granted ? 'unavailable' : permission.status;
+
+  // On Android `canAskAgain` stays false after a dismissed prompt or "Ask every time" until the next request.
+  async function requestOrOpenSettings() {
+    const { granted, canAskAgain } = await onRequest();
+    if (!granted && !canAskAgain) await openSettings();
+  }
+
   const permissionAction = permission.canAskAgain
     ? { label: t('receipts.camera.allow'), icon: 'checkmark-circle', onPress: onRequest }
-    : { label: t('receipts.camera.openSettings'), icon: 'settings', onPress: openSettings };
+    : { label: t('receipts.camera.openSettings'), icon: 'settings', onPress: requestOrOpenSettings };
   return (
     <Card testID="camera-access">
       <EmptyState

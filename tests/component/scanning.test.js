@@ -16,9 +16,14 @@ jest.mock('expo-haptics', () => ({
 }));
 jest.mock('expo-linking', () => ({ openSettings: jest.fn() }));
 
-async function renderScanner({ permission = { granted: true }, callFunction = jest.fn(), rows } = {}) {
+async function renderScanner({
+  permission = { granted: true },
+  requestPermission,
+  callFunction = jest.fn(),
+  rows,
+} = {}) {
   notificationAsync.mockClear();
-  useCameraPermissions.mockReturnValue([permission, jest.fn(), jest.fn()]);
+  useCameraPermissions.mockReturnValue([permission, requestPermission, jest.fn()]);
   const app = await renderApp({
     rows,
     backend: { callFunction },
@@ -75,10 +80,16 @@ test('the torch toggles, and the camera is off behind a sheet or another screen'
   expect(queryCamera()).toBeNull();
 });
 
-test('a permanently denied camera leads to the settings', async () => {
-  await renderScanner({ permission: { granted: false, status: 'denied', canAskAgain: false } });
+test('a blocked camera is requested again, and leads to the settings only when still blocked', async () => {
+  const permission = { granted: false, status: 'denied', canAskAgain: false };
+  const requestPermission = jest.fn(async () => permission).mockResolvedValueOnce({ granted: true });
+  await renderScanner({ permission, requestPermission });
   await pressButton('Open settings');
-  expect(openSettings).toHaveBeenCalled();
+  expect(requestPermission).toHaveBeenCalledTimes(1);
+  expect(openSettings).not.toHaveBeenCalled();
+
+  await pressButton('Open settings');
+  expect(openSettings).toHaveBeenCalledTimes(1);
 });
 
 test('a portal that fails to load can be retried or replaced by the total', async () => {
