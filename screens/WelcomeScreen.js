@@ -7,6 +7,7 @@ import { SignInForm } from '../components/auth/SignInForm.js';
 import { SignUpForm } from '../components/auth/SignUpForm.js';
 import { Button } from '../components/buttons/Button.js';
 import { Notice } from '../components/common/Notice.js';
+import { useBackButton } from '../hooks/useBackButton.js';
 import { useTranslation } from '../hooks/useTranslation.js';
 
 const FORM_COMPONENTS = { signIn: SignInForm, signUp: SignUpForm, passwordReset: PasswordResetForm };
@@ -19,6 +20,7 @@ function WelcomeForm({ formName, email, signOutReason, onSwitchForm }) {
   const Form = FORM_COMPONENTS[formName];
   const switchForm = (nextFormName) =>
     onSwitchForm({ formName: nextFormName, email: form.getValues('email') });
+  useBackButton(formName !== 'signIn', () => switchForm('signIn'));
   const switchButton = (
     <Button
       variant="text"

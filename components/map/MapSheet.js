@@ -26,13 +26,13 @@ function RowDivider() {
   return <Divider bold />;
 }
 
-/** A draggable sheet, shown while mounted. With `onBack` it has a back button. */
+/** A draggable sheet, shown while mounted. With `onBack` it has a back button, and the system's calls it too. */
 export function MapSheet({ title, footer, isCompact, onBack, onClose, children }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
   return (
-    <Overlay label={title} onClose={onClose}>
+    <Overlay label={title} onClose={onBack ?? onClose}>
       {/* On Android a modal is a separate window, which needs its own gesture root. */}
       <GestureHandlerRootView>
         <BottomSheet

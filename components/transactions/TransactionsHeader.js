@@ -1,5 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { useBackButton } from '../../hooks/useBackButton.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { IconOnlyButton } from '../buttons/IconOnlyButton.js';
 import { AppText } from '../common/AppText.js';
@@ -8,6 +9,20 @@ import { Row } from '../common/Layout.js';
 import { MonthStepper } from '../inputs/MonthStepper.js';
 import { SearchField } from '../inputs/SearchField.js';
 import { OptionsSheet } from './OptionsSheet.js';
+
+function EntrySearchField({ searchText, onChange }) {
+  const { t } = useTranslation();
+  useBackButton(useIsFocused(), () => onChange({ searchText: null }));
+  return (
+    <SearchField
+      autoFocus
+      label={t('transactions.search.label')}
+      value={searchText}
+      onChange={(text) => onChange({ searchText: text })}
+      testID="search-input"
+    />
+  );
+}
 
 /** Shows the month stepper, or the search field while `searchText` is not null. */
 export function TransactionsHeader({ monthKey, searchText, onChange }) {
@@ -45,13 +60,7 @@ export function TransactionsHeader({ monthKey, searchText, onChange }) {
         </Row>
       </Row>
       {isSearching ? (
-        <SearchField
-          autoFocus
-          label={t('transactions.search.label')}
-          value={searchText}
-          onChange={(text) => onChange({ searchText: text })}
-          testID="search-input"
-        />
+        <EntrySearchField searchText={searchText} onChange={onChange} />
       ) : (
         <MonthStepper
           tone="onBrand"
