@@ -1,6 +1,7 @@
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useEffect } from 'react';
-import { AccessibilityInfo, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { useMoneyFormat } from '../../hooks/useMoneyFormat.js';
 import { useReducedMotion } from '../../hooks/useReducedMotion.js';
 import { createStyleHook } from '../../hooks/useTheme.js';
@@ -35,10 +36,10 @@ export function Celebration({ dream, onClose }) {
   const isMotionReduced = useReducedMotion();
   const title = t('dreams.celebration.title');
 
+  useAnnouncement(title);
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
     if (Platform.OS !== 'web') notificationAsync(NotificationFeedbackType.Success);
-  }, [title]);
+  }, []);
 
   return (
     <CelebrationLayer label={title} onClose={onClose}>

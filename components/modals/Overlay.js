@@ -1,6 +1,7 @@
 import { Portal, PortalProvider } from '@gorhom/portal';
 import { createContext, useContext, useLayoutEffect } from 'react';
 import { Keyboard, Modal, Platform, StyleSheet, View } from 'react-native';
+import { IsWindowFocusedContext, useModalWindowFocus } from '../../hooks/useAutoFocus.js';
 import { useReducedMotion } from '../../hooks/useReducedMotion.js';
 import { useTheme } from '../../hooks/useTheme.js';
 import { KeyboardFrame } from '../common/KeyboardFrame.js';
@@ -12,6 +13,7 @@ export function Overlay({ label, justify, onClose, children }) {
   const { colors } = useTheme();
   const isNested = useContext(IsNestedContext);
   const animationType = useReducedMotion() ? 'none' : 'fade';
+  const { isWindowFocused, handleShow } = useModalWindowFocus();
 
   // KeyboardAvoidingView ignores a keyboard that was open before it mounted.
   useLayoutEffect(() => {
@@ -20,13 +22,20 @@ export function Overlay({ label, justify, onClose, children }) {
 
   const content = (
     <PortalProvider>
-      <View style={{ flex: 1, justifyContent: justify }} onAccessibilityEscape={() => onClose()}>
+      {/* A flattened view has no native counterpart to receive the escape gesture. */}
+      <View
+        collapsable={false}
+        style={{ flex: 1, justifyContent: justify }}
+        onAccessibilityEscape={() => onClose()}
+      >
         <View
           style={StyleSheet.absoluteFill}
           onStartShouldSetResponder={() => true}
           onResponderRelease={() => onClose()}
         />
-        <IsNestedContext value>{children}</IsNestedContext>
+        <IsNestedContext value>
+          <IsWindowFocusedContext value={isWindowFocused}>{children}</IsWindowFocusedContext>
+        </IsNestedContext>
       </View>
     </PortalProvider>
   );
@@ -51,6 +60,7 @@ export function Overlay({ label, justify, onClose, children }) {
       navigationBarTranslucent
       aria-label={label}
       animationType={animationType}
+      onShow={handleShow}
       onRequestClose={() => onClose()}
     >
       <KeyboardFrame backgroundColor={colors.backdrop}>

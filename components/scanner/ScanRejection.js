@@ -1,5 +1,4 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { createStyleHook } from '../../hooks/useTheme.js';
 import { Card } from '../cards/Card.js';
 import { ListRow } from '../cards/ListRow.js';
@@ -7,9 +6,7 @@ import { ListRow } from '../cards/ListRow.js';
 /** Says why a code or photo is unusable. It floats, so the frame does not move while the user aims. */
 export function ScanRejection({ title, cause }) {
   const styles = useStyles();
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  useAnnouncement(title);
   return (
     <Card role="alert" style={styles.card} testID="scan-rejection">
       <ListRow icon="alert" tone="danger" title={title} subtitle={cause} />
