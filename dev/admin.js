@@ -11,7 +11,7 @@ Object.assign(process.env, {
   METADATA_SERVER_DETECTION: 'none',
 });
 
-// A named app leaves the default one to dev/functions/index.js, which may load in the same process.
+// A named app leaves the default one to functions/index.js, which may load in the same process.
 const app = initializeApp({ projectId: PROJECT_ID }, 'dev-admin');
 
 export const auth = getAuth(app);

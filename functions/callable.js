@@ -10,7 +10,7 @@ export const documentIdSchema = z.string().regex(/^(?!\.\.?$|__.*__$)[^/]{1,128}
  * Checks the caller, the input, the Profile (which records the 18+ confirmation) and the plan, then
  * runs `callable.handle({ ...dependencies, uid, token, input, profile, nowMs })`.
  *
- * @param callable `{ inputSchema, handle, requiredFeature?, requiresProfile?, runtimeOptions? }`
+ * @param callable `{ inputSchema, handle, requiredFeature?, requiresProfile?, runtimeOptions?, usesHashSecret? }`
  * @param dependencies The argument of `createFunctions`.
  * @param request `{ auth: { uid, token }, data }`
  */

@@ -1,4 +1,5 @@
 import { FUNCTIONS_REGION } from '@sobrou/domain/region';
+import { onDocumentCreated } from 'firebase-functions/firestore';
 import { onCall } from 'firebase-functions/https';
 import { onSchedule } from 'firebase-functions/scheduler';
 import { createProfileCallable } from './accounts/createProfile.js';
@@ -6,11 +7,11 @@ import { deleteAccountCallable } from './accounts/deleteAccount.js';
 import { verifyPurchaseCallable } from './billing/verifyPurchase.js';
 import { invokeCallable } from './callable.js';
 import { runMaintenance } from './maintenance/runMaintenance.js';
+import { comparePricesCallable } from './prices/comparePrices.js';
+import { PRICE_JOB_LIMITS, processPriceJob } from './prices/processPriceJob.js';
 import { confirmReceiptCallable } from './receipts/confirmReceipt.js';
 import { deleteScannedExpensesCallable } from './receipts/deleteScannedExpenses.js';
 import { fetchReceiptCallable } from './receipts/fetchReceipt.js';
-import { comparePricesCallable } from './prices/comparePrices.js';
-import { createPriceJobTrigger } from './prices/processPriceJob.js';
 import { nearbyStoresCallable } from './stores/nearbyStores.js';
 
 /** The callables by deployed name; `invokeCallable` describes their shape. */
@@ -33,8 +34,16 @@ const DEFAULT_RUNTIME_OPTIONS = {
   maxInstances: 10,
 };
 
+const PRICE_JOB_OPTIONS = {
+  ...DEFAULT_RUNTIME_OPTIONS,
+  ...PRICE_JOB_LIMITS,
+  document: 'priceJobs/{jobId}',
+  retry: true,
+};
+
 const MAINTENANCE_OPTIONS = {
   ...DEFAULT_RUNTIME_OPTIONS,
+  memory: PRICE_JOB_LIMITS.memory,
   schedule: 'every day 00:05',
   timeZone: 'America/Sao_Paulo',
   timeoutSeconds: 1800,
@@ -55,14 +64,25 @@ const MAINTENANCE_OPTIONS = {
  */
 export function createFunctions({ secrets = [], ...dependencies }) {
   const createHttpsFunction = (callable) =>
-    onCall({ ...DEFAULT_RUNTIME_OPTIONS, ...callable.runtimeOptions, secrets }, (request) =>
-      invokeCallable(callable, dependencies, request),
+    onCall(
+      {
+        ...DEFAULT_RUNTIME_OPTIONS,
+        ...callable.runtimeOptions,
+        secrets: callable.usesHashSecret ? secrets : [],
+      },
+      (request) => invokeCallable(callable, dependencies, request),
     );
   return {
     ...Object.fromEntries(
       Object.entries(CALLABLES).map(([name, callable]) => [name, createHttpsFunction(callable)]),
     ),
-    processPriceJob: createPriceJobTrigger(DEFAULT_RUNTIME_OPTIONS, dependencies),
+    processPriceJob: onDocumentCreated(PRICE_JOB_OPTIONS, ({ data: jobSnapshot }) =>
+      processPriceJob(
+        { ...dependencies, nowMs: dependencies.getNowMs() },
+        jobSnapshot.id,
+        jobSnapshot.data(),
+      ),
+    ),
     runMaintenance: onSchedule(MAINTENANCE_OPTIONS, () => runMaintenance(dependencies)),
   };
 }

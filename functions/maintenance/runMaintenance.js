@@ -4,6 +4,7 @@ import { getMonthKey, toSaoPauloDate } from '@sobrou/domain/dates';
 import { computeEntitlements } from '@sobrou/domain/plans';
 import { eraseAccount } from '../accounts/deleteAccount.js';
 import { queueSyncedWrites } from '../accounts/syncedWrites.js';
+import { PRICE_JOB_LIMITS, processPriceJob } from '../prices/processPriceJob.js';
 
 const DEFAULT_PAGE_SIZE = 100;
 
@@ -46,32 +47,40 @@ function deleteExpiredDraft({ firestore, draftRef, nowMs }) {
   });
 }
 
-/** Finishes interrupted account deletions, deletes expired drafts, expires plans and resets month keys. */
+/** Finishes interrupted account deletions and price jobs, deletes expired drafts and refreshes entitlements. */
 export async function runMaintenance({ firestore, auth, getNowMs, pageSize = DEFAULT_PAGE_SIZE }) {
   const nowMs = getNowMs();
-  const profiles = firestore.collection('users');
-  const selectWhere = (source, field, operator, value) =>
-    source.where(field, operator, value).orderBy(field).select(field);
+  const monthKey = getMonthKey(toSaoPauloDate(nowMs));
   const refreshProfile = ({ ref }) => refreshEntitlements({ firestore, profileRef: ref, nowMs });
 
   const steps = [
     {
-      query: selectWhere(profiles, 'deletionRequestedAt', '<=', nowMs),
+      query: firestore.collection('users').where('deletionRequestedAt', '<=', nowMs),
       processDocument: ({ id }) => eraseAccount({ firestore, auth, uid: id }),
     },
     {
-      query: selectWhere(firestore.collectionGroup('receiptDrafts'), 'expiresAt', '<=', nowMs),
+      query: firestore.collectionGroup('receiptDrafts').where('expiresAt', '<=', nowMs).select('expiresAt'),
       processDocument: ({ ref }) => deleteExpiredDraft({ firestore, draftRef: ref, nowMs }),
     },
-    { query: selectWhere(profiles, 'planRenewsAt', '<=', nowMs), processDocument: refreshProfile },
+    // A job stays behind when its event is never delivered, or fails for the whole retry period.
     {
-      query: selectWhere(profiles, 'monthKey', '<', getMonthKey(toSaoPauloDate(nowMs))),
+      query: firestore.collection('priceJobs'),
+      processDocument: (snapshot) => processPriceJob({ firestore, nowMs }, snapshot.id, snapshot.data()),
+      pageSize: PRICE_JOB_LIMITS.concurrency,
+    },
+    {
+      query: firestore.collection('users').where('planRenewsAt', '<=', nowMs),
+      processDocument: refreshProfile,
+    },
+    // Last, because it visits every Profile once a month and may reach the timeout.
+    {
+      query: firestore.collection('users').where('monthKey', '<', monthKey),
       processDocument: refreshProfile,
     },
   ];
 
   const errors = [];
-  for (const step of steps) errors.push(...(await processInPages({ ...step, pageSize })));
+  for (const step of steps) errors.push(...(await processInPages({ pageSize, ...step })));
   if (errors.length > 0)
     throw new AggregateError(errors, `runMaintenance failed on ${errors.length} documents.`);
 }

@@ -1,9 +1,11 @@
 import { toSaoPauloDate } from '@sobrou/domain/dates';
-import { onDocumentCreated } from 'firebase-functions/firestore';
 import { geocodeAddress } from '../stores/geocodeAddress.js';
 import { saveStore } from '../stores/saveStore.js';
 import { openProjection } from './projection.js';
 import { saveProducts } from './saveProducts.js';
+
+// A job holds several copies of its store's projection in memory, so few may share an instance.
+export const PRICE_JOB_LIMITS = { memory: '1GiB', concurrency: 4 };
 
 /** Deleting the job in the same transaction makes a repeated delivery add nothing. */
 function projectPrices({ firestore, today }, jobId, job) {
@@ -29,10 +31,4 @@ export async function processPriceJob({ firestore, nowMs }, jobId, job) {
     saveProducts(firestore, job.pricePoints),
   ]);
   await projectPrices({ firestore, today: toSaoPauloDate(nowMs) }, jobId, job);
-}
-
-export function createPriceJobTrigger(runtimeOptions, { firestore, getNowMs }) {
-  return onDocumentCreated({ ...runtimeOptions, document: 'priceJobs/{jobId}', retry: true }, (event) =>
-    processPriceJob({ firestore, nowMs: getNowMs() }, event.params.jobId, event.data.data()),
-  );
 }

@@ -61,7 +61,7 @@ async function confirmReceipt({ firestore, getHashSecret, uid, input, nowMs }) {
 
     const receiptId = profileRef.collection('receipts').doc().id;
     const expenses = expenseSnapshot.exists
-      ? await buildAttachedExpenses({ transaction, expenseSnapshot, receipt, receiptId })
+      ? await buildAttachedExpenses({ transaction, profileRef, expenseSnapshot, receipt, receiptId })
       : [buildNewExpense({ transactionId, receipt, receiptId, categorySnapshots, nowMs })];
     const queueCommunityWrites = await prepareCommunityWrites({
       firestore,
@@ -88,5 +88,6 @@ export const confirmReceiptCallable = {
     transactionId: documentIdSchema,
     categoryId: documentIdSchema.nullish(),
   }),
+  usesHashSecret: true,
   handle: confirmReceipt,
 };

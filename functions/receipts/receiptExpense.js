@@ -32,7 +32,13 @@ export function buildNewExpense({ transactionId, receipt, receiptId, categorySna
  * Returns the Transaction rows that attach the receipt to the existing `expenseSnapshot`: that expense
  * with the receipt's total, or every installment of its series with its own amount.
  */
-export async function buildAttachedExpenses({ transaction, expenseSnapshot, receipt, receiptId }) {
+export async function buildAttachedExpenses({
+  transaction,
+  profileRef,
+  expenseSnapshot,
+  receipt,
+  receiptId,
+}) {
   if (expenseSnapshot.get('deleted')) throw createRefusal('transaction_deleted');
   const expense = toRow(expenseSnapshot);
   if (expense.type !== 'expense' || expense.isOpeningBalance || expense.receiptId !== null) {
@@ -43,7 +49,7 @@ export async function buildAttachedExpenses({ transaction, expenseSnapshot, rece
   }
 
   const { docs } = await transaction.get(
-    expenseSnapshot.ref.parent.where('seriesId', '==', expense.seriesId),
+    profileRef.collection('transactions').where('seriesId', '==', expense.seriesId),
   );
   return docs
     .map(toRow)

@@ -2,7 +2,9 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { hasAuthUser } from '../../functions/accounts/authUsers.js';
 import { runMaintenance } from '../../functions/maintenance/runMaintenance.js';
+import { decodePage } from '../../functions/prices/projectionFormat.js';
 import { createIsolatedBackend } from '../support/isolatedBackend.js';
+import { createPublishedReceipt, recordReceipt } from '../support/receiptCalls.js';
 
 const MONTH_START_MS = Date.parse('2027-02-01T00:00:00-03:00');
 const JANUARY_PROFILE = {
@@ -78,4 +80,20 @@ test('finishes an interrupted deletion; one that fails is reported and blocks no
   );
   assert.equal(await hasAuthUser(backend.auth, deletedAccount.uid), false);
   assert.equal(await hasAuthUser(backend.auth, otherAccount.uid), true);
+});
+
+test('applies a price job whose event was never delivered, once', async () => {
+  // An isolated backend has no trigger.
+  const backend = createIsolatedBackend();
+  const listDocuments = async (name) => (await backend.firestore.collection(name).get()).docs;
+  const receipt = await createPublishedReceipt();
+  await recordReceipt(await backend.createAccount({ plan: 'strategist' }), receipt);
+  assert.equal((await listDocuments('priceJobs')).length, 1);
+
+  await runAt(backend, Date.now());
+  await runAt(backend, Date.now());
+  const [store] = await listDocuments('stores');
+  const [page] = await listDocuments('priceProjections');
+  assert.equal(decodePage(store.id, page.data()).flat().length, receipt.items.length);
+  assert.equal((await listDocuments('priceJobs')).length, 0);
 });

@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
 import { callFunction, createAccount } from '../../dev/accounts.js';
 import { createFakePurchaseToken } from '../../dev/fakePurchaseToken.js';
@@ -11,10 +12,12 @@ const productionFunctions = await import('../../functions/index.js');
 const { uid } = await createAccount();
 const callProduction = (name, data) => productionFunctions[name].run({ auth: { uid }, data });
 
-test('exports every function with the region, a timeout and an instance limit', () => {
+test("exports every function with the database's region, a timeout and an instance limit", () => {
+  // Without `location`, `firebase deploy` creates a missing database in the United States.
+  const { location } = JSON.parse(readFileSync(new URL('../../firebase.json', import.meta.url))).firestore;
   assert.deepEqual(Object.keys(productionFunctions), Object.keys(createFunctions({})).sort());
   for (const [name, { __endpoint: endpoint }] of Object.entries(productionFunctions)) {
-    assert.deepEqual(endpoint.region, ['southamerica-east1'], name);
+    assert.deepEqual(endpoint.region, [location], name);
     assert.ok(endpoint.timeoutSeconds > 0 && endpoint.maxInstances > 0, name);
   }
 });
@@ -28,10 +31,11 @@ test("rejects the fake store's purchases", async () => {
   await assertRefused(callProduction('verifyPurchase', { purchaseToken }), 'purchase_rejected');
 });
 
-test('confirmReceipt is bound to the hash secret and fails without it', async () => {
-  assert.deepEqual(productionFunctions.confirmReceipt.__endpoint.secretEnvironmentVariables, [
-    { key: 'RECEIPT_HASH_SECRET' },
-  ]);
+test('only confirmReceipt is bound to the hash secret, and it fails without it', async () => {
+  const boundNames = Object.keys(productionFunctions).filter((name) =>
+    JSON.stringify(productionFunctions[name].__endpoint).includes('[{"key":"RECEIPT_HASH_SECRET"}]'),
+  );
+  assert.deepEqual(boundNames, ['confirmReceipt']);
   const input = { accessKey: createReceipt().accessKey, transactionId: 'expense' };
   await assert.rejects(callProduction('confirmReceipt', input), /RECEIPT_HASH_SECRET is not set/);
 });
