@@ -1,4 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { createTestStore } from '../support/createTestStore.js';
+import { findWebOnlyOutput } from './findWebOnlyOutput.js';
 import { renderApp, TEST_ACCOUNT } from './renderApp.js';
 
 test('signing in trims the e-mail and opens Home', async () => {
@@ -17,4 +19,19 @@ test('losing the connection shows the offline banner', async () => {
   expect(screen.queryByTestId('offline-banner')).toBeNull();
   await act(async () => connectivity.setState(false));
   expect(screen.getByTestId('offline-banner')).toBeOnTheScreen();
+});
+
+test.each([
+  ['the 18+ confirmation', async () => null, /18/],
+  ['an interrupted download', () => Promise.reject({ code: 'unavailable' }), 'Retry'],
+])('a first sign-in on a device can lead to %s', async (_screenName, readProfile, expectedText) => {
+  await renderApp({
+    account: null,
+    backend: { auth: { signInWithGoogle: async () => TEST_ACCOUNT }, createRemote: () => ({ readProfile }) },
+    services: { openStore: () => createTestStore() },
+  });
+  expect(findWebOnlyOutput(screen.toJSON())).toEqual([]);
+  fireEvent.press(screen.getByLabelText('Continue with Google'));
+  await screen.findByLabelText(expectedText);
+  expect(findWebOnlyOutput(screen.toJSON())).toEqual([]);
 });
