@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { useIsOnline } from '../../hooks/useIsOnline.js';
 import { createStyleHook } from '../../hooks/useTheme.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
@@ -16,6 +17,7 @@ export function OfflineFrame({ children }) {
   const isOnline = useIsOnline();
   const insets = useSafeAreaInsets();
   const childInsets = useMemo(() => (isOnline ? insets : { ...insets, top: 0 }), [insets, isOnline]);
+  useAnnouncement(!isOnline && t('sync.offline'));
   return (
     <>
       {isOnline ? null : (
