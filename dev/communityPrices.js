@@ -1,6 +1,7 @@
 import { getReadableStoreName } from '@sobrou/domain/stores/storeName';
 import { saveStore } from '../functions/stores/saveStore.js';
 import { firestore } from './admin.js';
+import { waitUntil } from './waitUntil.js';
 
 /**
  * Gives an invented store exact coordinates, which no geocoder can derive from its invented street. Later
@@ -16,23 +17,11 @@ export function saveStoreAt(
   );
 }
 
-/** Resolves when the `processPriceJob` trigger has applied every confirmed receipt of the store `cnpj`. */
-export function waitForPriceJobs(cnpj, timeoutMs = 60_000) {
-  return new Promise((resolve, reject) => {
-    const timer = setTimeout(
-      () => finish(new Error(`Store ${cnpj} has pending priceJobs after ${timeoutMs} ms`)),
-      timeoutMs,
-    );
-    const unsubscribe = firestore
-      .collection('priceJobs')
-      .where('store.cnpj', '==', cnpj)
-      .onSnapshot((snapshot) => snapshot.empty && finish(), finish);
-
-    function finish(error) {
-      clearTimeout(timer);
-      unsubscribe();
-      if (error) reject(error);
-      else resolve();
-    }
-  });
+/**
+ * Resolves when the `processPriceJob` trigger has applied every confirmed receipt of the store `cnpj`. It polls,
+ * because closing a listener in the emulator can fail another client's write.
+ */
+export async function waitForPriceJobs(cnpj) {
+  const pendingJobs = firestore.collection('priceJobs').where('store.cnpj', '==', cnpj).select().limit(1);
+  await waitUntil(async () => (await pendingJobs.get()).empty, { timeoutMs: 60_000, intervalMs: 50 });
 }

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { mock, test } from 'node:test';
 import { createTestStore } from '../../tests/support/createTestStore.js';
-import { waitUntil } from '../../tests/support/waitUntil.js';
+import { waitUntil } from '../../dev/waitUntil.js';
 import { getCurrentResult, observeQuery } from './liveQueries.js';
 
 const PARAMS_JSON = JSON.stringify({ key: 'radius' });
@@ -11,15 +11,15 @@ async function observeLocalValue() {
   await store.setLocalValue('radius', { km: 5 });
   const query = { tables: ['localValues'], run: mock.fn((reader, { key }) => reader.getLocalValue(key)) };
   const results = [];
-  const observe = () => observeQuery(store, query, PARAMS_JSON, (result) => results.push(result));
-  const stopObserving = observe();
+  const addObserver = () => observeQuery(store, query, PARAMS_JSON, (result) => results.push(result));
+  const stopObserving = addObserver();
   await waitUntil(() => results.length === 1);
-  return { store, query, results, observe, stopObserving };
+  return { store, query, results, addObserver, stopObserving };
 }
 
 test('a second observer gets the result at once, without another run', async () => {
-  const { query, results, observe } = await observeLocalValue();
-  observe();
+  const { query, results, addObserver } = await observeLocalValue();
+  addObserver();
   assert.deepEqual(results[1].data, { km: 5 });
   assert.equal(query.run.mock.callCount(), 1);
 });
@@ -42,11 +42,11 @@ test('an outdated result is not offered to a new observer', async () => {
 });
 
 test('a new observer runs a failed query again', async () => {
-  const { store, query, results, observe } = await observeLocalValue();
+  const { store, query, results, addObserver } = await observeLocalValue();
   query.run.mock.mockImplementationOnce(() => Promise.reject(new Error('disk I/O error')));
   await store.setLocalValue('radius', { km: 8 });
   await waitUntil(() => results.at(-1).error);
-  observe();
+  addObserver();
   await waitUntil(() => !results.at(-1).error);
   assert.deepEqual(results.at(-1).data, { km: 8 });
 });

@@ -9,7 +9,7 @@ import {
   createScanDevice,
 } from '../../tests/support/createScanDevice.js';
 import { writeServerRows } from '../../tests/support/createTestStore.js';
-import { waitUntil } from '../../tests/support/waitUntil.js';
+import { waitUntil } from '../../dev/waitUntil.js';
 import { deletePendingReceipt, getPendingReceipt } from '../repositories/pendingReceipts.js';
 import { pendingReceiptsQuery, scanQuery } from '../repositories/scanQueries.js';
 import { MAX_AUTOMATIC_FETCHES_PER_HOUR } from './receiptFetcher.js';

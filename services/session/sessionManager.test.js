@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { createTestDatabase, createTestStore } from '../../tests/support/createTestStore.js';
 import { createMemoryRemote } from '../../tests/support/sync/memoryRemote.js';
 import { EXPENSE, loseRequest } from '../../tests/support/sync/testDevice.js';
-import { waitUntil } from '../../tests/support/waitUntil.js';
+import { waitUntil } from '../../dev/waitUntil.js';
 import { createObservable } from '../../utils/createObservable.js';
 import { createDeviceSettings } from '../deviceSettings.js';
 import { createTransaction, deleteTransaction, updateTransaction } from '../repositories/transactions.js';

@@ -10,7 +10,7 @@ import { emulatorLogPath } from '../../dev/runner/emulators.js';
 import { processPriceJob } from '../../functions/prices/processPriceJob.js';
 import { assertRefused, createIsolatedBackend } from '../support/isolatedBackend.js';
 import { createDevicePage, recordReceipt } from '../support/receiptCalls.js';
-import { waitUntil } from '../support/waitUntil.js';
+import { waitUntil } from '../../dev/waitUntil.js';
 
 const BUYER = { cpf: '111.444.777-35', name: 'COMPRADORA INVENTADA' };
 const BUYER_PATTERN = /111\.?444\.?777-?35|COMPRADORA/i;
