@@ -20,9 +20,9 @@ export function createPortalFrame(portalOrigin) {
     });
 
     useEffect(() => {
-      const listener = (event) => handleMessage(event);
-      window.addEventListener('message', listener);
-      return () => window.removeEventListener('message', listener);
+      const forwardMessage = (event) => handleMessage(event);
+      window.addEventListener('message', forwardMessage);
+      return () => window.removeEventListener('message', forwardMessage);
     }, []);
 
     return (

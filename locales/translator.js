@@ -1,4 +1,5 @@
 import { toLocalDate } from '@sobrou/domain/dates';
+import { capitalizeFirstLetter } from '@sobrou/domain/titleCase';
 import { getErrorReason } from '../utils/errors.js';
 import * as english from './en/index.js';
 import * as portuguese from './pt-BR/index.js';
@@ -6,8 +7,6 @@ import * as portuguese from './pt-BR/index.js';
 export const MESSAGES = { 'pt-BR': { ...portuguese }, en: { ...english } };
 
 const translators = new Map();
-
-const capitalizeText = (text) => text[0].toUpperCase() + text.slice(1);
 
 /** Everyday Brazilian Portuguese, like English, uses the singular only for 1. The `zero` form is optional. */
 function selectPluralForm(forms, count) {
@@ -49,7 +48,7 @@ function createTranslator(language) {
     /** Without `patternName` (`monthAndYear`, `month`, `shortMonth`), it is a heading: Janeiro de 2027. */
     formatMonth(monthKey, patternName) {
       const text = formatWithPattern(patternName ?? 'monthAndYear', `${monthKey}-01`);
-      return patternName ? text : capitalizeText(text);
+      return patternName ? text : capitalizeFirstLetter(text);
     },
     /** Returns the message `errors.REASON` for `error`, and never a raw code. */
     describeError: (error) => t(`errors.${getErrorReason(error)}`, { defaultValue: t('errors.unexpected') }),

@@ -12,7 +12,7 @@ const BOMB_CHUNKS = Array(1024).fill(Buffer.alloc(1024 * 1024, ' '));
 
 /**
  * The failures that a publication can name. `replacePage(page)` changes the page at the end of the state's
- * flow. `intercept(exchange, proceed)` answers the first request instead of that flow.
+ * flow. `intercept(exchange, runStateFlow)` answers the first request instead of that flow.
  */
 export const FAILURES = {
   outage: { replacePage: () => renderFailurePage('portal_error') },
@@ -28,8 +28,8 @@ export const FAILURES = {
   // The `.invalid` top-level domain is reserved and never resolves.
   redirect_outside: { intercept: ({ response }) => sendRedirect(response, 'https://outside.invalid/') },
   slow: {
-    intercept({ response }, proceed) {
-      const timer = setTimeout(proceed, SLOW_RESPONSE_DELAY_MS);
+    intercept({ response }, runStateFlow) {
+      const timer = setTimeout(runStateFlow, SLOW_RESPONSE_DELAY_MS);
       response.on('close', () => clearTimeout(timer));
     },
   },

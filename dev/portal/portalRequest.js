@@ -45,8 +45,8 @@ export async function handlePortalRequest({ request, response, url, publications
     isEntry,
     page: failure?.replacePage?.(page) ?? page,
   };
-  const proceed = () => getStateFlow(portal.uf)(exchange);
+  const runStateFlow = () => getStateFlow(portal.uf)(exchange);
   // A browser's later requests follow its answer to a captcha, which is a POST to the entry path.
   const isGuarded = Boolean(portalOrigin) || (isEntry && request.method === 'GET');
-  return failure?.intercept && isGuarded ? failure.intercept(exchange, proceed) : proceed();
+  return failure?.intercept && isGuarded ? failure.intercept(exchange, runStateFlow) : runStateFlow();
 }

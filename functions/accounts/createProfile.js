@@ -35,7 +35,7 @@ function buildProfile({ uid, displayName, nowMs }) {
 }
 
 /** Creates the Profile and the default categories of `uid`, unless the Profile exists. */
-export async function createProfile({ firestore, auth, uid, input: { displayName, language }, nowMs }) {
+async function createProfile({ firestore, auth, uid, input: { displayName, language }, nowMs }) {
   const profileRef = getProfileRef(firestore, uid);
   return firestore.runTransaction(async (transaction) => {
     const profileSnapshot = await transaction.get(profileRef);

@@ -1,6 +1,6 @@
 import { computeDistanceKm, findNearestPoint } from '@sobrou/domain/geo/distance';
 import { tokenizeName, tokenizeStreet } from '../../functions/stores/geocoding/names.js';
-import { groupBy } from './groupBy.js';
+import { groupByNonEmptyKey } from './groupByNonEmptyKey.js';
 
 const NEIGHBORHOOD_RADIUS_KM = 6;
 const SAME_STREET_DISTANCE_KM = 2;
@@ -24,7 +24,9 @@ function splitClusters(records) {
 
 /** Returns the neighbourhoods of one municipality's `records`, largest first. */
 export function buildNeighborhoods(records) {
-  const groups = groupBy(records, ({ neighborhood }) => tokenizeName(neighborhood ?? '').join(' '));
+  const groups = groupByNonEmptyKey(records, ({ neighborhood }) =>
+    tokenizeName(neighborhood ?? '').join(' '),
+  );
   return [...groups]
     .flatMap(([key, group]) =>
       splitClusters(group)
@@ -57,8 +59,8 @@ function selectMeasuredSegments(segments) {
 
 /** Returns `[key, segments]` for each postal street name and for each other name in the census. */
 function groupStreets(records) {
-  const postalStreets = groupBy(records, ({ street }) => getStreetKey(street));
-  const censusStreets = groupBy(records, (record) => {
+  const postalStreets = groupByNonEmptyKey(records, ({ street }) => getStreetKey(street));
+  const censusStreets = groupByNonEmptyKey(records, (record) => {
     const key = getStreetKey(record.censusStreet);
     return !findNearestPoint(record, postalStreets.get(key) ?? [], SAME_STREET_DISTANCE_KM) && key;
   });
@@ -88,7 +90,7 @@ export function buildStreetTable(records, postalNeighborhoods) {
 /** Returns one `[municipalityCode, lat, lng]` per 2 km cell in which a municipality has streets. */
 export function buildMunicipalitySamples(records) {
   const getCellIndex = (degrees) => Math.floor(degrees * SAMPLE_CELLS_PER_DEGREE);
-  const cells = groupBy(
+  const cells = groupByNonEmptyKey(
     records,
     ({ street, lat, lng }) => street && `${getCellIndex(lat)}:${getCellIndex(lng)}`,
   );
@@ -100,7 +102,7 @@ export function buildMunicipalitySamples(records) {
 
 /** Returns `[firstCep, lastCep, municipalityCode, lat, lng]` for each five-digit CEP prefix. */
 export function buildCepPrefixes(records) {
-  return [...groupBy(records, ({ cep }) => Math.floor(cep / 1000)).values()].map((group) => {
+  return [...groupByNonEmptyKey(records, ({ cep }) => Math.floor(cep / 1000)).values()].map((group) => {
     const streetRecords = group.filter(({ street }) => street);
     const row = [group[0].cep, group.at(-1).cep, group[0].municipalityCode];
     // A town's single CEP is centred on its whole territory, so the seat is the better position.

@@ -2,7 +2,7 @@
 import path from 'node:path';
 import { getArchiveKey, getTileKey, listTiles, TILE_LEVELS, WORLD_BOUNDS } from '@sobrou/domain/geo/tiles';
 import { APP_DATA_DIRECTORY, exitWithError, writeJson } from './files.js';
-import { groupBy } from './groupBy.js';
+import { groupByNonEmptyKey } from './groupByNonEmptyKey.js';
 import { readLayers } from './mapLayers.js';
 import { createTileEncoder } from './tileEncoder.js';
 
@@ -19,7 +19,7 @@ const tiles = TILE_LEVELS.flatMap((level) => {
     .filter(({ paths }) => paths);
 });
 
-const archives = groupBy(tiles, getArchiveKey);
+const archives = groupByNonEmptyKey(tiles, getArchiveKey);
 for (const [archiveKey, members] of archives) {
   writeJson(
     path.join(APP_DATA_DIRECTORY, `generated/tiles-${archiveKey}.geodata`),

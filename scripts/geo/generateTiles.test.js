@@ -6,7 +6,7 @@ import { projectPosition } from '@sobrou/domain/geo/projection';
 import { getArchiveKey, getTileAt, getTileKey, TILE_LEVELS } from '@sobrou/domain/geo/tiles';
 import { getCityTable } from '../../functions/stores/geocoding/cityTable.js';
 import { APP_DATA_DIRECTORY, readJson } from './files.js';
-import { groupBy } from './groupBy.js';
+import { groupByNonEmptyKey } from './groupByNonEmptyKey.js';
 
 const directory = path.join(APP_DATA_DIRECTORY, 'generated');
 
@@ -19,7 +19,7 @@ test('every municipality has a land tile at every level', () => {
   const tiles = getCityTable().municipalities.flatMap((city) =>
     TILE_LEVELS.map(({ zoom }) => getTileAt(projectPosition(city), zoom)),
   );
-  for (const [archiveKey, members] of groupBy(tiles, getArchiveKey)) {
+  for (const [archiveKey, members] of groupByNonEmptyKey(tiles, getArchiveKey)) {
     const archive = readJson(directory, `tiles-${archiveKey}.geodata`);
     assert.deepEqual(
       members.map(getTileKey).filter((key) => !archive[key]),

@@ -3,7 +3,7 @@ import { projectPosition } from '@sobrou/domain/geo/projection';
 import { ARCHIVE_ZOOM, getTileAt, getTileKey } from '@sobrou/domain/geo/tiles';
 import { foldText } from '@sobrou/domain/text';
 import { getCityTable } from '../../functions/stores/geocoding/cityTable.js';
-import { groupBy } from './groupBy.js';
+import { groupByNonEmptyKey } from './groupByNonEmptyKey.js';
 
 const SAME_DISTRICT_DISTANCE_KM = 10;
 
@@ -19,10 +19,10 @@ function formatLabel(name) {
 
 /** Returns a Map from archive key to the `[name, lat, lng]` rows of the `places` in that archive. */
 export function groupLabelsByArchive(places) {
-  const districts = groupBy(getCityTable().localities, ({ name }) => foldText(name));
+  const districts = groupByNonEmptyKey(getCityTable().localities, ({ name }) => foldText(name));
   const isBundled = ([name, lat, lng]) =>
     findNearestPoint({ lat, lng }, districts.get(foldText(name)) ?? [], SAME_DISTRICT_DISTANCE_KM);
-  return groupBy(
+  return groupByNonEmptyKey(
     places.map(({ name, lat, lng }) => [formatLabel(name), lat, lng]).filter((row) => !isBundled(row)),
     ([, lat, lng]) => getTileKey(getTileAt(projectPosition({ lat, lng }), ARCHIVE_ZOOM)),
   );

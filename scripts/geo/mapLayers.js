@@ -19,10 +19,13 @@ function hasPointInBounds(node) {
 
 /** One pass of Chaikin's algorithm. A ring stays closed, and a line keeps its end points. */
 function cutCorners(points, isRing) {
-  const blend = (near, far) => near.map((value, axis) => value * 0.75 + far[axis] * 0.25);
+  const interpolatePoint = (near, far) => near.map((value, axis) => value * 0.75 + far[axis] * 0.25);
   const cuts = points
     .slice(1)
-    .flatMap((point, index) => [blend(points[index], point), blend(point, points[index])]);
+    .flatMap((point, index) => [
+      interpolatePoint(points[index], point),
+      interpolatePoint(point, points[index]),
+    ]);
   return isRing ? [...cuts, cuts[0]] : [points[0], ...cuts, points.at(-1)];
 }
 

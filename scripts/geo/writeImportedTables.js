@@ -9,7 +9,7 @@ import {
   buildStreetTable,
 } from './cepTables.js';
 import { writeJson } from './files.js';
-import { groupBy } from './groupBy.js';
+import { groupByNonEmptyKey } from './groupByNonEmptyKey.js';
 import { groupLabelsByArchive } from './labels.js';
 
 const MIN_LABEL_CEP_COUNT = 8;
@@ -24,7 +24,7 @@ export function writeImportedTables({ datasetDirectory, serverDirectory, appDire
     rmSync(directory, { recursive: true, force: true });
   }
 
-  const recordsByMunicipality = groupBy(records, ({ municipalityCode }) => municipalityCode);
+  const recordsByMunicipality = groupByNonEmptyKey(records, ({ municipalityCode }) => municipalityCode);
   const labels = [];
   for (const [municipalityCode, group] of recordsByMunicipality) {
     const neighborhoods = buildNeighborhoods(group);

@@ -64,12 +64,12 @@ test('suggestions match word starts without accents, most frequent first, at the
     store,
     createPurchaseRows([['CAFE PILAO', 1]], [['CAFE PILAO', 2]], [['CAFE MELITTA'], ['NESCAFE']]),
   );
-  const search = async (searchText) =>
+  const searchPurchases = async (searchText) =>
     (await purchaseSuggestionsQuery.run(store, { searchText, limit: 5 })).map(({ item }) =>
       summarizeItem(item),
     );
-  assert.deepEqual(await search('CAFÉ'), ['2 un Café Pilão', '1 un Café Melitta']);
-  assert.deepEqual(await search('pil caf'), ['2 un Café Pilão']);
-  assert.deepEqual(await search("%'"), []);
-  assert.equal((await search('')).length, 3);
+  assert.deepEqual(await searchPurchases('CAFÉ'), ['2 un Café Pilão', '1 un Café Melitta']);
+  assert.deepEqual(await searchPurchases('pil caf'), ['2 un Café Pilão']);
+  assert.deepEqual(await searchPurchases("%'"), []);
+  assert.equal((await searchPurchases('')).length, 3);
 });

@@ -1,4 +1,5 @@
 // Decides when sync cycles run, one at a time, and publishes their state.
+import { createObservable } from '../../utils/createObservable.js';
 import {
   UNDO_WINDOW_MS,
   clearRefusals,
@@ -27,9 +28,8 @@ const INITIAL_STATE = Object.freeze({
 const logFailure = (error) => console.warn('Synchronization failed', error);
 
 export function createSyncEngine({ store, getRemote, reconcilers, getNowMs }) {
-  const listeners = new Set();
+  const { getState, setState, subscribe } = createObservable(INITIAL_STATE);
   const reconciliation = createReconciliation({ store, reconcilers, getNowMs });
-  let state = INITIAL_STATE;
   let isStarted = false;
   let isOnline = true;
   let unsubscribeFunctions = [];
@@ -42,9 +42,8 @@ export function createSyncEngine({ store, getRemote, reconcilers, getNowMs }) {
   let holdTimer = null;
 
   function updateState(patch) {
-    if (Object.keys(patch).every((key) => state[key] === patch[key])) return;
-    state = Object.freeze({ ...state, ...patch });
-    for (const listener of [...listeners]) listener(state);
+    if (Object.keys(patch).every((key) => getState()[key] === patch[key])) return;
+    setState(Object.freeze({ ...getState(), ...patch }));
   }
 
   function scheduleCycle(delayMs) {
@@ -80,7 +79,7 @@ export function createSyncEngine({ store, getRemote, reconcilers, getNowMs }) {
   function recordPull({ pages, isInitialPullComplete }) {
     pages.forEach(({ collection }) => reconciliation.markChanged(collection));
     const rowCount = pages.reduce((sum, { documents }) => sum + documents.length, 0);
-    updateState({ isInitialPullComplete, downloadedRowCount: state.downloadedRowCount + rowCount });
+    updateState({ isInitialPullComplete, downloadedRowCount: getState().downloadedRowCount + rowCount });
   }
 
   /** Resolves with the error that ended the cycle, or null. */
@@ -93,7 +92,7 @@ export function createSyncEngine({ store, getRemote, reconcilers, getNowMs }) {
     let failure = null;
     try {
       // A retry stays `failed` until the server answers, so the indicator does not flicker.
-      if (state.status !== 'failed') updateState({ status: 'syncing' });
+      if (getState().status !== 'failed') updateState({ status: 'syncing' });
       await releaseHolds(UNDO_WINDOW_MS);
       await runSyncCycle({
         store,
@@ -129,7 +128,7 @@ export function createSyncEngine({ store, getRemote, reconcilers, getNowMs }) {
 
   async function synchronize() {
     await requestCycle();
-    return state;
+    return getState();
   }
 
   function interruptCycles() {
@@ -185,7 +184,7 @@ export function createSyncEngine({ store, getRemote, reconcilers, getNowMs }) {
       if (includeHeld) await releaseHolds(0);
       const failure = await requestCycle();
       if (failure) throw failure;
-      return state;
+      return getState();
     },
 
     async retryRefused() {
@@ -197,16 +196,10 @@ export function createSyncEngine({ store, getRemote, reconcilers, getNowMs }) {
     async discardRefused() {
       await store.write(discardRefusedEntries);
       await inspectOutbox();
-      return state;
+      return getState();
     },
 
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => {
-        listeners.delete(listener);
-      };
-    },
-
-    getState: () => state,
+    getState,
+    subscribe,
   };
 }

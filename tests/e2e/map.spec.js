@@ -240,21 +240,21 @@ for (const colorScheme of ['light', 'dark']) {
     ]);
     await scanReceipt(account, city, visited);
     const page = await openDevice(account, { locale: 'pt-BR', colorScheme, permissions: [] });
-    const capture = (name) => captureScreen(page, `map-${name}-${colorScheme}`);
+    const captureMap = (name) => captureScreen(page, `map-${name}-${colorScheme}`);
     await openMap(page);
     await page.getByTestId('location-prompt').waitFor();
-    await capture('prompt');
+    await captureMap('prompt');
     await page.getByTestId('place-input').fill('santos');
     await page.getByTestId('place-result').first().click();
     await expect(page.getByTestId('map-summary')).toContainText('4 lojas por perto');
-    await capture('pins');
+    await captureMap('pins');
     await page.getByTestId('map-summary-button').click();
-    await capture('list');
+    await captureMap('list');
     await page.getByTestId('map-store-row').filter({ hasText: 'Estrela' }).click();
     await expect(page.getByTestId('map-product-row')).toHaveCount(5);
-    await capture('store');
+    await captureMap('store');
     await getButton(page, 'Fechar').click();
     await page.getByTestId('map-period-button').click();
-    await capture('period');
+    await captureMap('period');
   });
 }

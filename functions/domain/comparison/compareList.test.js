@@ -5,7 +5,7 @@ import { compareList } from './compareList.js';
 import { deriveNameFields } from './offers.js';
 
 /** `pricesByStore` maps a store id to `{ [rawName]: unitPrice }`. A name ending in ` KG` is sold by weight. */
-function compare(itemInputs, pricesByStore) {
+function runComparison(itemInputs, pricesByStore) {
   const histories = Object.entries(pricesByStore).flatMap(([storeId, prices]) =>
     Object.entries(prices).map(([rawName, unitPrice]) => {
       const unit = rawName.endsWith(' KG') ? 'kg' : 'un';
@@ -30,7 +30,7 @@ function compare(itemInputs, pricesByStore) {
 const listTotals = ({ stores }) => stores.map(({ id, totalCents }) => `${id} ${totalCents}`);
 
 test('ranks by coverage, then by total, and leaves out stores that price nothing', () => {
-  const result = compare([{ label: 'leite', quantity: 2 }, 'arroz'], {
+  const result = runComparison([{ label: 'leite', quantity: 2 }, 'arroz'], {
     partial: { 'LEITE ITALAC 1L': 3 },
     expensive: { 'LEITE ITALAC 1L': 6, 'ARROZ CAMIL 5KG': 30 },
     cheap: { 'LEITE TIROL 1L': 5, 'ARROZ CAMIL 5KG': 25 },
@@ -43,14 +43,17 @@ test('ranks by coverage, then by total, and leaves out stores that price nothing
 });
 
 test('1 kg of rice does not beat 5 kg', () => {
-  const result = compare(['arroz'], { small: { 'ARROZ CAMIL 1KG': 6 }, large: { 'ARROZ CAMIL 5KG': 25 } });
+  const result = runComparison(['arroz'], {
+    small: { 'ARROZ CAMIL 1KG': 6 },
+    large: { 'ARROZ CAMIL 5KG': 25 },
+  });
   assert.deepEqual(listTotals(result), ['large 2500', 'small 3000']);
   assert.deepEqual(result.items[0].targetSize, { amount: 5000, unit: 'g' });
   assert.equal(result.stores[1].lines[0].packCount, 5);
 });
 
 test('an amount is bought by weight or in whole packs', () => {
-  const result = compare([{ label: 'batata', quantity: 1.5, unit: 'kg' }], {
+  const result = runComparison([{ label: 'batata', quantity: 1.5, unit: 'kg' }], {
     bulk: { 'BATATA KG': 7.99 },
     packed: { 'BATATA 1KG': 7 },
   });
@@ -58,15 +61,19 @@ test('an amount is bought by weight or in whole packs', () => {
 });
 
 test('a pack that is printed with the unit KG is priced as a pack', () => {
-  assert.deepEqual(listTotals(compare(['arroz 5kg'], { only: { 'ARROZ CAMIL 5 KG': 25 } })), ['only 2500']);
+  assert.deepEqual(listTotals(runComparison(['arroz 5kg'], { only: { 'ARROZ CAMIL 5 KG': 25 } })), [
+    'only 2500',
+  ]);
   const cheese = { label: 'mussarela', quantity: 0.5, unit: 'kg' };
-  assert.deepEqual(listTotals(compare([cheese], { only: { 'QUEIJO MUSSARELA 4 KG': 40 } })), ['only 2000']);
+  assert.deepEqual(listTotals(runComparison([cheese], { only: { 'QUEIJO MUSSARELA 4 KG': 40 } })), [
+    'only 2000',
+  ]);
 });
 
 test('a price per kg is not compared with a price per unit', () => {
   const prices = { bulk: { 'ABACAXI KG': 4 }, first: { ABACAXI: 7 } };
-  assert.deepEqual(listTotals(compare(['abacaxi'], prices)), ['bulk 400']);
-  assert.deepEqual(listTotals(compare(['abacaxi'], { ...prices, second: { ABACAXI: 8 } })), [
+  assert.deepEqual(listTotals(runComparison(['abacaxi'], prices)), ['bulk 400']);
+  assert.deepEqual(listTotals(runComparison(['abacaxi'], { ...prices, second: { ABACAXI: 8 } })), [
     'first 700',
     'second 800',
   ]);
@@ -74,12 +81,12 @@ test('a price per kg is not compared with a price per unit', () => {
 
 test('counted pieces are priced by estimated mass, or each where no store weighs them', () => {
   const item = { label: 'pão francês 6 un', quantity: 0.3, unit: 'kg' };
-  assert.deepEqual(listTotals(compare([item], { bulk: { 'PAO FRANCES KG': 20 } })), ['bulk 600']);
-  assert.deepEqual(listTotals(compare([item], { bakery: { 'PAO FRANCES': 0.9 } })), ['bakery 540']);
+  assert.deepEqual(listTotals(runComparison([item], { bulk: { 'PAO FRANCES KG': 20 } })), ['bulk 600']);
+  assert.deepEqual(listTotals(runComparison([item], { bakery: { 'PAO FRANCES': 0.9 } })), ['bakery 540']);
 });
 
 test('a product of unknown size counts only where the store has no other', () => {
-  const result = compare(['arroz'], {
+  const result = runComparison(['arroz'], {
     both: { 'ARROZ CAMIL': 5, 'ARROZ CAMIL 5KG': 25 },
     unsized: { 'ARROZ CAMIL': 6 },
   });
@@ -93,7 +100,7 @@ test('a pinned product is priced under another spelling, and cheaper brands are 
     productId: 'LEITE ITALAC INTEGRAL 1L',
     productRawName: 'LEITE ITALAC INTEGRAL 1L',
   };
-  const result = compare([item], {
+  const result = runComparison([item], {
     exact: { 'LEITE ITALAC INTEGRAL 1L': 6, 'LEITE TIROL INTEGRAL 1L': 4 },
     respelled: { 'LEITE INTEGRAL ITALAC 1L': 5.5, 'LEITE TIROL INTEGRAL 1L': 4 },
     other: { 'LEITE TIROL INTEGRAL 1L': 4 },
@@ -103,13 +110,14 @@ test('a pinned product is priced under another spelling, and cheaper brands are 
 
 test('an excluded product gives way to the next match', () => {
   const item = { label: 'leite', excludedProductIds: ['LEITE TIROL 1L'] };
-  assert.deepEqual(listTotals(compare([item], { only: { 'LEITE TIROL 1L': 4, 'LEITE ITALAC 1L': 6 } })), [
-    'only 600',
-  ]);
+  assert.deepEqual(
+    listTotals(runComparison([item], { only: { 'LEITE TIROL 1L': 4, 'LEITE ITALAC 1L': 6 } })),
+    ['only 600'],
+  );
 });
 
 test('a difference covers only the items that both stores have', () => {
-  const { stores } = compare(['leite', 'arroz'], {
+  const { stores } = runComparison(['leite', 'arroz'], {
     complete: { 'LEITE ITALAC 1L': 5, 'ARROZ CAMIL 5KG': 25 },
     partial: { 'LEITE ITALAC 1L': 6 },
   });
@@ -117,7 +125,7 @@ test('a difference covers only the items that both stores have', () => {
 });
 
 test('a product of unknown size yields neither a saving nor a split', () => {
-  const { stores, split } = compare(['leite', 'arroz', 'tomate'], {
+  const { stores, split } = runComparison(['leite', 'arroz', 'tomate'], {
     complete: { 'LEITE ITALAC 1L': 5, 'ARROZ CAMIL 5KG': 25, 'TOMATE KG': 8 },
     unsized: { 'LEITE ITALAC 1L': 6, 'ARROZ CAMIL': 6 },
   });
@@ -126,7 +134,7 @@ test('a product of unknown size yields neither a saving nor a split', () => {
 });
 
 test('the best split may leave out the first store', () => {
-  const { split } = compare(['leite', 'arroz'], {
+  const { split } = runComparison(['leite', 'arroz'], {
     complete: { 'LEITE ITALAC 1L': 6, 'ARROZ CAMIL 5KG': 30 },
     dairy: { 'LEITE ITALAC 1L': 4 },
     grains: { 'ARROZ CAMIL 5KG': 20 },
@@ -145,7 +153,7 @@ test('the best split may leave out the first store', () => {
 });
 
 test('a split that only covers more claims no saving', () => {
-  const { split } = compare(['leite', 'arroz'], {
+  const { split } = runComparison(['leite', 'arroz'], {
     dairy: { 'LEITE ITALAC 1L': 4 },
     grains: { 'ARROZ CAMIL 5KG': 20 },
   });
@@ -155,7 +163,7 @@ test('a split that only covers more claims no saving', () => {
 test('there is no split when one store is at least as good on every item', () => {
   const prices = { 'LEITE ITALAC 1L': 4, 'ARROZ CAMIL 5KG': 20 };
   assert.equal(
-    compare(['leite', 'arroz'], { first: prices, second: { ...prices, 'LEITE ITALAC 1L': 5 } }).split,
+    runComparison(['leite', 'arroz'], { first: prices, second: { ...prices, 'LEITE ITALAC 1L': 5 } }).split,
     null,
   );
 });

@@ -1,7 +1,7 @@
 // A price history is the list of one product's PricePoints at one store, newest first.
 import { addCalendarDays } from '../dates.js';
 
-export const MAX_PRICE_AGE_DAYS = 60;
+const MAX_PRICE_AGE_DAYS = 60;
 const MEDIAN_POINTS_PER_STORE = 10;
 const MAX_FALLBACK_POINTS = 10;
 const OUTLIER_FACTOR = 3;

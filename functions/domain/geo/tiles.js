@@ -1,7 +1,7 @@
 import { projectPosition } from './projection.js';
 
 /** The area that the tiles cover, in degrees: Brazil and a margin. */
-export const MAP_BOUNDS = { north: 6, south: -34.5, west: -74.5, east: -32 };
+const MAP_BOUNDS = { north: 6, south: -34.5, west: -74.5, east: -32 };
 
 export const WORLD_BOUNDS = {
   topLeft: projectPosition({ lat: MAP_BOUNDS.north, lng: MAP_BOUNDS.west }),

@@ -1,0 +1,5 @@
+import { groupBy } from '@sobrou/domain/comparison/groupBy';
+
+export function groupByNonEmptyKey(items, getKey) {
+  return new Map([...groupBy(items, getKey)].filter(([key]) => key));
+}
