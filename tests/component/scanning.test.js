@@ -1,6 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { useCameraPermissions } from 'expo-camera';
+import { scanFromURLAsync, useCameraPermissions } from 'expo-camera';
+import { File, Paths } from 'expo-file-system';
 import { notificationAsync } from 'expo-haptics';
+import { launchImageLibraryAsync } from 'expo-image-picker';
 import { openSettings } from 'expo-linking';
 import { PortalWebView } from '../../components/receipts/PortalWebView.js';
 import { buildRecordedRows, createDraft } from '../support/createScanDevice.js';
@@ -8,12 +10,14 @@ import { navigateTo, renderApp, waitForSnackbar } from './renderApp.js';
 
 jest.mock('expo-camera', () => ({
   CameraView: require('react-native').View,
+  scanFromURLAsync: jest.fn(),
   useCameraPermissions: jest.fn(),
 }));
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
   notificationAsync: jest.fn(async () => {}),
 }));
+jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
 jest.mock('expo-linking', () => ({ openSettings: jest.fn() }));
 
 async function renderScanner({
@@ -90,6 +94,18 @@ test('a blocked camera is requested again, and leads to the settings only when s
 
   await pressButton('Open settings');
   expect(openSettings).toHaveBeenCalledTimes(1);
+});
+
+test("a photo's code is read, and the picker's copy of the photo is deleted", async () => {
+  const photoCopy = new File(Paths.cache, 'photo.jpg');
+  photoCopy.create();
+  launchImageLibraryAsync.mockResolvedValue({ canceled: false, assets: [{ uri: photoCopy.uri }] });
+  scanFromURLAsync.mockResolvedValue([{ data: 'hello' }]);
+  await renderScanner();
+  expect(photoCopy.exists).toBe(true);
+  await pressButton('From a photo');
+  expect(await screen.findByText('This is not an NFC-e receipt')).toBeOnTheScreen();
+  expect(photoCopy.exists).toBe(false);
 });
 
 test('a portal that fails to load can be retried or replaced by the total', async () => {

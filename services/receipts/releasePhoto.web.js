@@ -1,0 +1,3 @@
+export function releasePhoto(uri) {
+  URL.revokeObjectURL(uri);
+}
