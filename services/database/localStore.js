@@ -37,8 +37,14 @@ function createReader(query) {
 
 /** Migrates `database`, an open expo-sqlite database, and returns the store that owns it from then on. */
 export async function openLocalStore({ database, generateId, getNowMs }) {
-  await database.execAsync(CONNECTION_PRAGMAS);
-  await migrateDatabase(database);
+  try {
+    await database.execAsync(CONNECTION_PRAGMAS);
+    await migrateDatabase(database);
+  } catch (error) {
+    // On Android a retry would share this connection, and lose it when `database` is garbage-collected.
+    await database.closeAsync();
+    throw error;
+  }
   const subscriptions = new Set();
   const statements = createStatementCache(database);
   const runQuery = async (sql, params) => (await statements.execute(sql, params)).rows;

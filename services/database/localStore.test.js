@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { createTestStore, writeServerRows } from '../../tests/support/createTestStore.js';
+import { createTestDatabase, createTestStore, writeServerRows } from '../../tests/support/createTestStore.js';
 import { PROFILE_ID } from './localStore.js';
 import { findEntries } from './outbox.js';
 
@@ -168,4 +168,12 @@ test('local values keep their JSON type', async () => {
     await store.setLocalValue('key', value);
     assert.deepEqual(await store.getLocalValue('key'), value);
   }
+});
+
+test('a database that cannot be migrated is closed', async (context) => {
+  const database = await createTestDatabase();
+  await database.execAsync('PRAGMA user_version = 999');
+  const closeAsync = context.mock.method(database, 'closeAsync');
+  await assert.rejects(createTestStore({ database }), /version 999/);
+  assert.equal(closeAsync.mock.callCount(), 1);
 });

@@ -64,7 +64,10 @@ export function createSessionManager({
     const syncEngine = createSyncEngine({ store, getRemote, reconcilers, getNowMs });
     syncEngine.subscribe(({ accountStatus }) => accountStatus === 'deleted' && closeSession('deleted'));
     syncEngine.setOnline(connectivity.getState());
-    await syncEngine.start({ deferralMs: FIRST_SYNC_DEFERRAL_MS });
+    await syncEngine.start({ deferralMs: FIRST_SYNC_DEFERRAL_MS }).catch(async (error) => {
+      await store.close();
+      throw error;
+    });
     setState({ status: 'signedIn', account, store, syncEngine, callFunction });
     reportConnectivity();
   }

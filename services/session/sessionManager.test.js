@@ -20,6 +20,7 @@ async function createSignedInDevice(context) {
     currentUid: null,
     hasExportedFiles: true,
     failingOperations: [],
+    closeCount: 0,
     databasesByUid: new Map(),
     remotesByUid: { ana: createMemoryRemote(), bia: createMemoryRemote() },
     getSession: () => device.manager.getState(),
@@ -35,7 +36,8 @@ async function createSignedInDevice(context) {
     getNowMs: () => device.nowMs,
     async openStore(uid) {
       if (!device.databasesByUid.has(uid)) device.databasesByUid.set(uid, await createTestDatabase());
-      return createTestStore({ database: { ...device.databasesByUid.get(uid), closeAsync: async () => {} } });
+      const closeAsync = async () => (device.closeCount += 1);
+      return createTestStore({ database: { ...device.databasesByUid.get(uid), closeAsync } });
     },
     deleteStore: defineOperation('deleteStore', (uid) => device.databasesByUid.delete(uid)),
     deleteExportedFiles: () => (device.hasExportedFiles = false),
@@ -163,4 +165,13 @@ test('unreadable device settings are reported instead of blocking the launch', a
   device.failingOperations = ['getItem'];
   await device.restart();
   assert.equal(device.getSession().status, 'storageFailed');
+});
+
+test('an unreadable database is closed before a retry opens it again', async (context) => {
+  const device = await createSignedInDevice(context);
+  await device.getSession().syncEngine.stop();
+  await device.databasesByUid.get('ana').execAsync('DROP TABLE syncState');
+  await device.restart();
+  assert.equal(device.getSession().status, 'storageFailed');
+  assert.equal(device.closeCount, 1);
 });
