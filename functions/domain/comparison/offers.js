@@ -1,5 +1,6 @@
 // An offer is the latest valid PricePoint of one product at one store.
 import { parseProductAttributes } from '../products/attributes.js';
+import { createProductMatcher } from '../products/equivalence.js';
 import { createListItemMatcher, getLabelIndexKeys, getProductIndexKeys } from '../products/matching.js';
 import { getTypeDefinition } from '../products/productType.js';
 import { groupBy } from './groupBy.js';
@@ -54,6 +55,12 @@ function hasOnlyType(text) {
   );
 }
 
+function createNameMatcher({ label, productRawName }) {
+  if (productRawName) return createProductMatcher(productRawName);
+  // A shared index key already proves the type, which saves parsing every name of that type.
+  return hasOnlyType(label) ? () => true : createListItemMatcher(label);
+}
+
 /** Indexes `offers` and returns a function that selects those which can price one of `items`. */
 export function createOfferSelector(offers, items) {
   const indexKeys = items.flatMap((item) => getLabelIndexKeys(getMatchText(item)));
@@ -69,8 +76,7 @@ export function createOfferSelector(offers, items) {
       ? offers.filter((offer) => offer.productId === item.productId && isAllowed(offer))
       : [];
     const pinnedStoreIds = new Set(pinnedOffers.map((offer) => offer.storeId));
-    // A shared index key already proves the type, which saves parsing every name of that type.
-    const matchesName = hasOnlyType(matchText) ? () => true : createListItemMatcher(matchText);
+    const matchesName = createNameMatcher(item);
     const candidateOffers = getLabelIndexKeys(matchText).flatMap((key) => offersByKey.get(key));
     const matchingOffers = [...new Set(candidateOffers)].filter(
       (offer) => isAllowed(offer) && !pinnedStoreIds.has(offer.storeId) && matchesName(offer.rawName),

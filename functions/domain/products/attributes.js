@@ -6,7 +6,7 @@ import { memoizeByText } from './memoize.js';
 import { resolveProductType } from './productType.js';
 
 // Point-of-sale systems cut descriptions at 17 characters or more.
-const MIN_TRUNCATED_LENGTH = 17;
+export const MIN_TRUNCATED_LENGTH = 17;
 // A complete word this short can also be the start of another: `MEN` of `MENTA`.
 const MAX_AMBIGUOUS_LENGTH = 3;
 
@@ -52,6 +52,13 @@ function readTruncation(text, segments, measure) {
   };
 }
 
+/** A typed parenthesis with an unknown word is a remark: `leite (se tiver promoção)`, not `leite (desnatado)`. */
+function removeRemarks(text) {
+  return text.replace(/\([^()\dA-Z]+\)/g, (remark) =>
+    decodeDescription(remark).segments.every(({ term }) => term) ? remark : '',
+  );
+}
+
 /**
  * Parses a receipt description or a list label. Words are folded and singular. Callers share the result and
  * must not modify it.
@@ -65,7 +72,7 @@ function readTruncation(text, segments, measure) {
  *   was read as, or null.
  */
 export const parseProductAttributes = memoizeByText((text) => {
-  const { family, segments, headIndex } = decodeDescription(text);
+  const { family, segments, headIndex } = decodeDescription(removeRemarks(text));
   const measure = segments.find(({ token }) => token.kind === 'measure')?.token;
   const count = segments.find(({ token }) => token.count > 0)?.token;
   const words = listContentWords(segments.slice(headIndex));

@@ -21,11 +21,20 @@ function formatSegment({ token, term, matchedWords, isContraction }, headNoun) {
     .join(' ');
 }
 
+/** A size after another number goes in parentheses, because `Tipo 1 5 kg` reads as 1.5 or 15 kg. */
+function appendSegment(name, { kind, separator }, text) {
+  const isAmbiguous = ['measure', 'count'].includes(kind) && /\d$/.test(name) && /^\d/.test(text);
+  return name + separator + (isAmbiguous ? `(${text})` : text);
+}
+
 /** Returns the readable form of a receipt description. Text that the lexicon cannot decode is kept. */
 export function cleanProductName(rawName) {
   const { segments, headIndex } = decodeDescription(rawName);
   const head = segments[headIndex];
   const headNoun = head?.term?.kind === 'type' ? formatSegment(head, '').split(' ')[0] : '';
-  const name = segments.map((segment) => segment.token.separator + formatSegment(segment, headNoun)).join('');
+  const name = segments.reduce(
+    (text, segment) => appendSegment(text, segment.token, formatSegment(segment, headNoun)),
+    '',
+  );
   return capitalizeFirstLetter(name.trim() || collapseWhitespace(rawName));
 }

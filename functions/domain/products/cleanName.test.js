@@ -56,3 +56,8 @@ test('any text that is not blank gives a name that is not blank', () => {
     { seed: 1, numRuns: 2000 },
   );
 });
+
+test('a size that follows another number is set apart', () => {
+  assert.equal(cleanProductName('ARR CAMIL T1 5KG'), 'Arroz Camil Tipo 1 (5 kg)');
+  assert.equal(cleanProductName('CERV SKOL C/12 350ML'), 'Cerveja Skol com 12 (350 ml)');
+});

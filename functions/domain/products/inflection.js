@@ -19,6 +19,13 @@ export function toSingular(word) {
   return ending ? word.replace(...ending) : word;
 }
 
+/** Returns a `[word, singular]` pair for each folded word of `text`. */
+export function listWordForms(text) {
+  return foldText(text)
+    .split(' ')
+    .map((word) => [word, toSingular(word)]);
+}
+
 /** Gives `lexiconWord` the ending of `foldedForm`, keeping its accents: `Limão` and `limoes` give `Limões`. */
 export function copyEnding(lexiconWord, foldedForm) {
   const foldedWord = foldText(lexiconWord);

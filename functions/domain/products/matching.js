@@ -37,7 +37,7 @@ function isSizePrefix(truncatedSize, { size, packCount }) {
   );
 }
 
-function hasMatchingSize(item, product) {
+export function hasMatchingSize(item, product) {
   if (!item.size)
     return (
       !item.truncatedSize ||
@@ -71,13 +71,20 @@ function isCompletion(attributes, word) {
   );
 }
 
+/** An unknown word is probably a brand: `QUEIJO ZORBA PR` is not cut from `Président`. */
+function hasOtherBrand(item, { brand, tokens }) {
+  const isOtherName = (token) =>
+    token.length > MIN_PREFIX_LENGTH && !listQualifiers(item).some((word) => word.startsWith(token));
+  return brand !== null || tokens.some(isOtherName);
+}
+
 function hasMatchingWords(item, product) {
   const productQualifiers = listQualifiers(product);
   const productWords = [...(getTypeDefinition(product.type)?.nameStems ?? []), ...productQualifiers];
   const hasOtherVariant = product.variants.some((variant) => !item.variants.includes(variant));
   const isTruncatedInLabel = (word) => Boolean(item.truncatedWord?.stems.includes(word));
   const isTruncatedInProduct = (word) =>
-    isCompletion(product, word) && (word === item.brand ? product.brand === null : !hasOtherVariant);
+    isCompletion(product, word) && (word === item.brand ? !hasOtherBrand(item, product) : !hasOtherVariant);
   const isStated = (word) =>
     productWords.includes(word) ||
     product.tokens.some((token) => isAbbreviationOf(token, word)) ||

@@ -2,6 +2,7 @@
 // production code: it has no projection, index or bound.
 import { countDaysBetween } from '@sobrou/domain/dates';
 import { parseProductAttributes } from '@sobrou/domain/products/attributes';
+import { createProductMatcher } from '@sobrou/domain/products/equivalence';
 import { matchesListItem } from '@sobrou/domain/products/matching';
 
 const BULK_SIZES = { kg: { amount: 1000, unit: 'g' }, l: { amount: 1000, unit: 'ml' } };
@@ -46,6 +47,9 @@ function findOffers(storeIds, pricePoints, today) {
 
 function priceItem(item, allOffers) {
   const text = item.productRawName ?? item.label;
+  const matchesName = item.productRawName
+    ? createProductMatcher(text)
+    : (rawName) => matchesListItem(text, rawName);
   const isPinned = (offer) => offer.productId === item.productId;
   const isBulk = (offer) => offer.unit in BULK_SIZES;
   const preferPinned = (offers) => (offers.some(isPinned) ? offers.filter(isPinned) : offers);
@@ -54,7 +58,7 @@ function priceItem(item, allOffers) {
   const allowedOffers = allOffers.filter((offer) => !item.excludedProductIds.includes(offer.productId));
   const hasPinned = (storeId) => allowedOffers.some((offer) => offer.storeId === storeId && isPinned(offer));
   let offers = allowedOffers
-    .filter((offer) => (hasPinned(offer.storeId) ? isPinned(offer) : matchesListItem(text, offer.rawName)))
+    .filter((offer) => (hasPinned(offer.storeId) ? isPinned(offer) : matchesName(offer.rawName)))
     .map((offer) => ({
       ...offer,
       size: BULK_SIZES[offer.unit] ?? parseProductAttributes(offer.rawName).size,

@@ -37,7 +37,7 @@ export const ABBREVIATIONS = `3 coracoes: 3c, abas: ab, absorvente: abs, achocol
   salgadinho: salg, salsicha: salsi salsic salsich, sardinha: sard, salgado: salg, sanitaria: san sanit,
   santa: sta, santo: sto, sem: s, sem acucar: sacuc, sem semente: ss, semola: sem,
   shampoo: sh xampu shampu champu, sobrecoxa: sobrecx, soluvel: sol, sorvete: sorv, suave: sv sve, suco: sc,
-  tahiti: thaiti, temperado: temp, tempero: temp, tinto: tto, toalha: tol, tomate: tom, tommy: tomy,
+  tahiti: thaiti tahity, temperado: temp, tempero: temp, tinto: tto, toalha: tol, tomate: tom, tommy: tomy,
   torrada: torr, tradicional: trad tra tr, un: und unid, verde: vde vd, vermelhas: vm, vermelho: verm vm,
   vidro: vd, vinagre: vinag, vinho: vh vho vnh vin, vitamina: vit, wafer: waffer, williams: wilians,
   zero: z`;

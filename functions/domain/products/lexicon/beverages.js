@@ -13,8 +13,9 @@ export const BEVERAGE_FAMILIES = [
       { name: 'Energético', synonyms: 'Bebida Energética', brands: 'Red Bull, Monster, Baly' },
       { name: 'Isotônico', brands: 'Gatorade, Powerade' },
     ],
-    variants: `Zero|Zero Açúcar|sem Açúcar, Guaraná, Laranja, Uva, Limão, Cola, Tônica, Citrus, Twist,
+    variants: `Zero|Zero Açúcar|sem Açúcar, Guaraná, Laranja, Uva, Limão, Tônica, Citrus, Twist,
       Retornável, Tropical, Melancia, Açaí`,
+    descriptors: 'Cola',
     brands: 'Antarctica, Schin, Charrua, Indaiá',
   },
   {

@@ -6,22 +6,27 @@ export const LEADING_WORDS = new Set(
 /** Words that precede the product word when `de` follows: `caixa de leite`. */
 export const CONTAINER_WORDS = new Set(
   `bandeja cabeca cacho caixa caixinha cartela dente fardo fatia frasco galao garrafa lata latinha maco pacote pe peca
-  pedaco penca pente pote rolo sache saco tubo vidro`.split(/\s+/),
+  pedaco penca pente pes pote ramo rolo sache saco tubo vidro`.split(/\s+/),
 );
 
 /** Qualifiers that stores often leave out of a description. */
-export const DESCRIPTORS = `Tradicional|Original|Clássico/a|Classic, Lata|Latinha, Sachê, Refil, Vidro,
+export const DESCRIPTORS = `Tradicional|Original|Clássico/a|Classic, Lata|Latinha|Sleek, Sachê, Refil, Vidro,
   Líquido/a, Resfriado/a, Cremoso/a`;
 
 /** Descriptors that a product is not assumed to have, unless its size agrees too. */
 export const PACKAGING_STEMS = ['lata', 'sache', 'refil', 'vidro', 'liquido', 'long', 'neck'];
+
+/** Variants that stores do not leave out, so a description without one names the regular product. */
+export const DEFINING_STEMS =
+  `baby, descafeinado, desnatado, diet, gas, infantil, integral, kid, light, organico,
+  parboilizado, sem gluten, sem lactose, sem sal, semidesnatado, zero, 0%, 0,0%, 0,0`.split(/,\s+/);
 
 /** Words that never decide a match. */
 export const NEUTRAL_WORDS = `de, da, do, das, dos, com, sem, para, em, e, ao, na, no, por, ou, a Granel,
   kg, un, ml, Pacote, Pote, Caixa, Bandeja, Garrafa, Frasco, Unidade, Granel, Pedaço, Peça, Embalagem,
   Fardo, Envelope, Cartela, Maço, Rolo, Bisnaga, Pouch, Bag, Pack, Display, Tubo, Squeeze, PET, TP, UHT,
   PVC, Promoção, Oferta, Grátis, Desconto, Econômico/a, Nacional, Comum, Avulso/a, Fracionado/a,
-  Selecionado/a, Sabor, Tipo, Quilo, Litro, Caixinha`;
+  Selecionado/a, Sabor, Tipo, Quilo, Litro, Caixinha, Metade`;
 
 export const COMMON_VARIANTS = `Integral, Natural, Branco/a, Preto/a, Vermelho/a, Verde, Amarelo/a, Azul,
   Rosa, Roxo/a, Dourado/a, Grande, Médio/a, Pequeno/a, Mini, Extra, Especial, Premium, Light, Diet,

@@ -32,6 +32,7 @@ export const MEAT_FAMILIES = [
       { name: 'Carne Seca', synonyms: 'Charque, Jerked Beef, Jerked, Carne de Sol' },
       'Filé, Peru, Tender, Chester, Cordeiro',
     ],
+    descriptors: 'Fresco/a',
     variants: `Frango, Bovino/a, Suíno/a, Moído/a, Peito, Filé, Sobrecoxa, sem Osso|Desossado/a, com Osso,
       sem Pele, Couro, Cubos, Tiras, Bifes, Dianteiro/a, Traseiro/a, Ponta de Agulha, Temperado/a,
       Desfiado/a, Cozido/a, Passarinho, Defumado/a, Maturado/a, Reserva, Primeira, Segunda`,

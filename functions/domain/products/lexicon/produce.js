@@ -12,7 +12,7 @@ export const PRODUCE_FAMILIES = [
       Tahiti|Taiti, Siciliano, Formosa, Papaia|Papaya|Havaí, Palmer, Tommy, Espada, Pérola, Itália, Niágara,
       Rubi, Thompson, Crimson, Vitória, Williams, Ponkan|Poncã, Murcott, Azedo, sem Semente, Importado/a,
       Vermelho/a, Amarelo/a, Espanhol, Português, Rosado/a, Maçã`,
-    neutralWords: 'Nacional, Graúdo/a',
+    neutralWords: 'Nacional, Graúdo/a, Maduro/a',
   },
   {
     aisle: 'produce',
@@ -29,7 +29,7 @@ export const PRODUCE_FAMILIES = [
     variants: `Italiano/a, Salada, Saladete, Cereja, Sweet Grape|Grape, Longa Vida, Carmem, Rasteiro,
       Asterix, Roxo/a, Vermelho/a, Amarelo/a, Verde, Japonês, Caipira, Cabotiá, Dedo de Moça, Biquinho,
       Descascado/a`,
-    neutralWords: 'Nacional, Graúdo/a',
+    neutralWords: 'Nacional, Graúdo/a, Maduro/a',
     descriptors: 'Inglesa, Lavado/a, Monalisa, Liso/a, Escovado/a, Branco/a',
     brands: 'Trebeschi',
   },

@@ -32,7 +32,9 @@ export const PIECE_GRAMS = {
 
 /** The millilitres or grams of nearly every pack, by type id. A description without a size is assumed to have it. */
 export const STANDARD_PACK_AMOUNTS = {
+  'creme de leite': 200,
   detergente: 500,
+  feijao: 1000,
   leite: 1000,
   'leite condensado': 395,
   'oleo de soja': 900,
