@@ -46,7 +46,10 @@ export function ItemEditorSheet({ item, onClose }) {
   function saveItem({ label, quantity, unit, keepsPin, keepsExclusions }) {
     const fields = { label: collapseWhitespace(label), quantity: parseQuantity(quantity), unit };
     return updateListItems(store, item.id, {
-      ...pickChangedFields(originalItem, item.productId && keepsPin ? fields : estimatePieceMass(fields)),
+      ...pickChangedFields(
+        originalItem,
+        item.productId && keepsPin ? fields : estimatePieceMass(fields, originalItem),
+      ),
       ...(!keepsPin && { productId: null, productRawName: null }),
       ...(!keepsExclusions && { excludedProductIds: [] }),
     });

@@ -44,7 +44,7 @@ export default {
   },
   input: {
     label: 'Add an item',
-    hint: 'E.g. “2 leite”, “1,5 kg tomate”, “arroz 5kg”',
+    hint: 'E.g. “2 leites”, “1 kg de tomate”, “arroz 5kg”',
     added: { one: 'Added: %{item}', other: '%{count} items added' },
     addAll: 'Add %{count} items',
     openHistory: 'Add from history',

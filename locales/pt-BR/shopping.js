@@ -43,7 +43,7 @@ export default {
   },
   input: {
     label: 'Adicionar item',
-    hint: 'Ex.: “2 leite”, “1,5 kg tomate”, “arroz 5kg”',
+    hint: 'Ex.: “2 leites”, “1 kg de tomate”, “arroz 5kg”',
     added: { one: 'Adicionado: %{item}', other: '%{count} itens adicionados' },
     addAll: 'Adicionar %{count} itens',
     openHistory: 'Adicionar do histórico',

@@ -1,6 +1,7 @@
 import { COLLECTIONS } from '../collections.js';
 import { AISLES, getAisle } from '../products/aisles.js';
 import { normalizeSaleUnit } from '../products/identity.js';
+import { toSingular } from '../products/inflection.js';
 import { roundToThousandths } from '../products/measures.js';
 import { foldText } from '../text.js';
 import { capitalizeFirstLetter } from '../titleCase.js';
@@ -96,7 +97,7 @@ export function createItemFromPurchase({ cleanName, rawName, productId, quantity
   };
 }
 
-const getMergeKey = ({ label, unit }) => `${unit} ${foldText(label)}`;
+const getMergeKey = ({ label, unit }) => [unit, ...foldText(label).split(' ').map(toSingular)].join(' ');
 
 /**
  * Returns the items that change when `newItems` are added to `currentItems`; a new one has no id. A repeated

@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import {
   createItemFromPurchase,
   formatListText,
+  mergeItems,
   parseQuantity,
   stepQuantity,
   truncateText,
@@ -50,3 +51,9 @@ test('a purchase loses the sale unit in its name and keeps its size', () => {
 });
 
 test('truncation does not split an emoji', () => assert.equal(truncateText('ab🍌', 3), 'ab'));
+
+test('a plural merges with its singular', () => {
+  assert.deepEqual(mergeItems([], parseListText('2 leites\nleite').items), [
+    { label: 'leites', quantity: 3, unit: 'un', checked: false },
+  ]);
+});

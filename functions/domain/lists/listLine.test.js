@@ -48,15 +48,49 @@ for (const [text, label, quantity = 1, unit = 'un'] of [
   ['☑️ 🍌 banana', 'banana'],
   ['3. feijão', 'feijão'],
   ['[10:32, 07/01/2027] Ana: 2 pão', 'pão', 2],
+  ['07/01/2027 10:32 - Ana: leite 2 🥛', 'leite', 2],
+  ['2️⃣ café!!', 'café'],
+  ['10 pães', 'pães franceses 10 un', 0.5, 'kg'],
+  ['vinte ovos', 'ovos 20 un'],
+  ['1 e meio kg de batata', 'batata', 1.5, 'kg'],
+  ['1 1/2 kg de batata', 'batata', 1.5, 'kg'],
+  ['meia melancia', 'melancia (metade)', 3.5, 'kg'],
+  ['2 cx de leite', 'leite', 2],
+  ['2pcts macarrão', 'macarrão', 2],
+  ['3 latas milho', 'latas de milho', 3],
+  ['leite - 2 caixas', 'leite', 2],
+  ['leite 6 litros', 'leite', 6, 'l'],
+  ['leite 12', 'leite', 12],
+  ['leite 1l', 'leite 1l'],
+  ['10 reais de pão', '10 reais de pão'],
+  ['não esquece o café, por favor', 'café'],
+  ['mais uns 3 tomates', 'tomates 3 un', 0.39, 'kg'],
+  ['comprar presente', 'comprar presente'],
+  ['fejao preto', 'feijão preto'],
+  ['2 assucar', 'açúcar', 2],
+  ['3 sebolas', 'cebola 3 un', 0.45, 'kg'],
+  ['senoura 1kg', 'cenoura', 1, 'kg'],
+  ['papel igienico', 'papel higiênico'],
+  ['iorgute', 'iogurte'],
+  ['leiet', 'leite'],
+  ['conta de luz', 'conta de luz'],
+  ['lençóis', 'lençóis'],
 ]) {
   test(`parseListLine(${JSON.stringify(text)})`, () =>
     assert.deepEqual(parseListLine(text), { label, quantity, unit }));
 }
 
 test('an edited count of loose goods becomes a mass', () => {
-  const estimate = (label) => estimatePieceMass({ label, quantity: 3, unit: 'un' });
+  const estimate = (label) => estimatePieceMass({ label, quantity: 3, unit: 'un' }, { label, quantity: 1 });
   assert.deepEqual(estimate('Tomate'), { label: 'Tomate 3 un', quantity: 0.39, unit: 'kg' });
   assert.deepEqual(estimate('Ovos'), { label: 'Ovos', quantity: 3, unit: 'un' });
+});
+
+test('a count edited in the label changes the mass, unless that was edited too', () => {
+  const originalItem = { label: 'Bananas 6 un', quantity: 0.72, unit: 'kg' };
+  const getQuantity = (patch) => estimatePieceMass({ ...originalItem, ...patch }, originalItem).quantity;
+  assert.equal(getQuantity({ label: 'Bananas 12 un' }), 1.44);
+  assert.equal(getQuantity({ label: 'Bananas 12 un', quantity: 2 }), 2);
 });
 
 test('names the cause of a rejected line', () => {
@@ -94,6 +128,12 @@ for (const [text, expectedLines] of [
   ['leite, sem lactose; biscoito água e sal', ['1 leite, sem lactose', '1 biscoito água e sal']],
   ['1 - arroz\n2 - feijão', ['1 arroz', '1 feijão']],
   ['2 - arroz\n2 - feijão', ['2 arroz', '2 feijão']],
+  ['1 arroz\n2 feijão\n3 café\n4 sal', ['1 arroz', '1 feijão', '1 café', '1 sal']],
+  ['1-arroz\n2-sal\nLimpeza:\n1-omo\n2-veja', ['1 arroz', '1 sal', '1 omo', '1 veja']],
+  ['🛒 *LISTA DO MÊS* 🛒\n*Hortifrúti*\n🍌 banana\n----\n😘', ['1 banana']],
+  ['Feira: banana, maçã', ['1 banana', '1 maçã']],
+  ['Amor, compra arroz e feijão por favor', ['1 arroz', '1 feijão']],
+  ['coxa e sobrecoxa\niogurte morango e banana', ['1 coxa e sobrecoxa', '1 iogurte morango e banana']],
 ]) {
   test(`parseListText(${JSON.stringify(text)})`, () => {
     assert.deepEqual(

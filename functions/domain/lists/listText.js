@@ -1,40 +1,72 @@
 import { parseProductAttributes } from '../products/attributes.js';
-import { parseListLine, stripListMarkers } from './listLine.js';
+import { foldText } from '../text.js';
+import { parseListLine } from './listLine.js';
+import { stripListMarkers } from './listMarkers.js';
 
 export const MAX_PASTED_ITEM_COUNT = 200;
 const MAX_TEXT_LENGTH = 30_000;
-const INLINE_SEPARATOR_PATTERN = /(;|, | e |,(?!\d))/i;
+const INLINE_SEPARATOR_PATTERN = /(;|, | [e+] |,(?!\d))/i;
 const DASH_NUMBER_PATTERN = /^(\d+) ?[-–] ?/;
+const BARE_NUMBER_PATTERN = /^(\d+) /;
+// Fewer lines can count 1, 2, 3 by coincidence.
+const MIN_BARE_NUMBERED_LINE_COUNT = 4;
+const HEADING_PATTERN =
+  /^(?:(?:lista|compras)(?: (?:d[aeo]|para|pr[ao]) .*)?|(?:super)?mercado|feira|sacolao|acougue|padaria|farmacia|hortifruti|mercearia|limpeza|higiene(?: pessoal)?|laticinios|congelados|outros)$/;
 
-function namesProduct(text) {
-  const { label } = parseListLine(text);
-  return label !== undefined && parseProductAttributes(label).type !== null;
+function parseAttributes(text) {
+  return parseProductAttributes(parseListLine(text).label ?? '');
+}
+
+/** `arroz e feijão` names two products; `coxa e sobrecoxa` and `iogurte morango e banana` name one. */
+function isUnqualifiedProduct(text) {
+  const { type, brand, variants, tokens } = parseAttributes(text);
+  return type !== null && brand === null && variants.length + tokens.length === 0;
 }
 
 /**
  * Splits `arroz, feijão e leite`. A comma separates items only before a known product, and `e` only after such
- * a comma, so `leite, sem lactose` and `biscoito água e sal` stay whole.
+ * a comma or an unqualified product, so `leite, sem lactose` and `biscoito água e sal` stay whole.
  */
 function splitEnumeration(line) {
   const [firstPart, ...otherParts] = line.split(INLINE_SEPARATOR_PATTERN);
   const entries = [firstPart];
   for (let index = 0; index < otherParts.length; index += 2) {
     const [separator, part] = otherParts.slice(index, index + 2);
-    const isConjunction = /e/i.test(separator);
+    const lastEntry = entries[entries.length - 1];
     const endsEnumeration =
-      entries.length > 1 &&
-      index === otherParts.length - 2 &&
-      !/ [aá]gua$/i.test(entries[entries.length - 1]);
-    if (separator === ';' || ((!isConjunction || endsEnumeration) && namesProduct(part))) entries.push(part);
+      entries.length > 1 && index === otherParts.length - 2 && !/ [aá]gua$/i.test(lastEntry);
+    const canSeparate = separator.startsWith(',')
+      ? !/^amor$/i.test(lastEntry)
+      : endsEnumeration || isUnqualifiedProduct(lastEntry);
+    if (separator === ';' || (canSeparate && parseAttributes(part).type)) entries.push(part);
     else entries[entries.length - 1] += separator + part;
   }
   return entries.map((entry) => entry.trim()).filter(Boolean);
 }
 
-/** `1 - arroz` is a quantity, unless every line is numbered in sequence. */
-function stripDashNumbering(lines) {
-  const isNumbered = lines.every((line, index) => Number(DASH_NUMBER_PATTERN.exec(line)?.[1]) === index + 1);
-  return isNumbered ? lines.map((line) => line.replace(DASH_NUMBER_PATTERN, '')) : lines;
+/** Returns `lines` without their numbers if those run in sequence. Otherwise null: the numbers are quantities. */
+function stripNumbering(lines) {
+  const patterns = [
+    DASH_NUMBER_PATTERN,
+    ...(lines.length < MIN_BARE_NUMBERED_LINE_COUNT ? [] : [BARE_NUMBER_PATTERN]),
+  ];
+  const numberPattern = patterns.find((pattern) =>
+    lines.every((line, index) => Number(pattern.exec(line)?.[1]) === index + 1),
+  );
+  return numberPattern ? lines.map((line) => line.replace(numberPattern, '')) : null;
+}
+
+/** Groups `lines` under their headings, which are dropped: `Bebidas:`, `Lista do mês`, `Feira: banana`. */
+function splitSections(lines) {
+  const sections = [[]];
+  for (const line of lines) {
+    const [title, ...parts] = line.split(': ');
+    const isHeading = line.endsWith(':') || HEADING_PATTERN.test(foldText(title));
+    if (isHeading && lines.length + parts.length > 1)
+      sections.push(parts.length > 0 ? [parts.join(': ')] : []);
+    else sections[sections.length - 1].push(line);
+  }
+  return sections;
 }
 
 /**
@@ -48,8 +80,11 @@ export function parseListText(text) {
     .split(/[\r\n\u2028\u2029]+/)
     .map(stripListMarkers)
     .filter(Boolean);
-  const itemLines = lines.filter((line) => lines.length === 1 || !line.endsWith(':'));
-  const entries = stripDashNumbering(itemLines).flatMap(splitEnumeration);
+  const sections = splitSections(lines);
+  // Numbering runs through the whole text or restarts under each heading.
+  const itemLines =
+    stripNumbering(sections.flat()) ?? sections.flatMap((section) => stripNumbering(section) ?? section);
+  const entries = itemLines.flatMap(splitEnumeration);
   if (entries.length > MAX_PASTED_ITEM_COUNT) return oversizedResult;
   const results = entries.map((entry) => ({ entry, result: parseListLine(entry) }));
   return {

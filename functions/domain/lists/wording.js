@@ -1,0 +1,36 @@
+// Rewrites colloquial wording into the forms that listLine.js parses.
+import { parseProductAttributes } from '../products/attributes.js';
+import { toSingular } from '../products/inflection.js';
+import { CONTAINER_WORDS } from '../products/lexicon/commonWords.js';
+import { foldText } from '../text.js';
+
+const REQUEST_PREFIX_PATTERN =
+  /^(?:(?:amor|e|mais|tamb[eé]m|compr(?:ar?|e)|tra(?:z|zer|ga)|pegar?|falta(?:m|ndo)?|acabou|precis(?:o|a|amos)|n[aã]o esque[cç][ea]r?|d?[oa]s?|de|uns|umas),? )+/i;
+const REQUEST_SUFFIX_PATTERN = /,? (?:por favor|pfv?r?|tamb[eé]m|tbm?)$/i;
+
+/** `não esquece o café, por favor` becomes `café`. */
+export function stripRequestWords(text) {
+  const { type, brand } = parseProductAttributes(text);
+  const startsWithName = type !== null || (brand !== null && foldText(text).startsWith(brand));
+  return (startsWithName ? text : text.replace(REQUEST_PREFIX_PATTERN, '')).replace(
+    REQUEST_SUFFIX_PATTERN,
+    '',
+  );
+}
+
+/** Expands `pra`, and writes `1 e meio kg` and `dúzia de` with a number. */
+export function normalizeWording(text) {
+  return text
+    .replace(/ pr[ao]s? /, ' para ')
+    .replace(/^(\d+)(?: e mei[oa]| (?:e )?1\/2| ?½)(?= |k)/i, '$1,5')
+    .replace(/^d[uú]zia /i, '1 $&');
+}
+
+/** `latas milho` becomes `latas de milho`, in which the decoder skips the container. */
+export function completeContainerPhrase(label) {
+  const [firstWord, ...otherWords] = label.split(' ');
+  if (!CONTAINER_WORDS.has(toSingular(foldText(firstWord))) || parseProductAttributes(label).type)
+    return label;
+  const phrase = [firstWord, 'de', ...otherWords].join(' ');
+  return parseProductAttributes(phrase).type ? phrase : label;
+}
