@@ -116,6 +116,15 @@ test.describe('shopping lists', { tag: '@shopping' }, () => {
       .toMatchObject([{ checked: true }, { checked: true }, { quantity: 1.75 }, {}, {}]);
   });
 
+  test('an open list shows a tick from a second device', async ({ openDevice }) => {
+    const { account, page } = await openExistingList(openDevice, 'strategist', ['Leite']);
+    const secondPage = await openShopping(openDevice, account);
+    await secondPage.getByTestId('shopping-list-card').click();
+    await expect(getItem(secondPage, 'Leite')).not.toBeChecked();
+    await getItem(page, 'Leite').click();
+    await expect(getItem(secondPage, 'Leite')).toBeChecked();
+  });
+
   test('a list is renamed, shared, duplicated and deleted with Undo', async ({ openDevice }) => {
     const { page } = await openExistingList(
       openDevice,
