@@ -2,6 +2,7 @@ import { joinVisits, reuseNearbyStores } from '@sobrou/domain/geo/mapStores';
 import { useCallback, useEffect, useEffectEvent, useMemo } from 'react';
 import { useSession } from '../contexts/SessionContext.js';
 import { fetchNearbyStores, readCachedNearbyStores } from '../services/location/nearbyStores.js';
+import { applyNicknames, storeNicknamesQuery } from '../services/repositories/storeNicknames.js';
 import { storeVisitsQuery } from '../services/repositories/storeVisits.js';
 import { useAsyncValue } from './useAsyncValue.js';
 import { useIsOnline } from './useIsOnline.js';
@@ -23,6 +24,7 @@ export function useMapStores({ location, radiusKm }, period) {
     }, [store, location, radiusKm]),
   );
   const visits = useLiveQuery(storeVisitsQuery, { period });
+  const { data: nicknamesById } = useLiveQuery(storeNicknamesQuery);
 
   const isOnline = useIsOnline();
   const retryFailedRequest = useEffectEvent(() => request.error && request.retry());
@@ -33,8 +35,12 @@ export function useMapStores({ location, radiusKm }, period) {
   const nearbyStores = (!request.isStale && request.data?.stores) || cachedStores.data;
   const isVisitedOnly = period !== null;
   const stores = useMemo(
-    () => joinVisits(nearbyStores ?? [], visits.data ?? [], isVisitedOnly),
-    [nearbyStores, visits.data, isVisitedOnly],
+    () =>
+      applyNicknames(
+        joinVisits(nearbyStores ?? [], visits.data ?? [], isVisitedOnly),
+        nicknamesById ?? new Map(),
+      ),
+    [nearbyStores, visits.data, isVisitedOnly, nicknamesById],
   );
   const { error, retry } = visits.error ? visits : request;
   return { stores, isLoading: request.isStale || visits.isStale, error, retry };

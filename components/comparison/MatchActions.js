@@ -1,3 +1,5 @@
+import { MAX_LABEL_LENGTH } from '@sobrou/domain/lists/listItems';
+import { createGenericLabel } from '@sobrou/domain/products/genericLabel';
 import { useSession } from '../../contexts/SessionContext.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
@@ -15,7 +17,13 @@ export function MatchActions({ item, line }) {
   const { t } = useTranslation();
   const update = useAsyncAction((patch) => updateListItems(store, item.id, patch));
   const exclusionCount = item.excludedProductIds.length;
+  const genericLabel = line ? null : createGenericLabel(item.productRawName ?? item.label);
   const actions = [
+    genericLabel?.length <= MAX_LABEL_LENGTH && {
+      name: 'generalize',
+      icon: 'swap-horizontal',
+      patch: { ...createPinPatch(null), label: genericLabel },
+    },
     line && item.productId !== line.productId && { name: 'pin', icon: 'pin', patch: createPinPatch(line) },
     item.productId && { name: 'unpin', icon: 'pin-outline', patch: createPinPatch(null) },
     line && {
@@ -40,7 +48,7 @@ export function MatchActions({ item, line }) {
             key={name}
             icon={icon}
             variant={variant}
-            label={t(`comparison.line.${name}`, { count: exclusionCount })}
+            label={t(`comparison.line.${name}`, { count: exclusionCount, label: genericLabel })}
             style={BUTTON_STYLE}
             onPress={() => update.run(patch)}
           />

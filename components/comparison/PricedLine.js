@@ -37,6 +37,7 @@ export function PricedLine({ line, comparedItem, item }) {
       comparedItem.unit === 'un' &&
       t('comparison.line.countedAsMeasure', { amount: looseAmount }),
   ].filter(Boolean);
+  const pinTagName = line.productId === comparedItem.productId ? 'pinned' : 'equivalent';
   // Offline, an excluded product stays in the saved comparison.
   const isExcluded = item?.excludedProductIds.includes(line.productId);
 
@@ -56,7 +57,11 @@ export function PricedLine({ line, comparedItem, item }) {
         </Row>
         <TagRow
           tags={[
-            comparedItem.productId && { label: t('comparison.tags.pinned'), icon: 'pin', tone: 'primary' },
+            comparedItem.productId && {
+              label: t(`comparison.tags.${pinTagName}`),
+              icon: 'pin',
+              tone: 'primary',
+            },
             !line.verified && { label: t('comparison.tags.unverified'), icon: 'help-circle' },
             !line.size && { label: t('comparison.tags.unknownSize'), icon: 'resize' },
           ]}

@@ -34,6 +34,16 @@ function describeDifference(stores, index, t) {
   return extraCents === 0 ? null : t(`comparison.difference.${extraCents > 0 ? 'more' : 'less'}`, values);
 }
 
+/** Coverage ranks before price, so the first store can be the most expensive one. */
+function createLeaderTag([firstStore, ...otherStores], t) {
+  const leadsByCoverageOnly =
+    firstStore.pricedItemCount > otherStores[0].pricedItemCount &&
+    otherStores.some(({ differenceFromBest }) => differenceFromBest.extraCents < 0);
+  return leadsByCoverageOnly
+    ? { label: t('comparison.mostComplete'), icon: 'list', tone: 'primary' }
+    : { label: t('comparison.best'), icon: 'trophy', tone: 'primary' };
+}
+
 function Detail({ icon, color = 'textSecondary', text }) {
   return (
     <Row gap="sm" align="flex-start">
@@ -94,7 +104,7 @@ export function StoreCard({ comparison, index, onPress }) {
       </Row>
       <TagRow
         tags={[
-          isBest && { label: t('comparison.best'), icon: 'trophy', tone: 'primary' },
+          isBest && createLeaderTag(comparison.stores, t),
           unverifiedCount > 0 && {
             label: t('comparison.tags.unverifiedCount', { count: unverifiedCount }),
             icon: 'help-circle',

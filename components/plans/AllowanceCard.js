@@ -1,5 +1,6 @@
 import { toCalendarDate } from '@sobrou/domain/dates';
 import { MONTHLY_SCAN_ALLOWANCE } from '@sobrou/domain/plans';
+import { useProfile } from '../../contexts/SessionContext.js';
 import { useEntitlements } from '../../hooks/useEntitlements.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { Card } from '../cards/Card.js';
@@ -20,10 +21,15 @@ function ValueRow({ value, testID, ...rowProps }) {
 /** The current plan and its scans. Without `canRenew` (no store), the renewal date reads as an end date. */
 export function AllowanceCard({ canRenew }) {
   const { t, formatDate } = useTranslation();
-  const { plan, planRenewsAt, planScansLeft, extraScanCredits, scansLeft } = useEntitlements();
+  const { plan, planScansLeft, extraScanCredits, scansLeft } = useEntitlements();
   const allowance = MONTHLY_SCAN_ALLOWANCE[plan];
-  const period = planRenewsAt
-    ? t(canRenew ? 'plans.renewsOn' : 'plans.activeUntil', { date: formatDate(toCalendarDate(planRenewsAt)) })
+  const { planRenewsAt, planEndedAt } = useProfile();
+  const periodEndMs = planRenewsAt ?? planEndedAt;
+  const paidPeriodKey = canRenew ? 'plans.renewsOn' : 'plans.activeUntil';
+  const period = periodEndMs
+    ? t(plan === 'explorer' ? 'plans.endedOn' : paidPeriodKey, {
+        date: formatDate(toCalendarDate(periodEndMs)),
+      })
     : t('plans.free');
   return (
     <Card>

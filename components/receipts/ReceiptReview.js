@@ -25,10 +25,21 @@ function AttachOffer({ expense, isAccepted, onChange }) {
   );
 }
 
+/** Installments keep their own amounts; a single expense takes `totalCents`. */
+function TotalOnlyNotice({ expense, totalCents }) {
+  const { t } = useTranslation();
+  const formatVisibleMoney = useMoneyFormat();
+  const isAmountReplaced = expense.installmentCount === null && expense.amountCents !== totalCents;
+  const sentences = [
+    t('receipts.preview.attachesToTotal', { amount: formatVisibleMoney(expense.amountCents) }),
+    isAmountReplaced && t('receipts.preview.replacesAmount', { amount: formatVisibleMoney(totalCents) }),
+  ];
+  return <Notice icon="link" message={sentences.filter(Boolean).join(' ')} />;
+}
+
 /** The preview of a ready receipt. `onConfirm` receives `{ categoryId, isCategoryChanged, attachedExpenseId }`. */
 export function ReceiptReview({ pending, isConfirming, error, onConfirm, onCancel }) {
   const { t } = useTranslation();
-  const formatVisibleMoney = useMoneyFormat();
   const { scansLeft } = useEntitlements();
   const [chosenCategoryId, setChosenCategoryId] = useState(null);
   const [isAttachAccepted, setIsAttachAccepted] = useState(true);
@@ -87,12 +98,7 @@ export function ReceiptReview({ pending, isConfirming, error, onConfirm, onCance
           />
         ) : null}
         {totalOnlyExpense ? (
-          <Notice
-            icon="link"
-            message={t('receipts.preview.attachesToTotal', {
-              amount: formatVisibleMoney(totalOnlyExpense.amountCents),
-            })}
-          />
+          <TotalOnlyNotice expense={totalOnlyExpense} totalCents={receipt.totalCents} />
         ) : null}
         <ReceiptCategoryCard categoryId={categoryId} onChange={setChosenCategoryId} />
       </ReceiptItemList>

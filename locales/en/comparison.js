@@ -7,6 +7,7 @@ export default {
   },
   estimatedTotal: 'estimated total',
   best: 'Best choice',
+  mostComplete: 'Most complete list',
   age: {
     zero: 'today',
     one: '%{count} day ago',
@@ -32,6 +33,7 @@ export default {
     unverified: 'Unverified',
     unknownSize: 'Size unknown',
     pinned: 'Pinned',
+    equivalent: 'Equivalent to the pinned one',
     unverifiedCount: {
       one: '%{count} unverified price',
       other: '%{count} unverified prices',
@@ -83,6 +85,7 @@ export default {
       'Sold loose, so we priced %{amount}. To adjust it, enter a weight or volume in the list.',
     pin: 'Pin this product',
     unpin: 'Accept other products',
+    generalize: 'Accept any “%{label}”',
     exclude: 'Wrong match',
     restore: {
       one: 'Restore %{count} excluded product',

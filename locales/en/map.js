@@ -36,7 +36,7 @@ export default {
     street: '%{distance} away',
     neighborhood: 'About %{distance} away',
     municipality: 'In this city, exact position unknown',
-    outside: 'Not located in this area',
+    outside: 'Outside the radius or not on the map',
   },
   store: {
     purchases: { one: '%{count} purchase', other: '%{count} purchases' },

@@ -5,6 +5,7 @@ export default {
   free: 'Free',
   renewsOn: 'Renews on %{date}',
   activeUntil: 'Active until %{date}',
+  endedOn: 'Your subscription ended on %{date}',
   planScans: 'Scans left this month',
   planScansHint: 'Back to %{allowance} on the 1st, with no rollover',
   noPlanScansHint: 'Your plan includes no scans',

@@ -73,6 +73,7 @@ export default {
     attach: 'Attach the receipt to that expense',
     attaches: 'Attaches to your typed expense',
     attachesToTotal: 'The items will be attached to the expense of %{amount} that you already recorded.',
+    replacesAmount: 'Its amount becomes %{amount}.',
     scanCost: { one: 'Uses your last scan', other: 'Uses 1 of your %{count} scans' },
     noScansLeft: 'No scans left',
     recorded: 'Receipt recorded',
@@ -121,7 +122,8 @@ export default {
     network: { title: 'We could not reach the server', message: 'The scan is saved. Check your connection.' },
     captcha: {
       title: 'The tax portal needs you',
-      message: 'This state shows the receipt only to a person. It takes a few seconds.',
+      message:
+        'In this state, the portal asks you to confirm that you are not a robot. It takes a few seconds.',
     },
     blocked: {
       title: 'The tax portal refused our request',

@@ -7,6 +7,7 @@ export default {
   },
   estimatedTotal: 'total estimado',
   best: 'Melhor opção',
+  mostComplete: 'Lista mais completa',
   age: {
     zero: 'hoje',
     one: 'há %{count} dia',
@@ -32,6 +33,7 @@ export default {
     unverified: 'Não verificado',
     unknownSize: 'Tamanho desconhecido',
     pinned: 'Fixado',
+    equivalent: 'Equivalente ao fixado',
     unverifiedCount: {
       one: '%{count} preço não verificado',
       other: '%{count} preços não verificados',
@@ -83,6 +85,7 @@ export default {
       'Vendido a granel: calculamos %{amount}. Para ajustar, informe o peso ou o volume na lista.',
     pin: 'Fixar este produto',
     unpin: 'Aceitar outros produtos',
+    generalize: 'Aceitar qualquer “%{label}”',
     exclude: 'Não é isso',
     restore: {
       one: 'Reincluir %{count} produto descartado',

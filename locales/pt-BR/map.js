@@ -36,7 +36,7 @@ export default {
     street: 'A %{distance}',
     neighborhood: 'A cerca de %{distance}',
     municipality: 'Nesta cidade, sem posição exata',
-    outside: 'Não localizada nesta área',
+    outside: 'Fora do raio ou sem posição no mapa',
   },
   store: {
     purchases: { one: '%{count} compra', other: '%{count} compras' },

@@ -5,6 +5,7 @@ export default {
   free: 'Grátis',
   renewsOn: 'Renova em %{date}',
   activeUntil: 'Ativo até %{date}',
+  endedOn: 'Sua assinatura terminou em %{date}',
   planScans: 'Leituras restantes no mês',
   planScansHint: 'Voltam a %{allowance} no dia 1º e não acumulam',
   noPlanScansHint: 'Seu plano não inclui leituras',

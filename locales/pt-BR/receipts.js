@@ -73,6 +73,7 @@ export default {
     attach: 'Vincular a nota a essa despesa',
     attaches: 'Vincula à despesa já lançada',
     attachesToTotal: 'Os itens serão vinculados à despesa de %{amount} que você já lançou.',
+    replacesAmount: 'O valor dela passa a ser %{amount}.',
     scanCost: { one: 'Usa sua última leitura', other: 'Usa 1 das suas %{count} leituras' },
     noScansLeft: 'Sem leituras disponíveis',
     recorded: 'Nota registrada',
@@ -124,7 +125,7 @@ export default {
     },
     captcha: {
       title: 'O portal da Sefaz precisa de você',
-      message: 'Este estado só mostra a nota para uma pessoa. Leva poucos segundos.',
+      message: 'Neste estado, a Sefaz pede para confirmar que você não é um robô. Leva poucos segundos.',
     },
     blocked: {
       title: 'A Sefaz recusou nossa consulta',

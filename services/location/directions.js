@@ -1,4 +1,4 @@
-import { formatAddress } from '@sobrou/domain/geo/address';
+import { normalizeAddress } from '@sobrou/domain/geo/address';
 import { openURL } from 'expo-linking';
 import { Platform } from 'react-native';
 
@@ -11,5 +11,5 @@ const DIRECTIONS_URL_PREFIX = Platform.select({
 
 /** Hands the printed address to the maps app, which geocodes better. Rejects if no app opens it. */
 export function openDirections({ name, address }) {
-  return openURL(DIRECTIONS_URL_PREFIX + encodeURIComponent(formatAddress(address) || name));
+  return openURL(DIRECTIONS_URL_PREFIX + encodeURIComponent(normalizeAddress(address) || name));
 }

@@ -1,4 +1,5 @@
 import { COLLECTIONS } from '@sobrou/domain/collections';
+import { applyNicknames, storeNicknamesQuery } from '../repositories/storeNicknames.js';
 
 const KEY_PREFIX = 'comparison:';
 const MAX_EXCLUSION_COUNT = COLLECTIONS.listItems.fields.excludedProductIds.maxLength;
@@ -7,16 +8,11 @@ const MAX_EXCLUSION_COUNT = COLLECTIONS.listItems.fields.excludedProductIds.maxL
 export const savedComparisonQuery = {
   tables: ['localValues', 'storePreferences'],
   async run(store, { listId }) {
-    const [comparison, preferences] = await Promise.all([
+    const [comparison, nicknamesById] = await Promise.all([
       store.getLocalValue(KEY_PREFIX + listId),
-      store.find('storePreferences', 'nickname IS NOT NULL'),
+      storeNicknamesQuery.run(store),
     ]);
-    const nicknames = new Map(preferences.map(({ id, nickname }) => [id, nickname]));
-    const applyNickname = (rankedStore) => ({
-      ...rankedStore,
-      name: nicknames.get(rankedStore.id) ?? rankedStore.name,
-    });
-    return comparison && { ...comparison, stores: comparison.stores.map(applyNickname) };
+    return comparison && { ...comparison, stores: applyNicknames(comparison.stores, nicknamesById) };
   },
 };
 

@@ -1,5 +1,6 @@
 import { normalizeSaleUnit } from '@sobrou/domain/products/identity';
-import { foldText } from '@sobrou/domain/text';
+import { listWordForms } from '@sobrou/domain/products/inflection';
+import { storeNicknamesQuery } from './storeNicknames.js';
 import { storeVisitsQuery } from './storeVisits.js';
 
 const STORE_TABLES = ['recordedReceipts', 'storePreferences'];
@@ -9,11 +10,10 @@ const NICKNAME_JOIN = 'LEFT JOIN storePreferences ON storePreferences.id = recei
 export const storeHistoryQuery = {
   tables: STORE_TABLES,
   async run(store, { period }) {
-    const [visits, preferences] = await Promise.all([
+    const [visits, nicknamesById] = await Promise.all([
       storeVisitsQuery.run(store, { period }),
-      store.find('storePreferences', 'nickname IS NOT NULL'),
+      storeNicknamesQuery.run(store),
     ]);
-    const nicknamesById = new Map(preferences.map(({ id, nickname }) => [id, nickname]));
     return visits.map((visit) => ({
       ...visit,
       storeName: nicknamesById.get(visit.storeId) ?? visit.storeName,
@@ -37,7 +37,7 @@ export const storeReceiptsQuery = {
 export const productHistoryQuery = {
   tables: ['recordedReceipts', 'receiptItems'],
   run(store, { searchText, limit }) {
-    const words = foldText(searchText).split(' ');
+    const wordForms = listWordForms(searchText);
     // CROSS JOIN fixes the join order: the subquery reads receipts from the newest and stops at `limit`.
     return store.query(
       `SELECT item.productId, cleanName, unit, unitPrice, date, max(issuedAt) AS issuedAt,
@@ -45,12 +45,12 @@ export const productHistoryQuery = {
        FROM (SELECT productId, row_number() OVER () AS position FROM (
          SELECT DISTINCT productId
          FROM recordedReceipts AS receipt CROSS JOIN receiptItems AS item ON receiptId = receipt.id
-         WHERE ${words.map(() => 'instr(item.searchText, ?)').join(' AND ')}
+         WHERE ${wordForms.map(() => '(instr(item.searchText, ?) OR instr(item.searchText, ?))').join(' AND ')}
          ORDER BY date DESC LIMIT ?)) AS page
        CROSS JOIN receiptItems AS item ON item.productId = page.productId
        CROSS JOIN recordedReceipts AS receipt ON receipt.id = receiptId
        GROUP BY position ORDER BY position`,
-      [...words, limit],
+      [...wordForms.flat(), limit],
     );
   },
 };

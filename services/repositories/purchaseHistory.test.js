@@ -101,3 +101,9 @@ test('a price per unit is listed but not compared with a price per kilogram', as
   assert.deepEqual(joinFields(prices.purchases, 'unit'), ['KG', 'UN']);
   assert.deepEqual(joinFields(prices.comparablePurchases, 'unit'), ['KG']);
 });
+
+test('a plural finds a product printed in the singular', async () => {
+  const store = await createHistoryStore();
+  const products = await productHistoryQuery.run(store, { searchText: 'Bananas', limit: 30 });
+  assert.deepEqual(joinFields(products, 'productId'), ['banana']);
+});

@@ -27,8 +27,8 @@ const STORE = {
 };
 const RAW_NAME = 'LTE ITALAC INT 1L';
 
-/** Returns a comparison made two days ago, when its one price was three days old. */
-function createSavedComparison() {
+/** Returns a comparison made two days ago, when its prices were three days old. */
+function createSavedComparison(otherPoints) {
   const comparedAt = Date.now() - 2 * 24 * 60 * 60 * 1000;
   const today = toCalendarDate(comparedAt);
   const point = {
@@ -40,15 +40,17 @@ function createSavedComparison() {
     observedAt: addCalendarDays(today, -3),
     verified: false,
   };
-  const histories = [[{ ...point, ...deriveNameFields(point) }]];
-  return { ...compareList({ items: ITEMS, stores: [STORE], histories, today }), radiusKm: 5, comparedAt };
+  const points = [point, ...otherPoints.map((fields) => ({ ...point, storeId: 'other', ...fields }))];
+  const histories = points.map((pricePoint) => [{ ...pricePoint, ...deriveNameFields(pricePoint) }]);
+  const stores = [STORE, { ...STORE, id: 'other', name: 'Mercado Lua' }];
+  return { ...compareList({ items: ITEMS, stores, histories, today }), radiusKm: 5, comparedAt };
 }
 
-async function openComparison({ isOnline = true, isSaved = true, profile, rows } = {}) {
+async function openComparison({ isOnline = true, isSaved = true, otherPoints = [], profile, rows } = {}) {
   const shoppingLists = [{ id: 'list', name: 'Week', createdAt: 1 }];
   const app = await renderApp({ profile, rows: { shoppingLists, listItems: ITEMS, ...rows } });
   await act(async () => {
-    if (isSaved) await saveComparison(app.store, 'list', createSavedComparison());
+    if (isSaved) await saveComparison(app.store, 'list', createSavedComparison(otherPoints));
     app.connectivity.setState(isOnline);
   });
   requestForegroundPermissionsAsync.mockClear();
@@ -111,4 +113,35 @@ test.each([
   await openComparison(options);
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   expect(requestForegroundPermissionsAsync).not.toHaveBeenCalled();
+});
+
+test.each([
+  ['Best choice', 4],
+  ['Most complete list', 6],
+])('the first store is tagged "%s" when the common item costs %d against 5', async (tag, unitPrice) => {
+  const otherPoints = [{ unitPrice }, { productId: 'rice', rawName: 'ARROZ CAMIL 5KG' }];
+  await openComparison({ isOnline: false, otherPoints });
+  expect(await screen.findByText(tag)).toBeOnTheScreen();
+});
+
+test('a pinned product without a price can be replaced by any brand', async () => {
+  const listItems = [ITEMS[0], { ...ITEMS[1], productId: 'rice', productRawName: 'ARR CAMIL PARB 5KG' }];
+  const { store } = await openComparison({ isOnline: false, rows: { listItems } });
+  for (const text of [STORE.name, 'Accept any “Arroz Parboilizado 5 kg”']) await pressText(text);
+  expect(await store.get('listItems', 'arroz')).toMatchObject({
+    label: 'Arroz Parboilizado 5 kg',
+    productId: null,
+    productRawName: null,
+  });
+});
+
+test("the map, like the comparison, shows a store's nickname", async () => {
+  await renderApp({
+    rows: { storePreferences: [{ id: STORE.id, nickname: 'Corner shop' }] },
+    backend: { callFunction: async () => ({ stores: [{ ...STORE, lat: -23.55, lng: -46.62 }] }) },
+  });
+  await navigateTo('ShoppingMap');
+  const frame = await screen.findByTestId('map-frame');
+  await act(async () => fireEvent(frame, 'layout', { nativeEvent: { layout: { width: 390, height: 600 } } }));
+  expect(await screen.findByLabelText('Corner shop')).toBeOnTheScreen();
 });

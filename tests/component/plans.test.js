@@ -50,3 +50,8 @@ test('a payment that the server has not confirmed stays unfinished until the dev
   await act(async () => connectivity.setState(true));
   await waitFor(() => expect(purchase.finish).toHaveBeenCalledTimes(1));
 });
+
+test('an expired plan shows its end date', async () => {
+  await openPlans({ profile: { planRenewsAt: new Date(2020, 2, 6, 12).getTime() } });
+  expect(await screen.findByText('Your subscription ended on Mar 6, 2020')).toBeOnTheScreen();
+});

@@ -72,3 +72,10 @@ test('an expired plan cannot add items', async () => {
   fireEvent.press(screen.getByRole('button', { name: 'Add an item' }));
   expect(screen.getByTestId('upgrade-card')).toBeOnTheScreen();
 });
+
+test('a typed plural suggests a past purchase with the typed quantity', async () => {
+  await openList();
+  fireEvent.changeText(screen.getByTestId('list-item-input'), '2 leites');
+  fireEvent.press(await screen.findByText('Leite Italac Integral 1 L'));
+  expect(await screen.findByLabelText('Edit Leite Italac Integral 1 L, 2 un')).toBeOnTheScreen();
+});

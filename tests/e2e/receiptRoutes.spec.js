@@ -86,7 +86,7 @@ test('a receipt attaches to its total-only expense @scanning', async ({ openDevi
 
   await publishReceipt(portalOrigin, receipt);
   await getButton(page.getByTestId('pending-receipt'), /^(Tentar de novo|Conferir e confirmar)$/).click();
-  await expect(page.getByText('vinculados à despesa de R$ 49,00')).toBeVisible();
+  await expect(page.getByText('vinculados à despesa de R$ 49,00')).toContainText('passa a ser R$ 50,00');
   await confirmPreview(page);
   await expect(page.getByTestId('home-balance')).toHaveText('-R$ 50,00');
   await expectRecordedOnce(account, receipt);
