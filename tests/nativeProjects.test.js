@@ -106,3 +106,8 @@ test("iOS has Google's URL scheme, transport security and a privacy manifest", (
   assert.match(privacyManifest, /NSPrivacyTracking<\/key>\s*<false\/>/);
   assert.match(privacyManifest, /NSPrivacyCollectedDataTypeOtherFinancialInfo/);
 });
+
+test('iOS adopts the scene life cycle, without which a build with Xcode 27 crashes at launch', () => {
+  assert.match(readIosFile('Info.plist'), /UISceneDelegateClassName/);
+  assert.doesNotMatch(readIosFile('AppDelegate.swift'), /UIWindow\(frame:/);
+});
