@@ -15,3 +15,8 @@ test('the earliest whole keyword decides, regardless of case, accents and punctu
 test('a keyword of a category outside `categories` is ignored', () => {
   assert.equal(findCategoryIdByKeyword('Salário da babá', categories), undefined);
 });
+
+test('a phrase takes precedence over its first word', () => {
+  assert.equal(findCategoryIdByKeyword('Fone no Mercado Livre', categories), 'other-expense');
+  assert.equal(findCategoryIdByKeyword('Mercado da esquina', categories), 'groceries');
+});

@@ -1,9 +1,8 @@
 import { FALLBACK_CATEGORY_IDS, listDefaultCategories } from '@sobrou/domain/categories';
-import { getMonthKey, shiftMonthKey } from '@sobrou/domain/dates';
 import { collapseWhitespace } from '@sobrou/domain/text';
 import { listIds, pickChangedFields } from '../database/tables.js';
 
-const FREQUENCY_MONTH_COUNT = 3;
+const FREQUENCY_SAMPLE_SIZE = 200;
 const DEFAULT_CATEGORY_IDS = listIds(listDefaultCategories());
 
 /** Joins the category of the rows of `alias`, or "Other" until an entry of a deleted one has been moved. */
@@ -31,16 +30,19 @@ export const categoriesQuery = {
   },
 };
 
-/** Every category, the most used in recent months first; ties put the user's own before the defaults. */
+/**
+ * Every category, the most used by the latest single entries first; ties put the user's own before the
+ * defaults. A series is excluded, because its entries are generated instead of typed.
+ */
 export const frequentCategoriesQuery = {
   tables: ['categories'],
   async run(store, { today }) {
-    const monthKey = getMonthKey(today);
     const categories = await store.query(
-      `SELECT *, (SELECT total(entryCount) FROM monthlyTotals WHERE monthKey BETWEEN ? AND ?
-                  AND categoryId = categories.id AND NOT isOpeningBalance) AS entryCount
-       FROM categories`,
-      [shiftMonthKey(monthKey, -FREQUENCY_MONTH_COUNT), monthKey],
+      `SELECT categories.*, count(categoryId) AS entryCount FROM categories LEFT JOIN (
+         SELECT categoryId FROM transactions WHERE date <= ? AND seriesId IS NULL AND NOT isOpeningBalance
+         ORDER BY date DESC LIMIT ${FREQUENCY_SAMPLE_SIZE}) ON categoryId = id
+       GROUP BY id`,
+      [today],
     );
     return categories.sort(
       (first, second) =>

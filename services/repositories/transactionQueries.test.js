@@ -7,7 +7,7 @@ import Papa from 'papaparse';
 import { getTranslator } from '../../locales/translator.js';
 import { createTestStore, writeServerRows } from '../../tests/support/createTestStore.js';
 import { buildCsv } from '../export/buildCsv.js';
-import { deleteCategory, saveCategory } from './categories.js';
+import { deleteCategory, frequentCategoriesQuery, saveCategory } from './categories.js';
 import { createOpeningBalance, openingBalanceIdQuery } from './openingBalance.js';
 import { balanceSummaryQuery, categoryTotalsQuery } from './totals.js';
 import { categorySuggestionQuery } from './transactionEditor.js';
@@ -139,6 +139,22 @@ test('a note suggests its latest category, and so does a long enough prefix', as
   ]) {
     assert.equal((await categorySuggestionQuery.run(store, { note, type }))?.categoryId, expectedId, note);
   }
+});
+
+test('generated and future entries do not make a category frequent', async () => {
+  const store = await createStoreWithEntries([
+    { categoryId: 'transport' },
+    { categoryId: 'taxes', date: '2027-01-20' },
+  ]);
+  for (const schedule of [{ frequency: 'weekly' }, { installmentCount: 6 }]) {
+    const fields = { ...EXPENSE, categoryId: 'housing', date: '2026-12-01' };
+    await createTransaction(store, fields, { schedule, today: TODAY });
+  }
+  const categories = await frequentCategoriesQuery.run(store, { today: TODAY });
+  assert.deepEqual(
+    categories.slice(0, 3).map(({ id }) => id),
+    ['transport', 'groceries', 'dining'],
+  );
 });
 
 test('the opening balance precedes the first entry and can be set again after a deletion', async () => {
