@@ -5,6 +5,7 @@ import { EmptyState } from '../components/common/EmptyState.js';
 import { QueryBoundary } from '../components/common/QueryBoundary.js';
 import { Screen } from '../components/common/Screen.js';
 import { HomeDreamsSection } from '../components/dreams/HomeDreamsSection.js';
+import { LeftoverOffer } from '../components/dreams/LeftoverOffer.js';
 import { BalanceHeader } from '../components/home/BalanceHeader.js';
 import { MonthFigures } from '../components/home/MonthFigures.js';
 import { NearestEntries } from '../components/home/NearestEntries.js';
@@ -23,6 +24,7 @@ import { balanceSummaryQuery } from '../services/repositories/totals.js';
 const DetailSections = memo(function DetailSections() {
   return (
     <>
+      <LeftoverOffer />
       <NearestEntries />
       <HomeDreamsSection />
       <SpendingCard />

@@ -12,7 +12,6 @@ import { Column, Row } from '../common/Layout.js';
 import { Money } from '../common/Money.js';
 import { QueryBoundary } from '../common/QueryBoundary.js';
 import { DreamSummary } from './DreamSummary.js';
-import { LeftoverOffer } from './LeftoverOffer.js';
 
 function SetAsideTotal({ dreams }) {
   const { t } = useTranslation();
@@ -32,29 +31,25 @@ function SetAsideTotal({ dreams }) {
 function HomeDreams({ dreams }) {
   const navigation = useNavigation();
   const { t } = useTranslation();
-  const activeDreams = dreams.filter((dream) => dream.status === 'active');
   const hasDreams = dreams.length > 0;
   const action = {
     label: t(hasDreams ? 'dreams.home.showAll' : 'dreams.home.start'),
     onPress: () => navigation.navigate('Dreams'),
   };
   return (
-    <>
-      {activeDreams.length > 0 ? <LeftoverOffer dreams={activeDreams} /> : null}
-      <SectionCard testID="home-dreams" title={t('dreams.home.title')} action={action}>
-        {hasDreams ? (
-          <SetAsideTotal dreams={dreams} />
-        ) : (
-          <AppText color="textSecondary">{t('dreams.empty.message')}</AppText>
-        )}
-        {selectLeadingDreams(dreams).map((dream) => (
-          <Fragment key={dream.id}>
-            <Divider bold />
-            <DreamSummary dream={dream} isCompact />
-          </Fragment>
-        ))}
-      </SectionCard>
-    </>
+    <SectionCard testID="home-dreams" title={t('dreams.home.title')} action={action}>
+      {hasDreams ? (
+        <SetAsideTotal dreams={dreams} />
+      ) : (
+        <AppText color="textSecondary">{t('dreams.empty.message')}</AppText>
+      )}
+      {selectLeadingDreams(dreams).map((dream) => (
+        <Fragment key={dream.id}>
+          <Divider bold />
+          <DreamSummary dream={dream} isCompact />
+        </Fragment>
+      ))}
+    </SectionCard>
   );
 }
 

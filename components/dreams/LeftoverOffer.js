@@ -3,6 +3,7 @@ import { useLiveQuery } from '../../hooks/useLiveQuery.js';
 import { useMoneyFormat } from '../../hooks/useMoneyFormat.js';
 import { useToday } from '../../hooks/useToday.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
+import { dreamListQuery } from '../../services/repositories/dreams.js';
 import { declineLeftoverOffer, leftoverOfferQuery } from '../../services/repositories/dreamsProposals.js';
 import { ListRow } from '../cards/ListRow.js';
 import { OfferCard } from '../cards/OfferCard.js';
@@ -13,17 +14,24 @@ function LazyLeftoverSheet(sheetProps) {
   return <LeftoverSheet {...sheetProps} />;
 }
 
-/** Offers last month's leftover to one of `dreams` (not empty), until it is answered on any device. */
-export function LeftoverOffer({ dreams }) {
+/** Offers last month's leftover to an active Dream, until it is answered on any device. */
+export function LeftoverOffer() {
   const { store } = useSession();
   const { t, formatMonth } = useTranslation();
   const formatMoney = useMoneyFormat();
-  const { data: offer } = useLiveQuery(leftoverOfferQuery, { today: useToday() });
-  if (!offer) return null;
+  const today = useToday();
+  const { data: offer } = useLiveQuery(leftoverOfferQuery, { today });
+  const { data: allDreams = [] } = useLiveQuery(dreamListQuery, { today });
+  const dreams = allDreams.filter((dream) => dream.status === 'active');
+  if (!offer || dreams.length === 0) return null;
 
   const title = t('dreams.leftover.title', {
-    amount: formatMoney(offer.amountCents),
+    amount: formatMoney(offer.surplusCents),
     month: formatMonth(offer.monthKey, 'month'),
+  });
+  const message = t(offer.savedCents > 0 ? 'dreams.leftover.remainderMessage' : 'dreams.leftover.message', {
+    saved: formatMoney(offer.savedCents),
+    amount: formatMoney(offer.amountCents),
   });
   return (
     <OfferCard
@@ -34,7 +42,7 @@ export function LeftoverOffer({ dreams }) {
       onDecline={() => declineLeftoverOffer(store, offer.monthKey)}
       renderSheet={(onClose) => <LazyLeftoverSheet offer={offer} dreams={dreams} onClose={onClose} />}
     >
-      <ListRow icon="sparkles" tone="success" title={title} subtitle={t('dreams.leftover.message')} />
+      <ListRow icon="sparkles" tone="success" title={title} subtitle={message} />
     </OfferCard>
   );
 }

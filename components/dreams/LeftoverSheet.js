@@ -18,8 +18,15 @@ export function LeftoverSheet({ offer, dreams, onClose }) {
   const showSnackbar = useSnackbar();
   const [selectedId, setSelectedId] = useState(dreams[0].id);
   const dream = dreams.find(({ id }) => id === selectedId) ?? dreams[0];
-  const form = useForm({ defaultValues: { amount: formatAmount(offer.amountCents) } });
+  const suggestAmount = ({ remainingCents }) => formatAmount(Math.min(offer.amountCents, remainingCents));
+  const form = useForm({ defaultValues: { amount: suggestAmount(dream) } });
   const amountCents = parseAmountCents(useWatch({ control: form.control, name: 'amount' })) ?? 0;
+
+  function selectDream(dreamId) {
+    setSelectedId(dreamId);
+    if (form.getValues('amount') !== suggestAmount(dream)) return;
+    form.reset({ amount: suggestAmount(dreams.find(({ id }) => id === dreamId)) });
+  }
 
   async function acceptOffer() {
     await acceptLeftoverOffer(store, offer.monthKey, { dreamId: dream.id, amountCents, date: today });
@@ -47,7 +54,7 @@ export function LeftoverSheet({ offer, dreams, onClose }) {
           label={t('dreams.leftover.dream')}
           options={dreams.map(({ id, title, icon }) => ({ value: id, label: title, icon }))}
           value={dream.id}
-          onChange={setSelectedId}
+          onChange={selectDream}
         />
       ) : null}
       <ProgressPreview dream={dream} netCents={dream.netCents + amountCents} />

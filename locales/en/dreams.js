@@ -143,6 +143,7 @@ export default {
   leftover: {
     title: '%{amount} was left over in %{month}',
     message: 'Put it towards a Dream?',
+    remainderMessage: 'You already saved %{saved}. Put the other %{amount} towards a Dream?',
     accept: 'Put it aside',
     decline: 'Not this time',
     sheetTitle: 'Save what was left',

@@ -144,6 +144,7 @@ export default {
   leftover: {
     title: 'Sobrou dinheiro em %{month}: %{amount}',
     message: 'Que tal guardar para um sonho?',
+    remainderMessage: 'Você já guardou %{saved}. Que tal guardar mais %{amount}?',
     accept: 'Guardar a sobra',
     decline: 'Desta vez não',
     sheetTitle: 'Guardar o que sobrou',
