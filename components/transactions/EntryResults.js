@@ -34,11 +34,14 @@ export const EntryResults = memo(function EntryResults({ result, type, categoryI
   const { t } = useTranslation();
   const { filters, entries, collapsedCount, totals } = result;
   const hasMore = entries.length + collapsedCount === filters.limit;
+  const isSearch = Boolean(filters.searchText?.trim());
   const header = (
     <Column>
       <EntryFilters type={type} categoryId={categoryId} onChange={onChange} />
-      {totals ? <MonthTotals totals={totals} /> : null}
-      {totals && filters.monthKey !== getMonthKey(filters.today) ? (
+      {isSearch && entries.length === 0 ? null : (
+        <MonthTotals totals={totals} caption={isSearch ? t('transactions.search.totals') : null} />
+      )}
+      {!isSearch && filters.monthKey !== getMonthKey(filters.today) ? (
         <Button
           variant="tinted"
           icon="today-outline"

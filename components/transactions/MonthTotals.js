@@ -25,12 +25,13 @@ function Total({ name, label, color, settledCents, upcomingCents }) {
   );
 }
 
-/** The month's sums up to today, each with its projection when upcoming entries change it. */
-export function MonthTotals({ totals: { income, expense } }) {
+/** A period's sums up to today, each with its projection when upcoming entries change it. */
+export function MonthTotals({ totals: { income, expense }, caption }) {
   const { t } = useTranslation();
   const settledCents = income.settledCents - expense.settledCents;
   return (
     <Card>
+      {caption ? <AppText variant="label">{caption}</AppText> : null}
       <Row wrap gap="sm" align="flex-start">
         <Total name="income" label={t('transactions.typeGroups.income')} color="success" {...income} />
         <Total name="expense" label={t('transactions.typeGroups.expense')} color="danger" {...expense} />

@@ -97,6 +97,7 @@ export default {
   search: {
     open: 'Search',
     close: 'Close search',
+    totals: 'Total of the matches, up to today',
     label: 'Note, store, product or amount',
   },
   filters: {

@@ -97,6 +97,7 @@ export default {
   search: {
     open: 'Buscar',
     close: 'Fechar a busca',
+    totals: 'Total da busca, até hoje',
     label: 'Descrição, loja, produto ou valor',
   },
   filters: {

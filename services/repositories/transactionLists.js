@@ -1,6 +1,7 @@
 import { getMonthRange } from '@sobrou/domain/dates';
 import { parseAmountCents } from '@sobrou/domain/money';
 import { foldText } from '@sobrou/domain/text';
+import { listIds } from '../database/tables.js';
 import { buildCategoryJoin } from './categories.js';
 
 const ENTRY_TABLES = ['transactions', 'categories', 'receipts', 'storePreferences'];
@@ -78,35 +79,60 @@ async function listMonth(store, { monthKey, type, categoryId, today, limit, isUp
   };
 }
 
-/** `text` and `cents` are the SQL parameters that hold one search term and its value as an amount. */
-function buildTermCondition(text, cents) {
-  return `(instr(entry.searchText, ${text}) OR amountCents = ${cents} OR (receiptId IS NOT NULL AND receiptId IN (
-    SELECT id FROM receipts WHERE instr(searchText, ${text}) OR totalCents = ${cents}
-      OR storeId IN (SELECT id FROM storePreferences WHERE instr(searchText, ${text}))
-    UNION ALL
-    SELECT receiptId FROM receiptItems WHERE instr(searchText, ${text}) OR lineTotalCents = ${cents})))`;
+/** Returns the condition for one folded search `term`. `bindParam(value)` returns an SQL parameter. */
+function buildTermCondition(term, categories, bindParam) {
+  const [text, cents] = [term, parseAmountCents(term)].map(bindParam);
+  const categoryParams = listIds(categories.filter(({ name }) => foldText(name).includes(term))).map(
+    bindParam,
+  );
+  return `(instr(entry.searchText, ${text}) OR amountCents = ${cents}
+    OR (categoryId IN (${categoryParams.join()}) AND NOT isOpeningBalance)
+    OR (receiptId IS NOT NULL AND receiptId IN (
+      SELECT id FROM receipts WHERE instr(searchText, ${text}) OR totalCents = ${cents}
+        OR storeId IN (SELECT id FROM storePreferences WHERE instr(searchText, ${text}))
+      UNION ALL
+      SELECT receiptId FROM receiptItems WHERE instr(searchText, ${text}) OR lineTotalCents = ${cents})))`;
+}
+
+function sumSettledEntries(entries, type, today) {
+  const settledCents = entries
+    .filter((entry) => entry.type === type && entry.date <= today && !entry.isOpeningBalance)
+    .reduce((sum, entry) => sum + entry.amountCents, 0);
+  return { settledCents, upcomingCents: 0 };
 }
 
 /** Entries that match every term of `searchText`: the past from the newest, then the upcoming ones. */
 async function searchEntries(store, { searchText, type, categoryId, today, limit }) {
   const foldedText = foldText(searchText);
   const terms = parseAmountCents(foldedText) ? [foldedText] : foldedText.replace(/r\$ /g, 'r$').split(' ');
+  const categories = await store.find('categories');
   const params = [type, categoryId, today, limit];
   const bindParam = (value) => `?${params.push(value)}`;
   const conditionSql = [
     FILTER_CONDITION,
-    ...terms.map((term) => buildTermCondition(bindParam(term), bindParam(parseAmountCents(term)))),
+    ...terms.map((term) => buildTermCondition(term, categories, bindParam)),
   ].join(' AND ');
   const entriesSql = concatenateEntriesSql(
     `WHERE date <= ?3 AND ${conditionSql} ${NEWEST_FIRST} LIMIT ?4`,
     `WHERE date > ?3 AND ${conditionSql} ${OLDEST_FIRST} LIMIT ?4`,
   );
-  return { entries: await store.query(`${entriesSql} LIMIT ?4`, params), collapsedCount: 0, totals: null };
+  const entries = await store.query(`${entriesSql} LIMIT ?4`, params);
+  // The history is read again only when past matches fill the page, in which case the first read ended early.
+  const summedRows =
+    entries[limit - 1]?.date <= today
+      ? await store.query(
+          `SELECT type, isOpeningBalance, max(date) AS date, sum(amountCents) AS amountCents
+           FROM transactions AS entry WHERE date <= ?3 AND ${conditionSql} GROUP BY type, isOpeningBalance`,
+          params,
+        )
+      : entries;
+  const [income, expense] = ['income', 'expense'].map((name) => sumSettledEntries(summedRows, name, today));
+  return { entries, collapsedCount: 0, totals: { income, expense } };
 }
 
 /**
- * The first `limit` entries of `monthKey` with its totals or, given a `searchText`, the matches of all
- * months. The result includes the `filters` that produced it.
+ * The first `limit` entries of `monthKey` or, given a `searchText`, of the matches in all months, with
+ * totals that ignore `limit`. The result includes the `filters` that produced it.
  */
 export const transactionListQuery = {
   tables: [...ENTRY_TABLES, 'receiptItems'],

@@ -123,6 +123,26 @@ test('search covers notes, stores, items and amounts, ignoring case and accents'
   }
 });
 
+test('search finds a category by name and sums the past matches beyond the page', async () => {
+  const store = await createStoreWithEntries([
+    { categoryId: 'health', amountCents: 1, date: '2026-03-01' },
+    { categoryId: 'health', amountCents: 20, note: 'Exame' },
+    { categoryId: 'health', amountCents: 300, date: '2027-01-16' },
+    { type: 'income', categoryId: 'other-income', amountCents: 4000, note: 'Reembolso saúde' },
+    { type: 'income', categoryId: 'other-income', amountCents: 50_000, isOpeningBalance: true },
+    { amountCents: 600_000 },
+  ]);
+  const searchEntries = (searchText, limit) =>
+    transactionListQuery.run(store, { searchText, today: TODAY, limit });
+  for (const limit of [1, 3, 4, 10]) {
+    const { entries, totals } = await searchEntries('SAUDE', limit);
+    assert.equal(entries.length, Math.min(limit, 4));
+    assert.deepEqual([totals.income.settledCents, totals.expense.settledCents], [4000, 21]);
+  }
+  assert.equal((await searchEntries('saúde exame', 10)).entries.length, 1);
+  assert.equal((await searchEntries('outros', 10)).entries.length, 1);
+});
+
 test('a note suggests its latest category, and so does a long enough prefix', async () => {
   const store = await createStoreWithEntries([
     { note: 'Padaria', date: '2026-01-01' },
