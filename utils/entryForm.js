@@ -19,6 +19,7 @@ export function toFormValues({ id, type, amountCents, date, categoryId, note = '
     note,
     receiptId,
     scheduleMode: 'once',
+    amountBasis: 'totalAmount',
     installmentCount: '',
     firstNumber: '1',
     frequency: 'monthly',
@@ -26,19 +27,27 @@ export function toFormValues({ id, type, amountCents, date, categoryId, note = '
   };
 }
 
-export function toEntryFields({ type, amount, date, categoryId, note, receiptId }) {
+/** Accepts a count as shops print it too: `12x`. */
+const parseCount = (text) => Number(/^\s*(\d+)\s*x?\s*$/i.exec(text)?.[1]);
+
+/** Returns the amount before any split into installments, or null while the typed one is invalid. */
+function computeTotalCents({ amount, scheduleMode, amountBasis, installmentCount }) {
+  const cents = parseAmountCents(amount);
+  const isPerInstallment = scheduleMode === 'installments' && amountBasis === 'installmentAmount';
+  return cents && isPerInstallment ? cents * parseCount(installmentCount) : cents;
+}
+
+export function toEntryFields(values) {
+  const { type, date, categoryId, note, receiptId } = values;
   return {
     type,
-    amountCents: parseAmountCents(amount),
+    amountCents: computeTotalCents(values),
     date,
     categoryId,
     note: collapseWhitespace(note),
     receiptId,
   };
 }
-
-/** Accepts a count as shops print it too: `12x`. */
-const parseCount = (text) => Number(/^\s*(\d+)\s*x?\s*$/i.exec(text)?.[1]);
 
 /** Returns the `schedule` option of `createTransaction` and `updateTransaction`. */
 export function toSchedule({ scheduleMode, installmentCount, firstNumber, frequency, endDate }) {
@@ -56,7 +65,7 @@ export function findInstallmentProblem(values) {
   if (!(installmentCount >= 2 && installmentCount <= MAX_INSTALLMENT_COUNT)) {
     return { fieldName: 'installmentCount', reason: 'rangeError', min: 2, max: MAX_INSTALLMENT_COUNT };
   }
-  if ((parseAmountCents(values.amount) ?? Infinity) < installmentCount) {
+  if ((computeTotalCents(values) ?? Infinity) < installmentCount) {
     return { fieldName: 'installmentCount', reason: 'tooManyError' };
   }
   if (!(firstNumber >= 1 && firstNumber <= installmentCount)) {

@@ -15,14 +15,15 @@ import { EntryDateField } from './EntryDateField.js';
 import { EntryTypeField } from './EntryTypeField.js';
 import { ReceiptLinkField } from './ReceiptLinkField.js';
 import { ScheduleFields } from './ScheduleFields.js';
+import { SeriesSummary } from './SeriesSummary.js';
 import { SuggestedCategoryField } from './SuggestedCategoryField.js';
 
 // Reserves the line of the formatted amount, so that the categories do not move when typing starts.
 const BLANK_HINT = '\u00a0';
 
-function selectAmountLabel(entry, scheduleMode) {
+function selectAmountLabel(entry, scheduleMode, amountBasis) {
   if (entry?.installmentCount) return 'installmentAmount';
-  return scheduleMode === 'installments' ? 'totalAmount' : 'amount';
+  return scheduleMode === 'installments' ? amountBasis : 'amount';
 }
 
 function DetailFields({ form, entry, categories, type, scheduleMode, receiptId }) {
@@ -48,7 +49,9 @@ function DetailFields({ form, entry, categories, type, scheduleMode, receiptId }
         testID="entry-note"
       />
       <FormField component={EntryDateField} control={control} name="date" />
-      {entry?.seriesId ? null : (
+      {entry?.seriesId ? (
+        <SeriesSummary entry={entry} />
+      ) : (
         <ScheduleFields control={control} mode={scheduleMode} hasReceipt={Boolean(receiptId)} />
       )}
       {type === 'expense' && !entry?.receiptId && !isRecurring ? (
@@ -63,7 +66,10 @@ function DetailFields({ form, entry, categories, type, scheduleMode, receiptId }
 export const EntryFields = memo(function EntryFields({ form, entry, categories }) {
   const { t } = useTranslation();
   const { control, setValue } = form;
-  const [type, scheduleMode, receiptId] = useWatch({ control, name: ['type', 'scheduleMode', 'receiptId'] });
+  const [type, scheduleMode, amountBasis, receiptId] = useWatch({
+    control,
+    name: ['type', 'scheduleMode', 'amountBasis', 'receiptId'],
+  });
   const isOpeningBalance = Boolean(entry?.isOpeningBalance);
 
   function changeType(nextType) {
@@ -85,7 +91,7 @@ export const EntryFields = memo(function EntryFields({ form, entry, categories }
       <AmountFormField
         control={control}
 
-        label={t(`transactions.fields.${selectAmountLabel(entry, scheduleMode)}`)}
+        label={t(`transactions.fields.${selectAmountLabel(entry, scheduleMode, amountBasis)}`)}
         hint={BLANK_HINT}
         autoFocus={!entry}
         isLarge

@@ -5,6 +5,7 @@ import { useTranslation } from '../../hooks/useTranslation.js';
 import { findInstallmentProblem, toEntryFields, toSchedule } from '../../utils/entryForm.js';
 import { Row } from '../common/Layout.js';
 import { Notice } from '../common/Notice.js';
+import { ChipGroup } from '../inputs/ChipGroup.js';
 import { FormField } from '../inputs/FormField.js';
 import { TextField } from '../inputs/TextField.js';
 
@@ -56,6 +57,17 @@ export function InstallmentFields({ control }) {
           />
         ))}
       </Row>
+      <FormField
+        component={ChipGroup}
+        control={control}
+        name="amountBasis"
+        label={t('transactions.schedule.amountBasis')}
+        options={Object.entries(t('transactions.schedule.amountBases')).map(([value, label]) => ({
+          value,
+          label,
+        }))}
+        isSegmented
+      />
       <InstallmentPreview control={control} />
     </>
   );

@@ -57,6 +57,8 @@ export default {
     },
     installmentCount: 'Number of installments',
     firstNumber: 'Start at installment',
+    amountBasis: 'The typed figure is',
+    amountBases: { totalAmount: 'The total', installmentAmount: 'Each payment' },
     rangeError: 'Use a number from %{min} to %{max}.',
     tooManyError: 'The amount is too small for this many installments.',
     preview: 'From %{first} to %{last}.',
@@ -71,10 +73,29 @@ export default {
     endDate: 'Repeat until (optional)',
     endDateError: 'The end cannot come before the first entry.',
   },
+  series: {
+    repeats: '%{frequency}, with no end date. To stop it, delete this and later entries.',
+    repeatsUntil: '%{frequency}, until %{date}.',
+    remaining: {
+      one: '%{count} installment of %{amount} remains, on %{date}.',
+      other: '%{count} installments remain, %{amount} in all. The last is due on %{date}.',
+    },
+  },
+  payoff: {
+    action: { one: 'Pay it early', other: 'Pay off early' },
+    explanation: {
+      one: 'The remaining installment moves to the payment date. Correct the amount if you got a discount.',
+      other:
+        'The %{count} remaining installments move to the payment date. Correct the amount if you got a discount.',
+    },
+    amount: 'Amount paid',
+    date: 'Payment date',
+    result: { one: 'Installment paid', other: 'Installments paid off' },
+  },
   scope: {
     saveTitle: 'Change which entries?',
     deleteTitle: 'Delete which entries?',
-    message: 'This entry is part of a series.',
+    message: 'This entry is part of a series. “All entries” includes past ones.',
     single: 'Only this entry',
     following: 'This and later entries',
     all: 'All entries',

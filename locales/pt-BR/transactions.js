@@ -57,6 +57,8 @@ export default {
     },
     installmentCount: 'Número de parcelas',
     firstNumber: 'Começar na parcela',
+    amountBasis: 'O valor digitado é',
+    amountBases: { totalAmount: 'O total', installmentAmount: 'De cada parcela' },
     rangeError: 'Use um número de %{min} a %{max}.',
     tooManyError: 'O valor é pequeno demais para tantas parcelas.',
     preview: 'De %{first} até %{last}.',
@@ -71,10 +73,29 @@ export default {
     endDate: 'Repetir até (opcional)',
     endDateError: 'O fim não pode vir antes do primeiro lançamento.',
   },
+  series: {
+    repeats: '%{frequency}, sem data para acabar. Para encerrar, exclua este e os próximos.',
+    repeatsUntil: '%{frequency}, até %{date}.',
+    remaining: {
+      one: 'Falta %{count} parcela, de %{amount}, em %{date}.',
+      other: 'Faltam %{count} parcelas, que somam %{amount}. A última vence em %{date}.',
+    },
+  },
+  payoff: {
+    action: { one: 'Antecipar a parcela', other: 'Quitar as parcelas' },
+    explanation: {
+      one: 'A parcela que falta passa para a data do pagamento. Se houve desconto, corrija o valor.',
+      other:
+        'As %{count} parcelas que faltam passam para a data do pagamento. Se houve desconto, corrija o valor.',
+    },
+    amount: 'Valor pago',
+    date: 'Data do pagamento',
+    result: { one: 'Parcela antecipada', other: 'Parcelas quitadas' },
+  },
   scope: {
     saveTitle: 'Alterar quais lançamentos?',
     deleteTitle: 'Excluir quais lançamentos?',
-    message: 'Este lançamento faz parte de uma série.',
+    message: 'Este lançamento se repete. “Todos” inclui os que já passaram.',
     single: 'Só este',
     following: 'Este e os próximos',
     all: 'Todos',

@@ -2,7 +2,9 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { SERIES_SCOPES } from '@sobrou/domain/transactions/series';
 import { createTestStore } from '../../tests/support/createTestStore.js';
+import { listIds } from '../database/tables.js';
 import { generateOccurrences } from './occurrences.js';
+import { payOffInstallments, remainingInstallmentsQuery } from './series.js';
 import { createTransaction, deleteTransaction, updateTransaction } from './transactions.js';
 
 const TODAY = '2027-01-05';
@@ -97,4 +99,19 @@ test('creating an id twice stores it once, and editing a deleted entry is refuse
   assert.deepEqual(await listValues(store, 'id'), ['bill']);
   await deleteTransaction(store, 'bill');
   await assert.rejects(updateTransaction(store, 'bill', { note: 'late' }), { code: 'entry_deleted' });
+});
+
+test('a payoff moves only the remaining installments, which add up to the amount paid', async () => {
+  const store = await createStoreWithEntry(SCHEDULES.installments);
+  const readRemaining = (today) => remainingInstallmentsQuery.run(store, { seriesId: 'bill', today });
+  const date = '2027-02-20';
+  const { installments, totalCents } = await readRemaining(date);
+  assert.equal(totalCents, 200);
+  await payOffInstallments(store, listIds(installments), { amountCents: 191, date });
+  const entries = await store.find('transactions', 'true ORDER BY installmentNumber');
+  assert.deepEqual(
+    entries.map((entry) => `${entry.date} ${entry.amountCents}`),
+    ['2027-01-05 100', '2027-02-05 100', '2027-02-20 96', '2027-02-20 95'],
+  );
+  assert.deepEqual(await readRemaining(date), { installments: [], totalCents: 0 });
 });
