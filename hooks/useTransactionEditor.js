@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useSession } from '../contexts/SessionContext.js';
 import { useSnackbar } from '../contexts/SnackbarContext.js';
@@ -33,6 +33,12 @@ export function useTransactionEditor({ entry, type, categories }) {
   const { isLeaving, leaveScreen, discardPrompt } = useLeaveGuard(form.formState.isDirty);
   const action = useAsyncAction((operation) => isLeaving() || operation(), { isInstant: true });
   const [scopePrompt, setScopePrompt] = useState(null);
+
+  // A blank form can stay open for days, as after "Save and add another", so its date follows today.
+  useEffect(() => {
+    if (entry || form.formState.isDirty || form.getValues('date') === today) return;
+    form.resetField('date', { defaultValue: today });
+  }, [entry, form, today]);
 
   /** Runs `operation(scope)`, after asking for the scope when the entry belongs to a series. */
   function runWithScope(purpose, operation) {
