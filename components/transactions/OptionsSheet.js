@@ -5,6 +5,7 @@ import { useTranslation } from '../../hooks/useTranslation.js';
 import { openingBalanceIdQuery } from '../../services/repositories/openingBalance.js';
 import { ListRow, RowGroup } from '../cards/ListRow.js';
 import { Sheet } from '../modals/Sheet.js';
+import { BalanceAdjustmentSheet } from './BalanceAdjustmentSheet.js';
 import { ExportRow } from './ExportRow.js';
 import { OpeningBalanceSheet } from './OpeningBalanceSheet.js';
 
@@ -13,6 +14,7 @@ export function OptionsSheet({ onClose }) {
   const { t } = useTranslation();
   const { data: openingBalanceId } = useLiveQuery(openingBalanceIdQuery);
   const [isCreatingBalance, setIsCreatingBalance] = useState(false);
+  const [isAdjustingBalance, setIsAdjustingBalance] = useState(false);
 
   function openRoute(routeName, params) {
     onClose();
@@ -39,10 +41,17 @@ export function OptionsSheet({ onClose }) {
           subtitle={t('transactions.options.openingBalanceHint')}
           onPress={openOpeningBalance}
         />
+        <ListRow
+          icon="swap-vertical"
+          title={t('transactions.adjustment.title')}
+          subtitle={t('transactions.options.adjustmentHint')}
+          onPress={() => setIsAdjustingBalance(true)}
+        />
         <ExportRow tableName="transactions" />
         <ExportRow tableName="receiptItems" />
       </RowGroup>
       {isCreatingBalance ? <OpeningBalanceSheet onClose={onClose} /> : null}
+      {isAdjustingBalance ? <BalanceAdjustmentSheet onClose={onClose} /> : null}
     </Sheet>
   );
 }

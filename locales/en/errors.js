@@ -2,6 +2,7 @@ export default {
   unexpected: 'Something went wrong. Try again.',
   network: 'We could not reach the server. Check your connection and try again.',
   entry_deleted: 'This entry was deleted on another device.',
+  adjustment_too_large: 'The difference exceeds R$ 9.999.999,99. Check the amount.',
   export_empty: 'There is nothing to export yet.',
   storage_locked: 'Sobrou is already open in another tab. Close that tab and try again.',
   invalid_total: 'A receipt with a total of zero, or above R$ 9.999.999,99, cannot become an expense.',

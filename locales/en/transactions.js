@@ -132,6 +132,15 @@ export default {
     title: 'Options',
     categoriesHint: 'Add, edit or delete',
     openingBalanceHint: 'What you had before you started',
+    adjustmentHint: 'To match your bank',
+  },
+  adjustment: {
+    title: 'Adjust balance',
+    explanation:
+      'How much do you have today? The difference is recorded as income or an expense, which you can edit or delete later.',
+    note: 'Balance adjustment',
+    adjusted: 'Balance adjusted',
+    unchanged: 'The balance was already correct',
   },
   openingBalance: {
     title: 'Opening balance',

@@ -2,6 +2,7 @@ export default {
   unexpected: 'Algo deu errado. Tente de novo.',
   network: 'Não conseguimos falar com o servidor. Confira sua conexão e tente de novo.',
   entry_deleted: 'Este lançamento foi excluído em outro aparelho.',
+  adjustment_too_large: 'A diferença passa de R$ 9.999.999,99. Confira o valor.',
   export_empty: 'Ainda não há nada para exportar.',
   storage_locked: 'O Sobrou já está aberto em outra aba. Feche a outra aba e tente de novo.',
   invalid_total: 'Uma nota com total zero, ou acima de R$ 9.999.999,99, não pode virar despesa.',

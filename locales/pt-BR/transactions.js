@@ -132,6 +132,15 @@ export default {
     title: 'Opções',
     categoriesHint: 'Crie, edite ou exclua',
     openingBalanceHint: 'O que você tinha antes de começar',
+    adjustmentHint: 'Para bater com o do banco',
+  },
+  adjustment: {
+    title: 'Ajustar saldo',
+    explanation:
+      'Quanto você tem hoje? A diferença vira uma receita ou despesa de hoje, que você pode editar ou excluir depois.',
+    note: 'Ajuste de saldo',
+    adjusted: 'Saldo ajustado',
+    unchanged: 'O saldo já estava certo',
   },
   openingBalance: {
     title: 'Saldo inicial',

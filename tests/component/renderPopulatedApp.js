@@ -66,6 +66,7 @@ function createRows() {
       { ...transactions[0], date: today },
       { ...expense, id: 'single' },
       { ...expense, id: 'installment', seriesId: 'series', installmentNumber: 1, installmentCount: 2 },
+      { ...expense, date: getDateInMonths(1), seriesId: 'series', installmentNumber: 2, installmentCount: 2 },
       { type: 'income', amountCents: 25_000, date: getDateInMonths(-1), categoryId: 'salary' },
     ],
     dreams: buildDream(),

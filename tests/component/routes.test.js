@@ -26,7 +26,7 @@ const CASES = {
   Home: {
     text: 'Latest entries',
     overlays: [
-      ['OpeningBalanceSheet', 'Set opening balance'],
+      ['BalanceSheet', 'Set opening balance'],
       ['LeftoverSheet', 'Put it aside'],
     ],
   },
@@ -57,6 +57,7 @@ const CASES = {
     text: 'Edit expense',
     overlays: [
       ['ReceiptLinkField', 'Link a receipt'],
+      ['PayoffSheet', 'Pay it early'],
       ['ScopeDialog', 'Delete'],
       ['DiscardDialog', 'Transport', 'Back'],
     ],
