@@ -5,8 +5,8 @@ import { Column } from '../common/Layout.js';
 import { Chip } from '../inputs/Chip.js';
 import { ChipGroup } from '../inputs/ChipGroup.js';
 import { MonthStepper } from '../inputs/MonthStepper.js';
+import { RANGE_PRESETS } from './useMonthRange.js';
 
-const PRESET_MONTH_COUNTS = [1, 3, 6, 12];
 const CUSTOM_CHIP_STYLE = { flexGrow: 1 };
 
 function BoundStepper({ label, ...stepperProps }) {
@@ -19,7 +19,7 @@ function BoundStepper({ label, ...stepperProps }) {
 }
 
 /** Takes the result of `useMonthRange`. A bound that passes the other one moves it too. */
-export function MonthRangeField({ currentMonthKey, monthCount, range, setMonthCount, setRange }) {
+export function MonthRangeField({ currentMonthKey, presetName, range, setPresetName, setRange }) {
   const { t } = useTranslation();
   const { startMonthKey, endMonthKey } = range;
   const changeStart = (monthKey) =>
@@ -32,22 +32,22 @@ export function MonthRangeField({ currentMonthKey, monthCount, range, setMonthCo
         isSegmented
         isLabelHidden
         label={t('reports.range.label')}
-        options={PRESET_MONTH_COUNTS.map((count) => ({
-          value: count,
-          label: t('reports.range.preset', { count }),
+        options={Object.keys(RANGE_PRESETS).map((name) => ({
+          value: name,
+          label: t(`reports.range.presets.${name}`),
         }))}
-        value={monthCount}
-        onChange={setMonthCount}
+        value={presetName}
+        onChange={setPresetName}
       >
         <Chip
           icon="calendar-outline"
           label={t('reports.range.custom')}
-          isSelected={monthCount === null}
+          isSelected={presetName === null}
           style={CUSTOM_CHIP_STYLE}
           onPress={() => setRange(range)}
         />
       </ChipGroup>
-      {monthCount === null ? (
+      {presetName === null ? (
         <Card>
           <BoundStepper
             label={t('reports.range.start')}

@@ -2,7 +2,13 @@ export default {
   title: 'Reports',
   range: {
     label: 'Period',
-    preset: { one: 'This month', other: '%{count} months' },
+    presets: {
+      thisMonth: 'This month',
+      lastMonth: 'Last month',
+      quarter: '3 months',
+      semester: '6 months',
+      year: '12 months',
+    },
     custom: 'Choose months',
     start: 'From',
     end: 'To',

@@ -2,7 +2,13 @@ export default {
   title: 'Relatórios',
   range: {
     label: 'Período',
-    preset: { one: 'Este mês', other: '%{count} meses' },
+    presets: {
+      thisMonth: 'Este mês',
+      lastMonth: 'Mês passado',
+      quarter: '3 meses',
+      semester: '6 meses',
+      year: '12 meses',
+    },
     custom: 'Escolher meses',
     start: 'De',
     end: 'Até',

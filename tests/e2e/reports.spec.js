@@ -46,6 +46,8 @@ test('every section follows the month range @reports', async ({ openDevice }) =>
   await expect(stores).toHaveText([/Jatobá1 purchase.*112,50/, /Ipê2 purchases.*89,00/]);
   await expect(products).toHaveText([/Arroz.*102,50/, /Café.*90,00/, /Banana.*9,00/]);
 
+  await getRadio(page, 'Last month').click();
+  await expect(total).toHaveText('R$ 112,50');
   await getRadio(page, 'This month').click();
   await expect(total).toHaveText('R$ 39,00');
   await expect(stores).toHaveText([/Ipê1 purchase/]);
