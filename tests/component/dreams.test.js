@@ -76,3 +76,20 @@ test("Home puts last month's leftover towards a Dream", async () => {
   await waitFor(() => expect(screen.getByTestId('home-dreams-total')).toHaveTextContent(/250,00/));
   await waitFor(() => expect(screen.queryByTestId('leftover-offer')).not.toBeOnTheScreen());
 });
+
+test('the leftover suggests no more than the chosen Dream lacks, and keeps a typed amount', async () => {
+  const income = { type: 'income', amountCents: 250_000, date: '2027-02-05', categoryId: 'salary' };
+  const car = buildDream({ id: 'car', title: 'Car', targetAmountCents: 900_000, createdAt: 2 });
+  await renderApp({
+    rows: { dreams: [buildDream(), car], transactions: [income] },
+    services: { getNowMs: () => Date.parse('2027-03-15T15:00:00Z') },
+  });
+  await pressLabel('Put it aside');
+  const getAmount = () => getSheet().getByLabelText('Amount');
+  expect(getAmount()).toHaveDisplayValue('1.000,00');
+  await pressLabel('Car', getSheet());
+  expect(getAmount()).toHaveDisplayValue('2.500,00');
+  await fireEventAsync.changeText(getAmount(), '80');
+  await pressLabel('Trip', getSheet());
+  expect(getAmount()).toHaveDisplayValue('80');
+});
