@@ -41,6 +41,17 @@ export function InstallmentFields({ control }) {
 
   return (
     <>
+      <FormField
+        component={ChipGroup}
+        control={control}
+        name="amountBasis"
+        label={t('transactions.schedule.amountBasis')}
+        options={Object.entries(t('transactions.schedule.amountBases')).map(([value, label]) => ({
+          value,
+          label,
+        }))}
+        isSegmented
+      />
       <Row align="flex-start">
         {FIELD_NAMES.map((name) => (
           <FormField
@@ -57,17 +68,6 @@ export function InstallmentFields({ control }) {
           />
         ))}
       </Row>
-      <FormField
-        component={ChipGroup}
-        control={control}
-        name="amountBasis"
-        label={t('transactions.schedule.amountBasis')}
-        options={Object.entries(t('transactions.schedule.amountBases')).map(([value, label]) => ({
-          value,
-          label,
-        }))}
-        isSegmented
-      />
       <InstallmentPreview control={control} />
     </>
   );

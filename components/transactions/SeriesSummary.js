@@ -1,24 +1,51 @@
 import { useNavigation } from '@react-navigation/native';
 import { isOccurrence } from '@sobrou/domain/transactions/series';
 import { useState } from 'react';
+import { useSession } from '../../contexts/SessionContext.js';
+import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useLiveQuery } from '../../hooks/useLiveQuery.js';
 import { useMoneyFormat } from '../../hooks/useMoneyFormat.js';
 import { useToday } from '../../hooks/useToday.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
+import { useUndoableRemoval } from '../../hooks/useUndoableRemoval.js';
 import { recurrenceRuleQuery, remainingInstallmentsQuery } from '../../services/repositories/series.js';
+import { stopRecurrence } from '../../services/repositories/transactions.js';
 import { Button } from '../buttons/Button.js';
-import { Notice } from '../common/Notice.js';
+import { ErrorNotice, Notice } from '../common/Notice.js';
 import { PayoffSheet } from './PayoffSheet.js';
 
 function RecurrenceSummary({ seriesId }) {
+  const navigation = useNavigation();
+  const { store } = useSession();
   const { t, formatDate } = useTranslation();
+  const today = useToday();
+  const removeWithUndo = useUndoableRemoval();
+  const cancellation = useAsyncAction(async () => {
+    await removeWithUndo(t('transactions.series.stopped'), (undoToken) =>
+      stopRecurrence(store, seriesId, { today, undoToken }),
+    );
+    navigation.goBack();
+  });
   const { data: rule } = useLiveQuery(recurrenceRuleQuery, { seriesId });
   if (!rule) return null;
   const message = t(rule.endDate ? 'transactions.series.repeatsUntil' : 'transactions.series.repeats', {
     frequency: t(`transactions.schedule.frequencies.${rule.frequency}`),
     date: rule.endDate && formatDate(rule.endDate),
   });
-  return <Notice icon="repeat" message={message} />;
+  return (
+    <>
+      <Notice icon="repeat" message={message} />
+      <ErrorNotice error={cancellation.error} />
+      {rule.endDate && rule.endDate <= today ? null : (
+        <Button
+          variant="tinted"
+          icon="stop-circle-outline"
+          label={t('transactions.series.stop')}
+          onPress={cancellation.run}
+        />
+      )}
+    </>
+  );
 }
 
 function InstallmentSummary({ seriesId }) {

@@ -74,8 +74,10 @@ export default {
     endDateError: 'The end cannot come before the first entry.',
   },
   series: {
-    repeats: '%{frequency}, with no end date. To stop it, delete this and later entries.',
+    repeats: '%{frequency}, with no end date.',
     repeatsUntil: '%{frequency}, until %{date}.',
+    stop: 'Stop repeating',
+    stopped: 'Future entries deleted',
     remaining: {
       one: '%{count} installment of %{amount} remains, on %{date}.',
       other: '%{count} installments remain, %{amount} in all. The last is due on %{date}.',

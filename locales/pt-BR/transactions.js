@@ -74,8 +74,10 @@ export default {
     endDateError: 'O fim não pode vir antes do primeiro lançamento.',
   },
   series: {
-    repeats: '%{frequency}, sem data para acabar. Para encerrar, exclua este e os próximos.',
+    repeats: '%{frequency}, sem data para acabar.',
     repeatsUntil: '%{frequency}, até %{date}.',
+    stop: 'Parar de repetir',
+    stopped: 'Lançamentos futuros excluídos',
     remaining: {
       one: 'Falta %{count} parcela, de %{amount}, em %{date}.',
       other: 'Faltam %{count} parcelas, que somam %{amount}. A última vence em %{date}.',

@@ -28,16 +28,21 @@ export function createTransaction(store, fields, { schedule, today } = {}) {
   });
 }
 
-/** Returns the entries in `scope` and the rule that it covers, if any, after detaching the earlier entries. */
-async function prepareScope(transaction, entry, scope) {
-  if (scope === 'single' || !entry.seriesId) return { entries: [entry], rule: null };
-  const seriesEntries = await transaction.find('transactions', 'seriesId = ?', [entry.seriesId]);
-  const entries = selectScope(seriesEntries, entry, scope);
+/** Returns the entries that `selectEntries` picks from a series, and its rule, after detaching the others. */
+async function splitSeries(transaction, seriesId, selectEntries) {
+  const seriesEntries = await transaction.find('transactions', 'seriesId = ?', [seriesId]);
+  const entries = selectEntries(seriesEntries);
   const earlierEntries = seriesEntries.filter((other) => other.recurrenceRuleId && !entries.includes(other));
   await transaction.update('transactions', listIds(earlierEntries), { recurrenceRuleId: null });
   // Another device must never see the changed rule while the earlier entries still follow it.
-  await requeueEntry(transaction, 'recurrenceRules', entry.seriesId);
-  return { entries, rule: await transaction.get('recurrenceRules', entry.seriesId) };
+  await requeueEntry(transaction, 'recurrenceRules', seriesId);
+  return { entries, rule: await transaction.get('recurrenceRules', seriesId) };
+}
+
+/** Returns the entries in `scope` and the rule that it covers, if any. */
+async function prepareScope(transaction, entry, scope) {
+  if (scope === 'single' || !entry.seriesId) return { entries: [entry], rule: null };
+  return splitSeries(transaction, entry.seriesId, (entries) => selectScope(entries, entry, scope));
 }
 
 /** Returns the date of `other` once `entry` of the same series moves to `date`. `rule` is already moved. */
@@ -87,13 +92,24 @@ export function updateTransaction(store, id, patch, { scope = 'single', schedule
   });
 }
 
-/** Deletes the entries in `scope`. A series ends by losing its rule, so that Undo has only rows to restore. */
+/** A series ends by losing its rule, so that Undo has only rows to restore. */
+async function removeEntries(transaction, { entries, rule }, undoToken) {
+  await transaction.remove('transactions', listIds(entries), { undoToken });
+  if (rule) await transaction.remove('recurrenceRules', rule.id, { undoToken });
+}
+
+/** Deletes the entries in `scope`. */
 export function deleteTransaction(store, id, { scope = 'single', undoToken } = {}) {
   return store.write(async (transaction) => {
     const entry = await transaction.get('transactions', id);
-    if (!entry) return;
-    const { entries, rule } = await prepareScope(transaction, entry, scope);
-    await transaction.remove('transactions', listIds(entries), { undoToken });
-    if (rule) await transaction.remove('recurrenceRules', rule.id, { undoToken });
+    if (entry) await removeEntries(transaction, await prepareScope(transaction, entry, scope), undoToken);
   });
+}
+
+/** Deletes the rule `seriesId` and its occurrences after `today`. */
+export function stopRecurrence(store, seriesId, { today, undoToken }) {
+  const selectUpcoming = (entries) => entries.filter(({ date }) => date > today);
+  return store.write(async (transaction) =>
+    removeEntries(transaction, await splitSeries(transaction, seriesId, selectUpcoming), undoToken),
+  );
 }

@@ -5,7 +5,7 @@ import { createTestStore } from '../../tests/support/createTestStore.js';
 import { listIds } from '../database/tables.js';
 import { generateOccurrences } from './occurrences.js';
 import { payOffInstallments, remainingInstallmentsQuery } from './series.js';
-import { createTransaction, deleteTransaction, updateTransaction } from './transactions.js';
+import { createTransaction, deleteTransaction, stopRecurrence, updateTransaction } from './transactions.js';
 
 const TODAY = '2027-01-05';
 const ENTRY = { id: 'bill', type: 'expense', amountCents: 400, date: TODAY, categoryId: 'housing' };
@@ -114,4 +114,15 @@ test('a payoff moves only the remaining installments, which add up to the amount
     ['2027-01-05 100', '2027-02-05 100', '2027-02-20 96', '2027-02-20 95'],
   );
   assert.deepEqual(await readRemaining(date), { installments: [], totalCents: 0 });
+});
+
+test('stopping a recurrence keeps the entries up to today, generates no more, and can be undone', async () => {
+  const store = await createStoreWithEntry({ frequency: 'monthly' });
+  await stopRecurrence(store, 'bill', { today: '2027-02-05', undoToken: 'token' });
+  await generateOn(store, '2028-06-01');
+  assert.deepEqual(await listValues(store, 'date'), ['2027-01-05', '2027-02-05']);
+  assert.deepEqual(await listValues(store, 'recurrenceRuleId'), [null, null]);
+  await store.undoRemoval('token');
+  await generateOn(store, '2027-02-05');
+  assert.equal((await listValues(store, 'date')).length, 14);
 });
