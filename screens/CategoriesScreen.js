@@ -10,12 +10,13 @@ import { Screen } from '../components/common/Screen.js';
 import { ScreenHeader } from '../components/common/ScreenHeader.js';
 import { ChipGroup } from '../components/inputs/ChipGroup.js';
 import { useLiveQuery } from '../hooks/useLiveQuery.js';
+import { useToday } from '../hooks/useToday.js';
 import { useTranslation } from '../hooks/useTranslation.js';
 import { categoriesQuery } from '../services/repositories/categories.js';
 
 export default function CategoriesScreen() {
   const { t } = useTranslation();
-  const query = useLiveQuery(categoriesQuery);
+  const query = useLiveQuery(categoriesQuery, { today: useToday() });
   const [kind, setKind] = useState('expense');
   const [categoryToEdit, setCategoryToEdit] = useState(null);
   const [categoryToDelete, setCategoryToDelete] = useState(null);

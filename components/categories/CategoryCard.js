@@ -9,7 +9,9 @@ import { Row } from '../common/Layout.js';
 export function CategoryCard({ category, onEdit, onDelete }) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { name, icon, color, entryCount } = category;
+  const { name, icon, color, entryCount, upcomingCount } = category;
+  const settledText = t('categories.entryCount', { count: entryCount - upcomingCount });
+  const upcomingText = t('categories.upcomingCount', { count: upcomingCount });
   const actions = (
     <Row gap="sm">
       {isFallbackCategory(category) ? null : (
@@ -33,7 +35,7 @@ export function CategoryCard({ category, onEdit, onDelete }) {
         icon={icon}
         color={color}
         title={name}
-        subtitle={t('categories.entryCount', { count: entryCount })}
+        subtitle={upcomingCount > 0 ? `${settledText}\n${upcomingText}` : settledText}
         trailing={actions}
       />
     </Card>

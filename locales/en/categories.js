@@ -14,6 +14,7 @@ export default {
     one: '%{count} entry',
     other: '%{count} entries',
   },
+  upcomingCount: { one: '%{count} upcoming', other: '%{count} upcoming' },
   deletion: {
     title: 'Delete “%{name}”?',
     message: {

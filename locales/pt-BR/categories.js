@@ -14,6 +14,7 @@ export default {
     one: '%{count} lançamento',
     other: '%{count} lançamentos',
   },
+  upcomingCount: { one: '%{count} previsto', other: '%{count} previstos' },
   deletion: {
     title: 'Excluir “%{name}”?',
     message: {

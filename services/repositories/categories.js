@@ -17,14 +17,18 @@ export const isFallbackCategory = ({ id, kind }) => id === FALLBACK_CATEGORY_IDS
 const compareByName = (first, second) =>
   isFallbackCategory(first) - isFallbackCategory(second) || first.name.localeCompare(second.name);
 
-/** Every category with its `entryCount`, by name, with "Other" last. */
+/** Every category by name, with "Other" last. `upcomingCount` is the part of `entryCount` after `today`. */
 export const categoriesQuery = {
   tables: ['categories', 'monthlyTotals'],
-  async run(store) {
+  async run(store, { today = null } = {}) {
     const categories = await store.query(
-      `SELECT categories.*, coalesce(usage.entryCount, 0) AS entryCount FROM categories
+      `SELECT categories.*, coalesce(usage.entryCount, 0) AS entryCount,
+         (SELECT count(*) FROM transactions
+          WHERE categoryId = categories.id AND date > ? AND NOT isOpeningBalance) AS upcomingCount
+       FROM categories
        LEFT JOIN (SELECT categoryId, sum(entryCount) AS entryCount FROM monthlyTotals
                   WHERE NOT isOpeningBalance GROUP BY categoryId) AS usage ON usage.categoryId = id`,
+      [today],
     );
     return categories.sort(compareByName);
   },

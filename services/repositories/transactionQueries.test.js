@@ -8,7 +8,7 @@ import { getTranslator } from '../../locales/translator.js';
 import { createTestStore, writeServerRows } from '../../tests/support/createTestStore.js';
 import { buildCsv } from '../export/buildCsv.js';
 import { adjustBalance } from './balanceAdjustment.js';
-import { deleteCategory, frequentCategoriesQuery, saveCategory } from './categories.js';
+import { categoriesQuery, deleteCategory, frequentCategoriesQuery, saveCategory } from './categories.js';
 import { createOpeningBalance, openingBalanceIdQuery } from './openingBalance.js';
 import { balanceSummaryQuery, categoryTotalsQuery } from './totals.js';
 import { categorySuggestionQuery } from './transactionEditor.js';
@@ -197,6 +197,12 @@ test("an adjustment records the difference from today's balance", async () => {
   await assert.rejects(adjustTo('income', 999_999_999), { code: 'adjustment_too_large' });
   const { balanceCents, incomeCents, expenseCents } = await balanceSummaryQuery.run(store, { today: TODAY });
   assert.deepEqual([balanceCents, incomeCents, expenseCents], [-50, 1000, 1050]);
+});
+
+test('a category counts its upcoming entries separately', async () => {
+  const store = await createStoreWithEntries([{}, {}, { date: '2027-01-16' }]);
+  const groceries = (await categoriesQuery.run(store, { today: TODAY })).find(({ id }) => id === 'groceries');
+  assert.deepEqual([groceries.entryCount, groceries.upcomingCount], [3, 1]);
 });
 
 test('editing a category keeps a field that another device changed meanwhile', async () => {
