@@ -1,5 +1,5 @@
 import { parseProductAttributes } from './attributes.js';
-import { PACKAGING_STEMS } from './lexicon/commonWords.js';
+import { OFFAL_STEMS_BY_TYPE, PACKAGING_STEMS } from './lexicon/commonWords.js';
 import { PIECE_GRAMS, STANDARD_PACK_AMOUNTS } from './lexicon/typicalSizes.js';
 import { memoizeByText } from './memoize.js';
 import { getTypeDefinition } from './productType.js';
@@ -10,19 +10,25 @@ const isAbbreviationOf = (token, word) =>
   token.length >= MIN_PREFIX_LENGTH && !/^\d/.test(token) && word.startsWith(token);
 const toWordKey = (word) => `w:${word.slice(0, MIN_PREFIX_LENGTH)}`;
 
-function getItemKey({ type, isTypeImplied, brand, brands, firstWord }) {
-  if (type && !isTypeImplied) return type;
+function getTypeKey({ type, variants: [cut] }) {
+  return OFFAL_STEMS_BY_TYPE[type]?.includes(cut) ? `${type}:${cut}` : type;
+}
+
+function getItemKey(item) {
+  const { type, isTypeImplied, brand, brands, firstWord } = item;
+  if (type && !isTypeImplied) return getTypeKey(item);
   if (brands.includes(firstWord)) return `b:${brand}`;
   return firstWord && toWordKey(firstWord);
 }
 
-function listProductKeys({ type, isTypeImplied, brands, firstWord, tokens }) {
+function listProductKeys(product) {
+  const { type, isTypeImplied, brands, firstWord, tokens } = product;
   const words = [
     ...(type && !isTypeImplied ? [] : [firstWord]),
     tokens.find((token) => token.length >= MIN_PREFIX_LENGTH),
   ];
   return [
-    type,
+    getTypeKey(product),
     ...(getTypeDefinition(type)?.parentIds ?? []),
     ...brands.map((brand) => `b:${brand}`),
     ...words.filter(Boolean).map(toWordKey),

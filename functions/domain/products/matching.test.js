@@ -53,6 +53,12 @@ const CASES = [
   ['tekitos seara', 'TEKITOS SEARA PCT 900G', 'SOBRECOXA SEARA PCT 900G'],
   ['salsicha', 'SALSICH ZORBA 500G', 'SALSICHAO ZORBA KG'],
   ['chocolate', 'CH LACTA AO LEITE 80G', 'CH HAVAIANAS AZUL 39/40'],
+  [
+    'frango',
+    'FRANGO INTEIRO CONG KG|COXA FGO KG|SOBRECOXA FRANGO PE',
+    'PE DE FRANGO KG|FIGADO FGO BDJ|FRANGO MOELA KG',
+  ],
+  ['coração de frango', 'CORACAO FGO KG|FRANGO CORACAO BDJ', 'COXA FGO KG'],
   ['peito de frango', 'MEIO PEITO FGO BDJ', 'PEITO PERU FAT BDJ'],
   ['PERA WILLIAMS CRFO KG', 'PERA WILLIAMS KG', 'LARANJA PERA KG'],
 ].map(([label, matches, nonMatches]) => ({

@@ -21,6 +21,12 @@ export const DEFINING_STEMS =
   `baby, descafeinado, desnatado, diet, gas, infantil, integral, kid, light, organico,
   parboilizado, sem gluten, sem lactose, sem sal, semidesnatado, zero, 0%, 0,0%, 0,0`.split(/,\s+/);
 
+/** Cuts that a label must name: they are cheap enough to win every comparison of `frango` or `carne`. */
+export const OFFAL_STEMS_BY_TYPE = {
+  frango: ['coracao', 'figado', 'moela', 'pe'],
+  'carne bovina': ['figado'],
+};
+
 /** Words that never decide a match. */
 export const NEUTRAL_WORDS = `de, da, do, das, dos, com, sem, para, em, e, ao, na, no, por, ou, a Granel,
   kg, un, ml, Pacote, Pote, Caixa, Bandeja, Garrafa, Frasco, Unidade, Granel, Pedaço, Peça, Embalagem,

@@ -14,7 +14,7 @@ export const MEAT_FAMILIES = [
         subtypes: `Picanha, Alcatra, Patinho, Acém, Contra Filé, Contrafilé, Coxão Mole, Coxão Duro,
           Maminha, Fraldinha, Músculo, Cupim, Lagarto, Costela, Paleta, Filé Mignon, Bife, Fígado, Rabada,
           Miolo de Alcatra, Miolo de Acém, Capa de Filé, Peito Bovino, Cubos Bovino, Bisteca Bovino,
-          Chã de Dentro, Chã de Fora`,
+          Chã de Dentro, Chã de Fora, Coração da Alcatra, Coração da Paleta`,
       },
       {
         name: 'Frango',
