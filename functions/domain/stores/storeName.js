@@ -10,8 +10,15 @@ const EXPANSIONS = new Map([
   ['ind', 'industria'],
   ['alim', 'alimentos'],
 ]);
+const WORDS_BY_ABBREVIATION = new Map([
+  ['coml', 'Comercial'],
+  ['dist', 'Distribuidora'],
+  ['distrib', 'Distribuidora'],
+  ['superm', 'Supermercado'],
+]);
+// A name cut at the portal's length limit can end in a preposition.
 const CORPORATE_SUFFIX_PATTERN =
-  /[ ,.-]+(?:lt|ltda?|limitada|s[./ ]{0,2}a|me|mei|epp|eirel[il]?|slu|(?:[&e] ?)?cia|sociedade(?: an[oô]nima)?|unipessoal|em recupera[cç][aã]o judicial)[ ,.-]*$/i;
+  /[ ,.-]+(?:lt|ltda?|limitada|s[./ ]{0,2}a|me|mei|epp|eirel[il]?|slu|(?:[&e] ?)?cia|d[aeo]s?|sociedade(?: an[oô]nima)?|unipessoal|em recupera[cç][aã]o judicial)[ ,.-]*$/i;
 // Tills add a branch number before the name, or a branch name after the company type.
 const BRANCH_PATTERN = /^\(\d+\) ?|( (?:ltda|eireli|s\/a|s\.a))\b.*$/gi;
 // A sole trader's legal name includes the root of the CNPJ or the owner's CPF.
@@ -45,7 +52,9 @@ function removeCorporateSuffixes(name) {
 }
 
 function restoreSpelling(word) {
-  return INITIALISM_PATTERN.test(word) ? word.toUpperCase() : (ACCENTED_WORDS.get(foldText(word)) ?? word);
+  if (INITIALISM_PATTERN.test(word)) return word.toUpperCase();
+  const key = foldText(word);
+  return ACCENTED_WORDS.get(key) ?? WORDS_BY_ABBREVIATION.get(key.replace(/\.$/, '')) ?? word;
 }
 
 /** Returns a chain's trade name, or else the legal `name` without its company type, in title case. */

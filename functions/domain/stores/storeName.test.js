@@ -41,3 +41,10 @@ test('every prefix in the table selects its own trade name', () => {
 test('an oversized name is truncated', () => {
   assert.equal(getReadableStoreName({ cnpj: CNPJ, name: `A${'-.'.repeat(500_000)}Z` }).length, 120);
 });
+
+test('expands abbreviations and drops the preposition that ends a truncated name', () => {
+  assert.equal(
+    getReadableStoreName({ name: 'SUPERM. E COML FLOR DO VALE DO' }),
+    'Supermercado e Comercial Flor do Vale',
+  );
+});
