@@ -17,15 +17,16 @@ export function MatchActions({ item, line }) {
   const { t } = useTranslation();
   const update = useAsyncAction((patch) => updateListItems(store, item.id, patch));
   const exclusionCount = item.excludedProductIds.length;
-  const genericLabel = line ? null : createGenericLabel(item.productRawName ?? item.label);
+  const genericLabel = line ? null : createGenericLabel(item.label);
+  const canGeneralize = genericLabel?.length <= MAX_LABEL_LENGTH;
   const actions = [
-    genericLabel?.length <= MAX_LABEL_LENGTH && {
+    canGeneralize && {
       name: 'generalize',
       icon: 'swap-horizontal',
       patch: { ...createPinPatch(null), label: genericLabel },
     },
     line && item.productId !== line.productId && { name: 'pin', icon: 'pin', patch: createPinPatch(line) },
-    item.productId && { name: 'unpin', icon: 'pin-outline', patch: createPinPatch(null) },
+    item.productId && !canGeneralize && { name: 'unpin', icon: 'pin-outline', patch: createPinPatch(null) },
     line && {
       name: 'exclude',
       icon: 'close-circle-outline',

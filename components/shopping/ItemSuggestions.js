@@ -74,7 +74,12 @@ export function SearchSuggestions({ text, typedItem, onAdd }) {
 
   function applyTypedQuantity(item) {
     if (quantity === 1 && unit === 'un') return item;
-    const line = parseListLine(text.replace(searchText, () => item.label));
+    // A corrected label does not occur in `text`.
+    const line = parseListLine(
+      text.includes(searchText)
+        ? text.replace(searchText, () => item.label)
+        : `${formatItemQuantity(typedItem)} ${item.label}`,
+    );
     return line.label?.startsWith(item.label) ? { ...item, ...line } : item;
   }
 

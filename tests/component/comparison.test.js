@@ -125,7 +125,15 @@ test.each([
 });
 
 test('a pinned product without a price can be replaced by any brand', async () => {
-  const listItems = [ITEMS[0], { ...ITEMS[1], productId: 'rice', productRawName: 'ARR CAMIL PARB 5KG' }];
+  const listItems = [
+    ITEMS[0],
+    {
+      ...ITEMS[1],
+      label: 'Arroz Camil Parboilizado 5 kg',
+      productId: 'rice',
+      productRawName: 'ARR CAMIL PARB 5KG',
+    },
+  ];
   const { store } = await openComparison({ isOnline: false, rows: { listItems } });
   for (const text of [STORE.name, 'Accept any “Arroz Parboilizado 5 kg”']) await pressText(text);
   expect(await store.get('listItems', 'arroz')).toMatchObject({

@@ -73,9 +73,9 @@ test('an expired plan cannot add items', async () => {
   expect(screen.getByTestId('upgrade-card')).toBeOnTheScreen();
 });
 
-test('a typed plural suggests a past purchase with the typed quantity', async () => {
+test.each(['2 leites', '2 leiet'])('"%s" suggests a past purchase with the typed quantity', async (text) => {
   await openList();
-  fireEvent.changeText(screen.getByTestId('list-item-input'), '2 leites');
+  fireEvent.changeText(screen.getByTestId('list-item-input'), text);
   fireEvent.press(await screen.findByText('Leite Italac Integral 1 L'));
   expect(await screen.findByLabelText('Edit Leite Italac Integral 1 L, 2 un')).toBeOnTheScreen();
 });

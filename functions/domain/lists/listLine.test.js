@@ -131,6 +131,7 @@ for (const [text, expectedLines] of [
   ['1 arroz\n2 feijão\n3 café\n4 sal', ['1 arroz', '1 feijão', '1 café', '1 sal']],
   ['1-arroz\n2-sal\nLimpeza:\n1-omo\n2-veja', ['1 arroz', '1 sal', '1 omo', '1 veja']],
   ['🛒 *LISTA DO MÊS* 🛒\n*Hortifrúti*\n🍌 banana\n----\n😘', ['1 banana']],
+  ['kit shampoo + condicionador', ['1 kit shampoo + condicionador']],
   ['Feira: banana, maçã', ['1 banana', '1 maçã']],
   ['Amor, compra arroz e feijão por favor', ['1 arroz', '1 feijão']],
   ['coxa e sobrecoxa\niogurte morango e banana', ['1 coxa e sobrecoxa', '1 iogurte morango e banana']],

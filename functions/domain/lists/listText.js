@@ -20,7 +20,7 @@ function parseAttributes(text) {
 /** `arroz e feijão` names two products; `coxa e sobrecoxa` and `iogurte morango e banana` name one. */
 function isUnqualifiedProduct(text) {
   const { type, brand, variants, tokens } = parseAttributes(text);
-  return type !== null && brand === null && variants.length + tokens.length === 0;
+  return type !== null && brand === null && variants.length + tokens.length === 0 && !/\bkit /i.test(text);
 }
 
 /**
