@@ -41,6 +41,7 @@ const VALUE_BY_NUMBER_WORD = new Map(
     onze: 11,
     doze: 12,
     quinze: 15,
+    'vinte e quatro': 24,
     vinte: 20,
     trinta: 30,
   }),
@@ -124,7 +125,7 @@ function readLeadingQuantity(text) {
     `${VALUE_BY_NUMBER_WORD.get(amountText.toLowerCase()) ?? amountText} `,
   );
   const isHalfInName = !unitSpelling && /^mei/i.test(amountText) && findType(label).aisle !== 'produce';
-  if (startsName || isHalfInName || /^reais /i.test(label)) return null;
+  if (startsName || isHalfInName || /^(?:reais|e) /i.test(label)) return null;
   return createLine(label, amountText, {
     unitSpelling,
     hasHalf: Boolean(halfText),

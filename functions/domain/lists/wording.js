@@ -18,19 +18,21 @@ export function stripRequestWords(text) {
   );
 }
 
-/** Expands `pra`, and writes `1 e meio kg` and `dúzia de` with a number. */
+/** Expands `pra`, takes the upper end of `2 ou 3`, and writes `1 e meio kg` and `dúzia de` with a number. */
 export function normalizeWording(text) {
   return text
     .replace(/ pr[ao]s? /, ' para ')
     .replace(/^(\d+)(?: e mei[oa]| (?:e )?1\/2| ?½)(?= |k)/i, '$1,5')
+    .replace(/^\d+(?: ou | a |-)(?=\d+ )/i, '')
     .replace(/^d[uú]zia /i, '1 $&');
 }
 
 /** `latas milho` becomes `latas de milho`, in which the decoder skips the container. */
 export function completeContainerPhrase(label) {
   const [firstWord, ...otherWords] = label.split(' ');
-  if (!CONTAINER_WORDS.has(toSingular(foldText(firstWord))) || parseProductAttributes(label).type)
-    return label;
+  const container = toSingular(foldText(firstWord));
+  const namesContents = ![null, container].includes(parseProductAttributes(label).type);
+  if (!CONTAINER_WORDS.has(container) || namesContents || otherWords.length === 0) return label;
   const phrase = [firstWord, 'de', ...otherWords].join(' ');
   return parseProductAttributes(phrase).type ? phrase : label;
 }
