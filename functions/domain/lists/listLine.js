@@ -3,7 +3,7 @@ import { foldText } from '../text.js';
 import { parseProductAttributes } from '../products/attributes.js';
 import { toSingular } from '../products/inflection.js';
 import { CONTAINER_WORDS } from '../products/lexicon/commonWords.js';
-import { PIECE_GRAMS, STANDARD_PACK_AMOUNTS } from '../products/lexicon/typicalSizes.js';
+import { CASE_PACK_COUNTS, PIECE_GRAMS, STANDARD_PACK_AMOUNTS } from '../products/lexicon/typicalSizes.js';
 import {
   findMeasureUnit,
   NUMBER_SOURCE,
@@ -60,6 +60,7 @@ const TRAILING_AMOUNT_PATTERN = new RegExp(
   `^(.+?)(?: [-–=]|[:,])? \\(?${AMOUNT} ?(${UNIT_SOURCE})?\\)?$`,
   'i',
 );
+const CASE_PATTERN = /^fardos? de (.+?)(?: (?:com|c\/) ?(\d+)(?: un\w*)?)?$/i;
 // The number after one of these words is part of the name.
 const NUMBERED_WORD_PATTERN = / (?:tipo|tp|n[º°.]?|n[uú]mero|mach|[oô]mega|com|c\/?|pague)$/i;
 
@@ -82,6 +83,15 @@ function createPieceLine(label, pieceCount, countsPacks) {
     return { label: countedLabel, quantity: (pieceCount * PIECE_GRAMS[type]) / 1000, unit: 'kg' };
   const countsPieces = findType(label).isCountedByPiece && !countsPacks && pieceCount > 1;
   return countsPieces ? { label: countedLabel, quantity: 1, unit: 'un' } : null;
+}
+
+/** Receipts price the packs of a case, so `fardo de cerveja` counts its stated or usual number of cans. */
+function createCaseLine(label, caseCount) {
+  const [, contents = '', statedPackCount] = CASE_PATTERN.exec(label) ?? [];
+  const { type, packCount } = parseProductAttributes(contents);
+  if (!CASE_PACK_COUNTS[type] || packCount > 1) return null;
+  const quantity = caseCount * Number(statedPackCount ?? CASE_PACK_COUNTS[type]);
+  return { label: `${contents} (fardo)`, quantity, unit: 'un' };
 }
 
 /**
@@ -113,7 +123,10 @@ function createLine(
   const amount = (value + (hasHalf ? 0.5 : 0)) * unit.factor;
   if (unit.baseUnit !== 'un')
     return { label, quantity: amount / 1000, unit: LIST_UNIT_BY_BASE_UNIT[unit.baseUnit] };
-  return createPieceLine(label, amount, countsPacks) ?? { label, quantity: amount, unit: 'un' };
+  return (
+    createCaseLine(label, amount) ??
+    createPieceLine(label, amount, countsPacks) ?? { label, quantity: amount, unit: 'un' }
+  );
 }
 
 function readLeadingQuantity(text) {

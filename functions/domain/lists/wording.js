@@ -18,13 +18,14 @@ export function stripRequestWords(text) {
   );
 }
 
-/** Expands `pra`, takes the upper end of `2 ou 3`, and writes `1 e meio kg` and `dúzia de` with a number. */
+/** Expands `pra`, takes the upper end of `2 ou 3`, and leads `1 e meio kg`, `dúzia` and `fardo` with a number. */
 export function normalizeWording(text) {
   return text
     .replace(/ pr[ao]s? /, ' para ')
     .replace(/^(\d+)(?: e mei[oa]| (?:e )?1\/2| ?½)(?= |k)/i, '$1,5')
     .replace(/^\d+(?: ou | a |-)(?=\d+ )/i, '')
-    .replace(/^d[uú]zia /i, '1 $&');
+    .replace(/^(.+) (\d+ fardos?)$/i, '$2 $1')
+    .replace(/^(?:d[uú]zia|fardo) /i, '1 $&');
 }
 
 /** `latas milho` becomes `latas de milho`, in which the decoder skips the container. */

@@ -39,3 +39,6 @@ export const STANDARD_PACK_AMOUNTS = {
   'leite condensado': 395,
   'oleo de soja': 900,
 };
+
+/** The usual number of packs in a case (`fardo`), by type id. */
+export const CASE_PACK_COUNTS = { 'agua mineral': 12, cerveja: 12, leite: 12, refrigerante: 6 };
