@@ -1,5 +1,5 @@
 import { parseProductAttributes } from './attributes.js';
-import { OFFAL_STEMS_BY_TYPE, PACKAGING_STEMS } from './lexicon/commonWords.js';
+import { OFFAL_STEMS_BY_TYPE, PACKAGING_STEMS, SPECIAL_USES } from './lexicon/commonWords.js';
 import { PIECE_GRAMS, STANDARD_PACK_AMOUNTS } from './lexicon/typicalSizes.js';
 import { memoizeByText } from './memoize.js';
 import { getTypeDefinition } from './productType.js';
@@ -10,8 +10,17 @@ const isAbbreviationOf = (token, word) =>
   token.length >= MIN_PREFIX_LENGTH && !/^\d/.test(token) && word.startsWith(token);
 const toWordKey = (word) => `w:${word.slice(0, MIN_PREFIX_LENGTH)}`;
 
-function getTypeKey({ type, variants: [cut] }) {
-  return OFFAL_STEMS_BY_TYPE[type]?.includes(cut) ? `${type}:${cut}` : type;
+function findSpecialUse({ type, variants, tokens }) {
+  return SPECIAL_USES.find(
+    ({ types, stemPattern }) =>
+      types.includes(type) && [...variants, ...tokens].some((stem) => stemPattern.test(stem)),
+  )?.name;
+}
+
+function getTypeKey(attributes) {
+  const { type, variants } = attributes;
+  const subtype = OFFAL_STEMS_BY_TYPE[type]?.includes(variants[0]) ? variants[0] : findSpecialUse(attributes);
+  return subtype ? `${type}:${subtype}` : type;
 }
 
 function getItemKey(item) {

@@ -60,6 +60,21 @@ const CASES = [
   ],
   ['coração de frango', 'CORACAO FGO KG|FRANGO CORACAO BDJ', 'COXA FGO KG'],
   ['peito de frango', 'MEIO PEITO FGO BDJ', 'PEITO PERU FAT BDJ'],
+  ['arroz', 'ARROZ ZORBA 5KG', 'ARROZ P/CAES ZORBA 5KG'],
+  ['arroz para cachorro', 'ARROZ P/CAES ZORBA 5KG', 'ARROZ ZORBA 5KG'],
+  ['shampoo', 'SH SEDA 325ML', 'SHAMPOO ANTIPULGAS ZORBA 700ML|SHAMPOO AUTOMOTIVO 1L'],
+  ['vinho', 'VINHO GATO PARDO 750ML', 'VINAGRE VINHO TINTO 750ML'],
+  [
+    'manteiga',
+    'MANTEIGA QUALY 200G|AVIACAO MANTEIGA 200G',
+    'DORIANA MANTEIGA 500G|MARG DELICIA SABOR MANTEIGA',
+  ],
+  [
+    'barras de sabão',
+    'SABAO BARRA YPE 5X180G|SABAO PEDRA ZORBA 200G',
+    'SAB BARRA ZORBA 85G|SABAO PO OMO 800G',
+  ],
+  ['cerveja (fardo)', 'CERV SKOL LT 350ML', 'REFRIG SPRITE 2L'],
   ['PERA WILLIAMS CRFO KG', 'PERA WILLIAMS KG', 'LARANJA PERA KG'],
 ].map(([label, matches, nonMatches]) => ({
   label,

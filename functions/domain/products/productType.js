@@ -3,6 +3,8 @@ import { getLexicon } from './lexiconIndex.js';
 
 // `BATATA 2KG` is a bag of potatoes and `BATATA 90G` a snack.
 const MIN_LOOSE_GRAMS = 500;
+// `SAB BARRA 180G` is laundry soap and `SAB BARRA 85G` toilet soap.
+const MAX_SMALL_PACK_GRAMS = 90;
 
 /** Among the type names that start with `stems[0]`, prefers the nearest qualifier and then the longest name. */
 function findTypeRule(stems, family) {
@@ -18,22 +20,31 @@ function findTypeRule(stems, family) {
   return bestRule;
 }
 
-/** After a leading brand, only a product word of its own family is the head: `FANTA LARANJA` is no fruit. */
+/**
+ * After a leading brand, the head is a product word of its own family that is not its flavour:
+ * `FANTA LARANJA` is no fruit and `DORIANA MANTEIGA` no butter.
+ */
 function findHeadWordIndex(words, family) {
   const firstTerm = words[0]?.term;
   if (firstTerm?.kind !== 'brand') return firstTerm?.kind === 'type' ? 0 : -1;
-  return words.findIndex(({ term }) => term?.kind === 'type' && (!family || term.rankByFamily.has(family)));
+  const flavorStems = firstTerm.impliedTypes.map(({ flavorStem }) => flavorStem);
+  return words.findIndex(
+    ({ stem, term }) =>
+      term?.kind === 'type' && (!family || term.rankByFamily.has(family)) && !flavorStems.includes(stem),
+  );
 }
 
-/** Narrows an unqualified product word by its brand (`LEITE MOCA`) or its size unit (`LEITE 400G`). */
+/** Narrows an unqualified product word by its brand (`LEITE MOCA`) or its size (`LEITE 400G`). */
 function narrowType(type, { headStem, brandTypes, measure }) {
   const brandType = brandTypes.includes(type)
     ? type
     : brandTypes.find(({ headStems }) => headStems.includes(headStem));
   const namedType = brandType ?? type;
   const isLooseAmount = namedType?.isWeighed && measure?.amount >= MIN_LOOSE_GRAMS;
-  const nameForUnit = !isLooseAmount && namedType?.typeByUnit[measure?.unit];
-  return nameForUnit ? getLexicon().typesById.get(foldText(nameForUnit)) : namedType;
+  const isSmallPack = measure?.unit === 'g' && measure.amount <= MAX_SMALL_PACK_GRAMS;
+  const nameForSize =
+    (isSmallPack && namedType?.smallPackType) || (!isLooseAmount && namedType?.typeByUnit[measure?.unit]);
+  return nameForSize ? getLexicon().typesById.get(foldText(nameForSize)) : namedType;
 }
 
 /**

@@ -14,7 +14,12 @@ export const CLEANING_FAMILIES = [
   {
     aisle: 'cleaning',
     types: [
-      { name: 'Sabão', subtypes: 'Sabão em Pasta', typeByUnit: { ml: 'Sabão Líquido' } },
+      {
+        name: 'Sabão',
+        subtypes: 'Sabão em Pasta',
+        smallPackType: 'Sabonete',
+        typeByUnit: { ml: 'Sabão Líquido' },
+      },
       { name: 'Lava Roupa', typeByUnit: { g: 'Sabão em Pó', ml: 'Sabão Líquido' } },
       {
         name: 'Sabão em Pó',
@@ -26,7 +31,8 @@ export const CLEANING_FAMILIES = [
       { name: 'Sabão Líquido', synonyms: 'Lava Roupa Líquido', parents: 'Sabão, Lava Roupa' },
       {
         name: 'Sabão em Barra',
-        synonyms: 'Sabão em Pedra, Sabão em Pedaço, Sabão Glicerinado',
+        smallPackType: 'Sabonete',
+        synonyms: 'Barra de Sabão, Sabão em Pedra, Sabão em Pedaço, Sabão Glicerinado',
         subtypes: 'Sabão Neutro',
         parents: 'Sabão',
         typeByUnit: { ml: 'Sabão Líquido' },

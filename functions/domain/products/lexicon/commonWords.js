@@ -27,6 +27,20 @@ export const OFFAL_STEMS_BY_TYPE = {
   'carne bovina': ['figado'],
 };
 
+/** Uses that a label must name: broken rice for dogs is the cheapest `arroz` of a store. */
+export const SPECIAL_USES = [
+  {
+    name: 'pets',
+    stemPattern: /^(?:cao$|gato$|antipulg)/,
+    types: ['arroz', 'condicionador', 'sabao', 'sabonete', 'shampoo', 'talco'],
+  },
+  {
+    name: 'machinery',
+    stemPattern: /^(?:automo|lubrif)/,
+    types: ['cera', 'detergente', 'esponja', 'oleo', 'shampoo'],
+  },
+];
+
 /** Words that never decide a match. */
 export const NEUTRAL_WORDS = `de, da, do, das, dos, com, sem, para, em, e, ao, na, no, por, ou, a Granel,
   kg, un, ml, Pacote, Pote, Caixa, Bandeja, Garrafa, Frasco, Unidade, Granel, Pedaço, Peça, Embalagem,

@@ -44,6 +44,7 @@ export const DAIRY_FAMILIES = [
       {
         name: 'Margarina',
         synonyms: 'Creme Vegetal',
+        flavorStem: 'manteiga',
         brands: 'Qualy, Doriana, Delícia, Claybom, Becel, Primor, Deline, Cremosy',
       },
       { name: 'Requeijão', brands: 'Poços de Caldas, Catupiry, Danúbio' },
