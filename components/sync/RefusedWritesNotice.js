@@ -1,11 +1,27 @@
 import { useState } from 'react';
 import { useSession } from '../../contexts/SessionContext.js';
+import { useEntitlements } from '../../hooks/useEntitlements.js';
+import { useLiveQuery } from '../../hooks/useLiveQuery.js';
 import { useSyncState } from '../../hooks/useSyncState.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
+import { refusedFeaturesQuery } from '../../services/repositories/unsyncedWork.js';
 import { Button } from '../buttons/Button.js';
+import { AppText } from '../common/AppText.js';
 import { Row } from '../common/Layout.js';
 import { Notice } from '../common/Notice.js';
 import { Dialog } from '../modals/Dialog.js';
+
+function ExpiredPlanHint() {
+  const { t } = useTranslation();
+  const { canUse } = useEntitlements();
+  const { data: features = [] } = useLiveQuery(refusedFeaturesQuery);
+  if (features.every(canUse)) return null;
+  return (
+    <AppText variant="small" color="warning">
+      {t('sync.planExpired')}
+    </AppText>
+  );
+}
 
 export function RefusedWritesNotice() {
   const { t } = useTranslation();
@@ -25,6 +41,7 @@ export function RefusedWritesNotice() {
       message={t('sync.refused', { count: refusedCount })}
       testID="refused-writes-notice"
     >
+      <ExpiredPlanHint />
       <Row>
         <Button flex={1} variant="tinted" label={t('common.retry')} onPress={syncEngine.retryRefused} />
         <Button

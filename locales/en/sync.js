@@ -10,6 +10,7 @@ export default {
     one: '%{count} change was refused by the server.',
     other: '%{count} changes were refused by the server.',
   },
+  planExpired: 'Your plan has ended. To keep what you added to your lists, subscribe and retry.',
   discardTitle: 'Discard what was refused?',
   discardMessage: 'This device goes back to what is saved in your account.',
   status: {

@@ -10,6 +10,7 @@ export default {
     one: '%{count} alteração não foi aceita pelo servidor.',
     other: '%{count} alterações não foram aceitas pelo servidor.',
   },
+  planExpired: 'Seu plano terminou. Para manter o que você adicionou às listas, assine e tente de novo.',
   discardTitle: 'Descartar o que não foi aceito?',
   discardMessage: 'Este aparelho volta a mostrar o que está salvo na sua conta.',
   status: {
