@@ -1,4 +1,5 @@
 import { FALLBACK_CATEGORY_IDS } from '@sobrou/domain/categories';
+import { countDeletedEntries } from './deletedEntries.js';
 
 const ID_PREFIX = 'opening-balance-';
 
@@ -20,13 +21,11 @@ export const openingBalanceIdQuery = {
  */
 export function createOpeningBalance(store, { type, amountCents, today }) {
   return store.write(async (transaction) => {
-    const { date, deletedCount } = await transaction.queryFirst(
-      `SELECT coalesce((SELECT min(date) FROM transactions WHERE date <= ?1), ?1) AS date,
-         count(*) AS deletedCount
-       FROM (SELECT collection, id FROM tombstones UNION SELECT collection, id FROM outbox WHERE isDeleted)
-       WHERE collection = 'transactions' AND id GLOB '${ID_PREFIX}*'`,
+    const { date } = await transaction.queryFirst(
+      'SELECT coalesce(min(date), ?1) AS date FROM transactions WHERE date <= ?1',
       [today],
     );
+    const deletedCount = await countDeletedEntries(transaction, ID_PREFIX);
     await transaction.upsert('transactions', `${ID_PREFIX}${deletedCount}`, {
       type,
       amountCents,
