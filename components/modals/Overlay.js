@@ -1,17 +1,18 @@
 import { Portal, PortalProvider } from '@gorhom/portal';
-import { createContext, useContext, useLayoutEffect } from 'react';
+import { createContext, useContext, useLayoutEffect, useState } from 'react';
 import { Keyboard, Modal, Platform, StyleSheet, View } from 'react-native';
 import { IsWindowFocusedContext, useModalWindowFocus } from '../../hooks/useAutoFocus.js';
 import { useReducedMotion } from '../../hooks/useReducedMotion.js';
 import { useTheme } from '../../hooks/useTheme.js';
 import { KeyboardFrame } from '../common/KeyboardFrame.js';
 
-const IsNestedContext = createContext(false);
+const SetParentCoveredContext = createContext(null);
 
 /** A modal layer. The backdrop, the Android back button, Escape and VoiceOver's escape gesture call `onClose`. */
 export function Overlay({ label, justify, onClose, children }) {
   const { colors } = useTheme();
-  const isNested = useContext(IsNestedContext);
+  const setParentCovered = useContext(SetParentCoveredContext);
+  const [isCovered, setIsCovered] = useState(false);
   const animationType = useReducedMotion() ? 'none' : 'fade';
   const { isWindowFocused, handleShow } = useModalWindowFocus();
 
@@ -19,6 +20,11 @@ export function Overlay({ label, justify, onClose, children }) {
   useLayoutEffect(() => {
     if (Platform.OS !== 'web') Keyboard.dismiss();
   }, []);
+
+  useLayoutEffect(() => {
+    setParentCovered?.(true);
+    return () => setParentCovered?.(false);
+  }, [setParentCovered]);
 
   const content = (
     <PortalProvider>
@@ -33,15 +39,15 @@ export function Overlay({ label, justify, onClose, children }) {
           onStartShouldSetResponder={() => true}
           onResponderRelease={() => onClose()}
         />
-        <IsNestedContext value>
+        <SetParentCoveredContext value={setIsCovered}>
           <IsWindowFocusedContext value={isWindowFocused}>{children}</IsWindowFocusedContext>
-        </IsNestedContext>
+        </SetParentCoveredContext>
       </View>
     </PortalProvider>
   );
 
   // When two nested Modals unmount together, iOS dismisses only the inner one and the outer blocks the app.
-  if (isNested && Platform.OS === 'ios') {
+  if (setParentCovered && Platform.OS === 'ios') {
     return (
       <Portal>
         <View
@@ -59,6 +65,8 @@ export function Overlay({ label, justify, onClose, children }) {
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={label}
+      // In a browser a covered Modal loses its role but keeps `aria-modal`.
+      aria-hidden={Platform.OS === 'web' && isCovered}
       animationType={animationType}
       onShow={handleShow}
       onRequestClose={() => onClose()}
