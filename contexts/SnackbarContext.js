@@ -1,22 +1,38 @@
-import { createContext, useCallback, useContext, useState } from 'react';
-import { AppSnackbar } from '../components/common/AppSnackbar.js';
+import { createContext, useCallback, useContext, useEffect, useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
 
-const SnackbarContext = createContext(null);
+const DEFAULT_DURATION_MS = 3500;
+
+const ShowSnackbarContext = createContext(null);
+const CurrentSnackbarContext = createContext(null);
 
 /** Returns `showSnackbar(message, { action?: { label, onPress }, durationMs? })`. */
 export function useSnackbar() {
-  return useContext(SnackbarContext);
+  return useContext(ShowSnackbarContext);
 }
 
+/** Returns `{ message, action, dismiss }`, or null when no snackbar is shown. */
+export function useCurrentSnackbar() {
+  return useContext(CurrentSnackbarContext);
+}
+
+/** Owns the snackbar and its timeout, so that both outlive the screen that showed it. */
 export function SnackbarProvider({ children }) {
   const [snackbar, setSnackbar] = useState(null);
   const showSnackbar = useCallback((message, options) => {
-    setSnackbar((previous) => ({ id: (previous?.id ?? 0) + 1, message, ...options }));
+    setSnackbar({ message, dismiss: () => setSnackbar(null), ...options });
   }, []);
+
+  useEffect(() => {
+    if (!snackbar) return undefined;
+    AccessibilityInfo.announceForAccessibility(snackbar.message);
+    const timerId = setTimeout(snackbar.dismiss, snackbar.durationMs ?? DEFAULT_DURATION_MS);
+    return () => clearTimeout(timerId);
+  }, [snackbar]);
+
   return (
-    <SnackbarContext value={showSnackbar}>
-      {children}
-      {snackbar ? <AppSnackbar key={snackbar.id} {...snackbar} onDismiss={() => setSnackbar(null)} /> : null}
-    </SnackbarContext>
+    <ShowSnackbarContext value={showSnackbar}>
+      <CurrentSnackbarContext value={snackbar}>{children}</CurrentSnackbarContext>
+    </ShowSnackbarContext>
   );
 }

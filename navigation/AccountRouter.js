@@ -27,11 +27,13 @@ function AccountGate({ children }) {
 
 export function AccountRouter() {
   return (
-    <SnackbarProvider>
+    <>
       <SessionMonitor />
       <AccountGate>
-        <RootNavigator />
+        <SnackbarProvider>
+          <RootNavigator />
+        </SnackbarProvider>
       </AccountGate>
-    </SnackbarProvider>
+    </>
   );
 }

@@ -1,36 +1,28 @@
-import { useEffect, useEffectEvent } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsFocused } from '@react-navigation/native';
+import { View } from 'react-native';
+import { useCurrentSnackbar } from '../../contexts/SnackbarContext.js';
 import { createStyleHook, ThemeContext } from '../../hooks/useTheme.js';
 import { THEMES } from '../../utils/theme.js';
 import { Button } from '../buttons/Button.js';
 import { AppText } from './AppText.js';
 
-// Above the tab bar and the floating scan button, or a pinned footer.
-const BOTTOM_OFFSET = 144;
-
-/** A transient message. Only its action takes touches, so it never blocks the content below it. */
-export function AppSnackbar({ message, action, durationMs = 3500, onDismiss }) {
+function FocusedSnackbar({ snackbar: { message, action, dismiss }, bottomOffset }) {
   const styles = useStyles();
-  const { bottom } = useSafeAreaInsets();
-  const handleTimeout = useEffectEvent(onDismiss);
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-    const timerId = setTimeout(() => handleTimeout(), durationMs);
-    return () => clearTimeout(timerId);
-  }, [durationMs, message]);
+  if (!useIsFocused()) return null;
 
   function runAction() {
-    onDismiss();
+    dismiss();
     action.onPress();
   }
 
+  const floatingStyle = bottomOffset !== undefined && [styles.floating, { bottom: bottomOffset }];
   return (
     <ThemeContext value={THEMES.dark}>
-      <View role="status" testID="snackbar" style={[styles.snackbar, { bottom: bottom + BOTTOM_OFFSET }]}>
+      <View role="status" testID="snackbar" style={[styles.snackbar, floatingStyle]}>
         <View style={styles.message}>
-          <AppText style={styles.messageText}>{message}</AppText>
+          <AppText maxFontSizeMultiplier={1.4} style={styles.messageText}>
+            {message}
+          </AppText>
         </View>
         {action ? <Button variant="text" label={action.label} onPress={runAction} /> : null}
       </View>
@@ -38,11 +30,17 @@ export function AppSnackbar({ message, action, durationMs = 3500, onDismiss }) {
   );
 }
 
+/**
+ * Shows the current snackbar while its screen is focused: floating at `bottomOffset`, or in the layout
+ * without one. Only its action takes touches, so it never blocks the content below it.
+ */
+export function AppSnackbar({ bottomOffset }) {
+  const snackbar = useCurrentSnackbar();
+  return snackbar ? <FocusedSnackbar snackbar={snackbar} bottomOffset={bottomOffset} /> : null;
+}
+
 const useStyles = createStyleHook(({ spacing, radius, shadow }) => ({
   snackbar: {
-    position: 'absolute',
-    left: spacing.lg,
-    right: spacing.lg,
     flexDirection: 'row',
     alignItems: 'center',
     pointerEvents: 'box-none',
@@ -50,6 +48,7 @@ const useStyles = createStyleHook(({ spacing, radius, shadow }) => ({
     backgroundColor: THEMES.dark.colors.chip,
     ...shadow.medium,
   },
+  floating: { position: 'absolute', left: spacing.lg, right: spacing.lg },
   message: { flex: 1, pointerEvents: 'none' },
   messageText: { paddingVertical: 14, paddingHorizontal: spacing.lg },
 }));

@@ -1,6 +1,7 @@
 import { RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyleHook, useTheme } from '../../hooks/useTheme.js';
+import { AppSnackbar } from './AppSnackbar.js';
 
 /** Bottom padding that lets a list's last row scroll clear of a floating button. */
 export const FLOATING_BUTTON_CLEARANCE = 96;
@@ -29,7 +30,14 @@ export function Screen({ header, footer, floatingButton, isScrollable = true, re
       ) : (
         <View style={styles.screen}>{children}</View>
       )}
-      {footer ? <View style={[styles.footer, { paddingBottom: spacing.md + bottom }]}>{footer}</View> : null}
+      {footer ? (
+        <View style={[styles.footer, { paddingBottom: spacing.md + bottom }]}>
+          <AppSnackbar />
+          {footer}
+        </View>
+      ) : (
+        <AppSnackbar bottomOffset={paddingBottom} />
+      )}
       {floatingButton}
     </View>
   );

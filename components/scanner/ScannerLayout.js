@@ -5,6 +5,7 @@ import { createStyleHook, ThemeContext, useTheme } from '../../hooks/useTheme.js
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { THEMES } from '../../utils/theme.js';
 import { IconOnlyButton } from '../buttons/IconOnlyButton.js';
+import { AppSnackbar } from '../common/AppSnackbar.js';
 import { AppText } from '../common/AppText.js';
 import { Column, Row } from '../common/Layout.js';
 
@@ -41,6 +42,7 @@ export function ScannerLayout({ camera, headerAction, overlay, footer, children 
           {children}
         </ScrollView>
         {overlay}
+        <AppSnackbar bottomOffset={spacing.lg} />
       </Column>
       <ThemeContext value={THEMES.dark}>
         <Column style={[styles.bar, { paddingBottom: bottom + spacing.lg }]}>{footer}</Column>
