@@ -57,7 +57,7 @@ export function MonthFigures({ summary }) {
       <FigureCard
         style={styles.countCell}
         icon="qr-code"
-        label={t('home.scansLeft')}
+        label={t('home.scansLeft', { count: scansLeft })}
         onPress={() => navigation.navigate('Plans')}
       >
         <AppText variant="label" style={styles.count} testID="home-scans-left">
@@ -74,6 +74,7 @@ const useStyles = createStyleHook(({ spacing }) => ({
   card: {
     flexGrow: 1,
     alignItems: 'center',
+    justifyContent: 'flex-start',
     gap: spacing.xs,
     paddingVertical: spacing.md,
     paddingHorizontal: 6,

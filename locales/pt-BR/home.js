@@ -4,7 +4,7 @@ export default {
   hideAmounts: 'Ocultar valores',
   income: 'Entrou no mês',
   expenses: 'Saiu no mês',
-  scansLeft: 'Leituras restantes',
+  scansLeft: { one: 'Leitura restante', other: 'Leituras restantes' },
   scanReceipt: 'Escanear nota',
   projected: 'Saldo previsto',
   projectedOn: 'Em %{date}',
