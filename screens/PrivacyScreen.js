@@ -13,7 +13,6 @@ const ICONS_BY_TOPIC = {
   location: 'location-outline',
   deletion: 'trash-outline',
 };
-const PARAGRAPH_STYLE = { lineHeight: 22 };
 
 export default function PrivacyScreen() {
   const { t } = useTranslation();
@@ -25,7 +24,7 @@ export default function PrivacyScreen() {
           title={t(`account.privacy.${topic}.title`)}
           accessory={<IconDisc icon={icon} />}
         >
-          <AppText style={PARAGRAPH_STYLE}>{t(`account.privacy.${topic}.body`)}</AppText>
+          <AppText variant="paragraph">{t(`account.privacy.${topic}.body`)}</AppText>
         </SectionCard>
       ))}
     </Screen>

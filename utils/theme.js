@@ -52,9 +52,12 @@ const DARK_COLORS = {
   skeleton: '#33364a',
 };
 
+/** Text follows the user's text size up to this multiple, unless it sets a lower `maxFontSizeMultiplier`. */
+export const MAX_FONT_SCALE = 2;
+
 const TOKENS = {
   gradient: [SHARED_COLORS.brand, SHARED_COLORS.brandEnd],
-  spacing: { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, xxxl: 32 },
+  spacing: { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24 },
   radius: { small: 8, field: 12, card: 16, section: 20, sheet: 25, header: 30, round: 999 },
   touchTarget: 44,
   typography: {
@@ -62,10 +65,13 @@ const TOKENS = {
     headline: { fontSize: 22, fontWeight: '700' },
     title: { fontSize: 18, fontWeight: '700' },
     subtitle: { fontSize: 16, fontWeight: '600' },
+    bodyLarge: { fontSize: 16 },
     body: { fontSize: 15 },
+    paragraph: { fontSize: 15, lineHeight: 22 },
     label: { fontSize: 14, fontWeight: '600' },
     small: { fontSize: 13 },
     caption: { fontSize: 12 },
+    attribution: { fontSize: 10 },
   },
   shadow: {
     small: { boxShadow: '0 2px 4px rgba(0, 0, 0, 0.05)' },

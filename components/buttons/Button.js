@@ -1,5 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { ActivityIndicator, StyleSheet } from 'react-native';
+import { useIsTextLarge } from '../../hooks/useIsTextLarge.js';
 import { createStyleHook, useTheme } from '../../hooks/useTheme.js';
 import { AppText } from '../common/AppText.js';
 import { Icon } from '../common/Icon.js';
@@ -29,6 +30,10 @@ export function Button({
   const { colors, gradient } = useTheme();
   const { foreground, background } = VARIANTS[variant];
   const isPrimary = variant === 'primary';
+  const isTextLarge = useIsTextLarge();
+  // Large labels divide a row by their widths, and a single word keeps all of its own.
+  const flexStyle =
+    flex && isTextLarge ? { flexGrow: flex, flexShrink: label.includes(' ') ? 1 : 0 } : { flex };
   return (
     <Touchable
       aria-label={label}
@@ -37,7 +42,8 @@ export function Button({
       style={[
         styles.button,
         isPrimary && styles.primary,
-        { backgroundColor: colors[background], flex },
+        { backgroundColor: colors[background] },
+        flexStyle,
         style,
       ]}
       {...touchableProps}
@@ -47,7 +53,9 @@ export function Button({
       ) : null}
       <Row gap="sm" justify="center">
         {isLoading ? <ActivityIndicator aria-hidden size={20} color={colors[foreground]} /> : null}
-        {icon && !isLoading ? <Icon name={icon} color={foreground} /> : null}
+        {icon && !isLoading && (!isTextLarge || icon.startsWith('logo-')) ? (
+          <Icon name={icon} color={foreground} />
+        ) : null}
         <AppText variant={isPrimary ? 'subtitle' : 'label'} color={foreground} align="center">
           {label}
         </AppText>

@@ -1,4 +1,5 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
+import { useFontScale } from '../../hooks/useFontScale';
 import { createStyleHook } from '../../hooks/useTheme.js';
 import { AppText } from '../common/AppText.js';
 
@@ -8,7 +9,7 @@ const MIN_TITLE_WIDTH = 110;
 /** `title` above `subtitle`, with `trailing` beside them, or below them when it would break their words. */
 export function TitleRow({ title, titleVariant, titleColor, subtitle, trailing }) {
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   return (
     <View style={styles.row}>
       <View style={[styles.texts, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}>

@@ -10,11 +10,11 @@ export function EmptyState({ icon, tone, title, message, action, testID, childre
   return (
     <Column align="center" style={styles.container} testID={testID}>
       <IconDisc icon={icon} size={72} tone={tone} />
-      <AppText role="heading" variant="title" align="center">
+      <AppText role="heading" variant="title" align="center" style={styles.text}>
         {title}
       </AppText>
       {message ? (
-        <AppText color="textSecondary" align="center">
+        <AppText color="textSecondary" align="center" style={styles.text}>
           {message}
         </AppText>
       ) : null}
@@ -24,4 +24,7 @@ export function EmptyState({ icon, tone, title, message, action, testID, childre
   );
 }
 
-const useStyles = createStyleHook(({ spacing }) => ({ container: { padding: spacing.lg } }));
+const useStyles = createStyleHook(({ spacing }) => ({
+  container: { padding: spacing.lg },
+  text: { maxWidth: '100%' },
+}));

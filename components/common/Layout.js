@@ -13,7 +13,14 @@ const getRowStyle = memoizeStyle((wrap) => ({ flexDirection: 'row', flexWrap: wr
 /** A vertical flex container. `gap` is a key of the theme's spacing, or `none`. */
 export function Column({ gap = 'md', align, justify, flex, style, ...viewProps }) {
   const { spacing } = useTheme();
-  return <View style={[getColumnStyle(spacing[gap], align, justify, flex), style]} {...viewProps} />;
+  // A flattened view loses its live region on Android.
+  return (
+    <View
+      collapsable={!viewProps['aria-live']}
+      style={[getColumnStyle(spacing[gap], align, justify, flex), style]}
+      {...viewProps}
+    />
+  );
 }
 
 export function Row({ align = 'center', wrap = false, style, ...columnProps }) {

@@ -1,3 +1,4 @@
+import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { useTheme } from '../../hooks/useTheme.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { AppText } from './AppText.js';
@@ -15,6 +16,7 @@ const ICON_BY_TONE = {
 export function Notice({ tone = 'primary', icon = ICON_BY_TONE[tone], message, testID, children }) {
   const { colors, radius, spacing } = useTheme();
   const style = { padding: spacing.md, borderRadius: radius.field, backgroundColor: colors[`${tone}Tint`] };
+  useAnnouncement(tone === 'danger' && message);
   return (
     <Column gap="sm" style={style} testID={testID}>
       <Row role={tone === 'danger' ? 'alert' : 'status'} aria-live="polite">

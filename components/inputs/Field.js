@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { createStyleHook } from '../../hooks/useTheme.js';
 import { AppText } from '../common/AppText.js';
 import { Icon } from '../common/Icon.js';
@@ -6,6 +7,7 @@ import { Column } from '../common/Layout.js';
 
 /** Puts `label` above a control, and `error` or `hint` below it. */
 export function Field({ label, error, hint, flex, children }) {
+  useAnnouncement(error);
   return (
     <Column gap="xs" flex={flex}>
       {label ? <AppText variant="label">{label}</AppText> : null}

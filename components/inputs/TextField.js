@@ -1,6 +1,9 @@
 import { useState } from 'react';
 import { TextInput } from 'react-native';
+import { useAutoFocus } from '../../hooks/useAutoFocus.js';
 import { createStyleHook, useTheme } from '../../hooks/useTheme.js';
+import { MAX_FONT_SCALE } from '../../utils/theme.js';
+import { toTextLength } from '../../utils/toTextLength';
 import { Field, FieldBox } from './Field.js';
 
 /** `onChange` receives the text. With `isLabelHidden`, `label` is only read by screen readers. */
@@ -19,7 +22,9 @@ export function TextField({
   ...inputProps
 }) {
   const styles = useStyles();
-  const { colors } = useTheme();
+  const { colors, typography } = useTheme();
+  const fontSize = toTextLength(style?.fontSize ?? typography.bodyLarge.fontSize, MAX_FONT_SCALE);
+  const focusProps = useAutoFocus(inputProps);
   const [isFocused, setIsFocused] = useState(false);
 
   function handleBlur() {
@@ -33,13 +38,14 @@ export function TextField({
         {leading}
         <TextInput
           aria-label={label}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.textSecondary}
-          style={[styles.input, style]}
+          style={[styles.input, style, { fontSize }]}
           onChangeText={onChange}
           onFocus={() => setIsFocused(true)}
           onBlur={handleBlur}
           {...inputProps}
+          {...focusProps}
         />
         {trailing}
       </FieldBox>
@@ -53,7 +59,6 @@ const useStyles = createStyleHook(({ colors }) => ({
     flex: 1,
     minWidth: 0,
     minHeight: 48,
-    fontSize: 16,
     color: colors.text,
     outlineStyle: 'solid',
     outlineWidth: 0,

@@ -19,7 +19,12 @@ export function MapControls({ camera, homeCamera, onMove }) {
           {formatDistance(distanceKm, language)}
         </AppText>
         <View style={[styles.scaleBar, { width }]} />
-        <AppText color="textSecondary" maxFontSizeMultiplier={1.2} style={styles.credit}>
+        <AppText
+          variant="attribution"
+          color="textSecondary"
+          maxFontSizeMultiplier={1.2}
+          style={styles.credit}
+        >
           {t('map.credit')}
         </AppText>
       </View>
@@ -61,7 +66,7 @@ const useStyles = createStyleHook(({ colors, spacing, radius, shadow }) => ({
     pointerEvents: 'none',
   },
   scaleBar: { height: 6, borderWidth: 1.5, borderTopWidth: 0, borderColor: colors.text },
-  credit: { marginTop: spacing.xs, fontSize: 10 },
+  credit: { marginTop: spacing.xs },
   buttons: {
     position: 'absolute',
     right: spacing.lg,

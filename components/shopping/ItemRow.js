@@ -45,7 +45,8 @@ export const ItemRow = memo(function ItemRow({
           />
           <AppText
             color={checked ? 'textSecondary' : 'text'}
-            style={[styles.label, checked && styles.checkedLabel]}
+            variant="bodyLarge"
+            style={checked && styles.checkedLabel}
           >
             {formatItemLabel(label)}
           </AppText>
@@ -76,7 +77,6 @@ const useStyles = createStyleHook(({ colors, spacing, radius }) => ({
     borderBottomRightRadius: radius.card,
   },
   checkbox: { flex: 1, minHeight: 54, paddingVertical: spacing.sm, paddingLeft: spacing.md },
-  label: { fontSize: 16 },
   checkedLabel: { textDecorationLine: 'line-through' },
   editButton: { paddingHorizontal: spacing.md },
   quantity: {

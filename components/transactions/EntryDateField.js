@@ -1,5 +1,6 @@
 import { addCalendarDays } from '@sobrou/domain/dates';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
+import { useFontScale } from '../../hooks/useFontScale';
 import { useToday } from '../../hooks/useToday.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { Row } from '../common/Layout.js';
@@ -12,7 +13,7 @@ const SHORTCUTS_STYLE = { paddingBottom: 3 };
 export function EntryDateField({ value, onChange }) {
   const { t } = useTranslation();
   const today = useToday();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const shortcuts = [
     { value: today, label: t('calendar.today') },
     { value: addCalendarDays(today, -1), label: t('calendar.yesterday') },

@@ -1,6 +1,6 @@
 // Verifies that the checks applied to every other browser test can fail.
 import { expect, test } from './fixtures.js';
-import { findAccessibilityViolations } from './support/accessibility.js';
+import { findAccessibilityViolations, findLargeTextViolations } from './support/accessibility.js';
 
 const TRUNCATED_STYLE = 'width: 40px; overflow: hidden; white-space: nowrap';
 
@@ -39,6 +39,17 @@ test('reports low contrast, small touch targets and clipped text', async ({ page
     expect.stringMatching(/^Clipped text: .*Cut without/),
     expect.stringMatching(/^Clipped text: .*9\.999\.999,99/),
     expect.stringMatching(/^Clipped text: .*Outside the viewport/),
+  ]);
+});
+
+test('reports a broken word and vertical overflow with large text', async ({ page }) => {
+  await renderBody(
+    page,
+    '<p style="width: 110px; overflow-wrap: anywhere">Supermercado</p><p style="height: 20px">Tall</p>',
+  );
+  expect(await findLargeTextViolations(page)).toEqual([
+    expect.stringMatching(/^Broken word "Supermercado"/),
+    expect.stringMatching(/^Vertical overflow: .*Tall/),
   ]);
 });
 

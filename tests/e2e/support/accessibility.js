@@ -4,6 +4,7 @@ import { expect } from '@playwright/test';
 import { findLayoutViolations } from './findLayoutViolations.js';
 
 const SMALL_VIEWPORT = { width: 360, height: 640 };
+const LARGE_FONT_SCALE = 1.5;
 const FAILING_IMPACTS = ['serious', 'critical'];
 
 /** Resolves once the DOM has been unchanged for several frames. A looping animation ends it at the limit. */
@@ -51,6 +52,22 @@ export async function findAccessibilityViolations(page) {
 /** Fails the test on any violation, but lets it continue so that one run reports every screen. */
 export async function expectAccessible(page, screenName = 'the screen') {
   expect.soft(await findAccessibilityViolations(page), `Accessibility of ${screenName}`).toEqual([]);
+}
+
+async function setFontScale(page, fontScale) {
+  await page.evaluate((percent) => {
+    document.documentElement.style.fontSize = `${percent}%`;
+    window.dispatchEvent(new Event('resize'));
+  }, fontScale * 100);
+  await waitForStableLayout(page);
+}
+
+/** Returns the layout violations with large text, including vertical overflow and broken words. */
+export async function findLargeTextViolations(page) {
+  await setFontScale(page, LARGE_FONT_SCALE);
+  const violations = await page.evaluate(findLayoutViolations, { checksWrapping: true });
+  await setFontScale(page, 1);
+  return violations;
 }
 
 async function saveScreenshot(page, screenName) {

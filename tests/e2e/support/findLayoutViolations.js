@@ -1,8 +1,9 @@
 /**
  * Runs in the page, so it refers to nothing outside its body. Returns a description of each touch target
- * under 44 px and each text that is cut off horizontally.
+ * under 44 px and each text that is cut off horizontally. `checksWrapping` adds vertical overflow and words
+ * split across lines.
  */
-export function findLayoutViolations() {
+export function findLayoutViolations({ checksWrapping = false } = {}) {
   const MINIMUM_TARGET_PX = 44;
   const TOLERANCE_PX = 1;
   const TARGET_ROLES = [
@@ -20,6 +21,9 @@ export function findLayoutViolations() {
   // A long name may end in an ellipsis. An amount, a tab label or a Paper button's label may not.
   const AMOUNT_PATTERN = /^[-+−]?\s*R\$\s[\d.,]+$/;
   const FIXED_LABEL_SELECTOR = '[role=tab], [data-testid^=tab-], [role=button] [data-testid$=button-text]';
+
+  // An e-mail address, which may break anywhere, a number or a word.
+  const WORD_PATTERN = /\S+@\S+|\d[\d.,/]*\d|\p{L}{2,}/gu;
 
   const isPerceivable = (element) =>
     element.checkVisibility({ opacityProperty: true, visibilityProperty: true }) &&
@@ -63,15 +67,56 @@ export function findLayoutViolations() {
     return false;
   }
 
-  const hasOwnText = (element) =>
-    [...element.childNodes].some((node) => node.nodeType === Node.TEXT_NODE && node.data.trim() !== '');
+  function isTextOverflowingVertically(element) {
+    if (getComputedStyle(element).display === 'inline') return false;
+    const { top, height } = element.getBoundingClientRect();
+    const isLineClamped = getComputedStyle(element).webkitLineClamp !== 'none';
+    const bottom = top + (isLineClamped ? height : Math.max(height, element.scrollHeight - TOLERANCE_PX));
+
+    for (let ancestor = element; ancestor !== document.body; ancestor = ancestor.parentElement) {
+      const { display, overflowY, position } = getComputedStyle(ancestor);
+      if (overflowY === 'auto' || overflowY === 'scroll') return false;
+      if (display === 'contents') continue;
+      const bounds = ancestor.getBoundingClientRect();
+      if (top < bounds.top - TOLERANCE_PX || bottom > bounds.bottom + TOLERANCE_PX) return true;
+      if (position === 'absolute' || position === 'fixed') return false;
+    }
+    return false;
+  }
+
+  const listTextNodes = (element) =>
+    [...element.childNodes].filter((node) => node.nodeType === Node.TEXT_NODE && node.data.trim() !== '');
+
+  function listBrokenWords(textNode) {
+    const range = document.createRange();
+    return [...textNode.data.matchAll(WORD_PATTERN)].flatMap(({ 0: word, index }) => {
+      range.setStart(textNode, index);
+      range.setEnd(textNode, index + word.length);
+      const lineTops = new Set(
+        [...range.getClientRects()].filter(({ width }) => width > 0).map(({ top }) => top),
+      );
+      return lineTops.size > 1 && !word.includes('@') ? word : [];
+    });
+  }
+
+  function describeTextViolations(element) {
+    const violations = [
+      isTextClipped(element) && 'Clipped text',
+      checksWrapping && isTextOverflowingVertically(element) && 'Vertical overflow',
+      ...(checksWrapping ? listTextNodes(element) : [])
+        .flatMap(listBrokenWords)
+        .map((word) => `Broken word "${word}"`),
+    ];
+    return violations.filter(Boolean).map((violation) => `${violation}: ${describeElement(element)}`);
+  }
+
   // Labels inside a chart or a map belong to the picture.
-  const textElements = [...document.body.querySelectorAll(':not(svg *, [role=img] *)')].filter(hasOwnText);
+  const textElements = [...document.body.querySelectorAll(':not(textarea, svg *, [role=img] *)')].filter(
+    (element) => listTextNodes(element).length > 0,
+  );
 
   return [
     ...[...document.querySelectorAll(TARGET_SELECTOR)].filter(isPerceivable).flatMap(describeSmallTarget),
-    ...textElements
-      .filter((element) => isPerceivable(element) && isTextClipped(element))
-      .map((element) => `Clipped text: ${describeElement(element)}`),
+    ...textElements.filter(isPerceivable).flatMap(describeTextViolations),
   ];
 }
