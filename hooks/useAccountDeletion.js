@@ -18,7 +18,7 @@ export function useAccountDeletion() {
       await callFunction('deleteAccount');
     } catch (error) {
       // Only the response may have been lost. A cycle that finds the Profile deleted ends the session.
-      syncEngine.synchronize();
+      syncEngine.synchronizeData();
       throw error;
     }
     await sessionManager.closeDeletedAccount();

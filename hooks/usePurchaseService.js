@@ -7,7 +7,7 @@ export function usePurchaseService() {
   const { billing } = useServices();
   const { callFunction, syncEngine } = useSession();
   return useMemo(
-    () => createPurchaseService({ billing, callFunction, pullProfile: syncEngine.synchronize }),
+    () => createPurchaseService({ billing, callFunction, pullProfile: syncEngine.synchronizeData }),
     [billing, callFunction, syncEngine],
   );
 }

@@ -8,7 +8,7 @@ export function useSyncPolling(intervalMs, isEnabled = true) {
   useEffect(() => {
     if (!isEnabled) return undefined;
     const timerId = setInterval(() => {
-      if (AppState.currentState === 'active') syncEngine.synchronize();
+      if (AppState.currentState === 'active') syncEngine.synchronizeData();
     }, intervalMs);
     return () => clearInterval(timerId);
   }, [syncEngine, intervalMs, isEnabled]);

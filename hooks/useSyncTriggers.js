@@ -7,6 +7,6 @@ const POLL_INTERVAL_MS = 60_000;
 /** Synchronizes on returning to the app, and periodically while it is in the foreground. */
 export function useSyncTriggers() {
   const { syncEngine } = useSession();
-  useForegroundEffect(() => syncEngine.synchronize());
+  useForegroundEffect(() => syncEngine.synchronizeData());
   useSyncPolling(POLL_INTERVAL_MS);
 }

@@ -24,7 +24,7 @@ export default function InitialDownloadScreen() {
           tone="warning"
           title={t('sync.downloadInterrupted')}
           message={t('errors.network')}
-          action={{ label: t('common.retry'), icon: 'refresh', onPress: syncEngine.synchronize }}
+          action={{ label: t('common.retry'), icon: 'refresh', onPress: syncEngine.synchronizeData }}
         />
       ) : (
         <EmptyState

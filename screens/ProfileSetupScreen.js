@@ -21,7 +21,7 @@ export default function ProfileSetupScreen() {
   const form = useForm({ defaultValues: { displayName: suggestedName, isAdult: false } });
   const action = useAsyncAction(async ({ displayName, isAdult }) => {
     await callFunction('createProfile', { displayName: displayName.trim(), language, isAdult });
-    await syncEngine.synchronize();
+    await syncEngine.synchronizeData();
   });
   return (
     <BrandScreen

@@ -15,7 +15,7 @@ function projectPrices({ firestore, today }, jobId, job) {
     if (!jobSnapshot.exists) return;
     if (!jobSnapshot.get('isProjected')) {
       const projection = await openProjection({ firestore, transaction, storeId: job.store.cnpj, today });
-      await (job.replacesUnverified ? projection.rebuild() : projection.addPoints(job.pricePoints));
+      await (job.replacesUnverified ? projection.rebuildPages() : projection.addPoints(job.pricePoints));
     }
     transaction.delete(jobReference);
   });

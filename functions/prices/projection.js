@@ -55,7 +55,7 @@ export async function openProjection({ firestore, transaction, storeId, today })
   }
 
   /** Replaces the projection with the store's current PricePoints, at one read each. */
-  async function rebuild() {
+  async function rebuildPages() {
     const [pricePoints, pendingJobs] = await Promise.all([
       transaction.get(
         firestore
@@ -70,5 +70,5 @@ export async function openProjection({ firestore, transaction, storeId, today })
     pendingJobs.forEach((snapshot) => transaction.update(snapshot.ref, { isProjected: true }));
   }
 
-  return { addPoints, rebuild };
+  return { addPoints, rebuildPages };
 }

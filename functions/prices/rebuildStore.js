@@ -21,7 +21,7 @@ export async function rebuildStore({ firestore, nowMs }, storeId) {
       storeId,
       today: toSaoPauloDate(nowMs),
     });
-    await projection.rebuild();
+    await projection.rebuildPages();
     if (location && address === storeSnapshot.get('address')) transaction.update(storeSnapshot.ref, location);
   });
 }

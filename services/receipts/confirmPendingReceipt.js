@@ -59,7 +59,7 @@ async function requestConfirmation(context, input, requestCount = 1) {
         : null;
     }
     // The local expense is outdated, or the server committed before the response was lost.
-    await syncEngine.synchronize();
+    await syncEngine.synchronizeData();
     if (UNUSABLE_TRANSACTION_REASONS.includes(reason) && !attachedExpenseId) {
       await updatePendingReceipt(store, accessKey, { transactionId: store.generateId() });
       return requestConfirmation(context, input, requestCount + 1);
@@ -73,7 +73,7 @@ async function requestConfirmation(context, input, requestCount = 1) {
 async function downloadConfirmedReceipt({ store, syncEngine }, accessKey) {
   let unsubscribe;
   const pullCommit = new Promise((resolve) => (unsubscribe = store.subscribe(['receipts'], resolve)));
-  const deletion = syncEngine.synchronize().then(() => deletePendingReceipt(store, accessKey));
+  const deletion = syncEngine.synchronizeData().then(() => deletePendingReceipt(store, accessKey));
   await Promise.race([pullCommit, deletion]).finally(unsubscribe);
 }
 

@@ -44,7 +44,7 @@ test('a lost response is a success when the pull brings the expense', async () =
   const { device, receipt, confirmReceipt, getPendingRow } = await createReadyDevice();
   const { transactionId } = await getPendingRow();
   device.responses = [createNetworkError()];
-  device.syncEngine.synchronize = () =>
+  device.syncEngine.synchronizeData = () =>
     writeServerRows(device.store, buildRecordedRows(receipt, transactionId));
   assert.equal(await confirmReceipt(), transactionId);
 });

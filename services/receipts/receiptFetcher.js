@@ -43,7 +43,7 @@ export function createReceiptFetcher({ store, syncEngine, callFunction, connecti
       return await callFunction('fetchReceipt', { url: rawUrl, page });
     } catch (error) {
       const outcome = getErrorReason(error);
-      if (STALE_COPY_REASONS.includes(outcome)) await syncEngine.synchronize();
+      if (STALE_COPY_REASONS.includes(outcome)) await syncEngine.synchronizeData();
       return { outcome, retryAtMs: error.details?.retryAtMs };
     }
   }

@@ -78,7 +78,7 @@ test('a corrected occurrence does not overwrite an edit that reaches the server 
     await openLater(stale, 1);
     stale.interceptors.commitPush = loseRequest;
     stale.engine.setOnline(true);
-    await stale.engine.synchronize();
+    await stale.engine.synchronizeData();
     stale.engine.setOnline(false);
     await openLater(editing, 0);
     await updateTransaction(editing.store, 'rent_13', { amountCents: 7 });
@@ -96,7 +96,7 @@ test('ending a long series keeps its past when the push stops between batches', 
         return sendRequest();
       };
       editing.engine.setOnline(true);
-      await editing.engine.synchronize();
+      await editing.engine.synchronizeData();
       editing.engine.setOnline(false);
       await synchronizeDevices(stale);
     },

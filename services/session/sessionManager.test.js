@@ -80,9 +80,9 @@ async function createExpiredDevice(context) {
   await deleteTransaction(store, 'deleted');
   await createTransaction(store, { ...EXPENSE, id: 'unpushed' });
   // The revocation follows an ordinary failure, so the sync status does not change.
-  await syncEngine.synchronize();
+  await syncEngine.synchronizeData();
   Object.assign(device, { currentUid: null, failingOperations: [] });
-  await syncEngine.synchronize();
+  await syncEngine.synchronizeData();
   await device.waitForSignOut();
   return device;
 }
@@ -130,7 +130,7 @@ test('an account deleted on another device is erased with its unsynced edits', a
   await syncEngine.flush();
   device.remotesByUid.ana = { readProfile: async () => null };
   await createTransaction(store, EXPENSE);
-  await syncEngine.synchronize();
+  await syncEngine.synchronizeData();
   await device.waitForSignOut();
   assert.deepEqual([device.getSession().reason, device.databasesByUid.size], ['deleted', 0]);
 });

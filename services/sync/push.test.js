@@ -19,7 +19,7 @@ test('a request that commits after a later push was sent is not replayed over a 
   };
   for (const id of ['radius', 'theme']) {
     await first.upsert('preferences', id, { value: 'first' });
-    await first.engine.synchronize();
+    await first.engine.synchronizeData();
   }
   await delayedRequests[0]();
   await second.upsert('preferences', 'radius', { value: 'second' });
@@ -36,7 +36,7 @@ test('a row deleted while its creation is unconfirmed stays deleted', async (con
   const [first, second] = await createDevices(context);
   first.interceptors.commitPush = loseResponse;
   const id = await first.insert('transactions', EXPENSE);
-  await first.engine.synchronize();
+  await first.engine.synchronizeData();
   await first.remove('transactions', id);
   for (const device of [first, second]) {
     await device.reconnectAndFlush();

@@ -126,7 +126,7 @@ export function createSyncEngine({ store, getRemote, reconcilers, getNowMs }) {
     return queuedCycle;
   }
 
-  async function synchronize() {
+  async function synchronizeData() {
     await requestCycle();
     return getState();
   }
@@ -177,9 +177,9 @@ export function createSyncEngine({ store, getRemote, reconcilers, getNowMs }) {
     },
 
     /** Never rejects. Resolves with the state after a cycle that began after the call. */
-    synchronize,
+    synchronizeData,
 
-    /** Like `synchronize`, but rejects when the cycle fails. `includeHeld` ends every Undo window first. */
+    /** Like `synchronizeData`, but rejects when the cycle fails. `includeHeld` ends every Undo window first. */
     async flush({ includeHeld = false } = {}) {
       if (includeHeld) await releaseHolds(0);
       const failure = await requestCycle();
@@ -190,7 +190,7 @@ export function createSyncEngine({ store, getRemote, reconcilers, getNowMs }) {
     async retryRefused() {
       await store.write(clearRefusals);
       await inspectOutbox();
-      return synchronize();
+      return synchronizeData();
     },
 
     async discardRefused() {

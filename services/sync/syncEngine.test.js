@@ -42,7 +42,7 @@ test('local writes are pushed together after a short delay, and then the engine 
   await advanceTime(PUSH_DELAY_MS, 600_000);
   assertState(device, { status: 'idle', pendingCount: 0 });
   assert.deepEqual(device.callNames, ['readProfile', 'commitPush']);
-  await device.engine.synchronize();
+  await device.engine.synchronizeData();
   assert.equal(listener.mock.callCount(), 0);
 });
 
@@ -58,10 +58,10 @@ test('start and stop do not wait for the network', async () => {
   assert.deepEqual(device.callNames, ['readProfile']);
 });
 
-test('offline, synchronize resolves and flush rejects; reconnecting pushes', async () => {
+test('offline, synchronizeData resolves and flush rejects; reconnecting pushes', async () => {
   const device = await startDevice({ isOnline: false });
   await device.insert('transactions', EXPENSE);
-  assert.equal((await device.engine.synchronize()).status, 'offline');
+  assert.equal((await device.engine.synchronizeData()).status, 'offline');
   await assert.rejects(device.engine.flush(), { code: 'unavailable' });
   assert.deepEqual(device.callNames, []);
   device.engine.setOnline(true);
@@ -135,7 +135,7 @@ test('a lost response is recognized after any number of pushes by another device
   const remote = createMemoryRemote();
   const first = await startDevice({ interceptors: { commitPush: loseResponse } }, remote);
   await first.upsert('preferences', 'radius', { value: 'older' });
-  await first.engine.synchronize();
+  await first.engine.synchronizeData();
   const second = await startDevice({}, remote);
   for (let value = 1; value <= 60; value += 1) {
     await second.upsert('preferences', 'radius', { value: String(value) });

@@ -59,7 +59,7 @@ export async function createScanDevice() {
     responses: [],
     connectivity: createObservable(true),
     syncEngine: {
-      synchronize: async () => {},
+      synchronizeData: async () => {},
       flush: async (data) => device.calls.push({ name: 'flush', data }),
     },
     async callFunction(name, data) {

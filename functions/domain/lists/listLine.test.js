@@ -91,9 +91,10 @@ for (const [text, label, quantity = 1, unit = 'un'] of [
 }
 
 test('an edited count of loose goods becomes a mass', () => {
-  const estimate = (label) => estimatePieceMass({ label, quantity: 3, unit: 'un' }, { label, quantity: 1 });
-  assert.deepEqual(estimate('Tomate'), { label: 'Tomate 3 un', quantity: 0.39, unit: 'kg' });
-  assert.deepEqual(estimate('Ovos'), { label: 'Ovos', quantity: 3, unit: 'un' });
+  const estimateThreePieces = (label) =>
+    estimatePieceMass({ label, quantity: 3, unit: 'un' }, { label, quantity: 1 });
+  assert.deepEqual(estimateThreePieces('Tomate'), { label: 'Tomate 3 un', quantity: 0.39, unit: 'kg' });
+  assert.deepEqual(estimateThreePieces('Ovos'), { label: 'Ovos', quantity: 3, unit: 'un' });
 });
 
 test('a count edited in the label changes the mass, unless that was edited too', () => {

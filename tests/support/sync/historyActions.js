@@ -43,7 +43,7 @@ export function createActions({ oracle, devices, clocksMs }) {
       return interceptor(sendRequest);
     };
     device.interceptors = Object.fromEntries(methodNames.map((name) => [name, interceptOnce]));
-    await actions.synchronize(device);
+    await actions.synchronizeData(device);
     device.interceptors = {};
   }
 
@@ -86,7 +86,7 @@ export function createActions({ oracle, devices, clocksMs }) {
         device.engine.setOnline(false);
       }),
     restart: (device) => device.restart(false),
-    async synchronize(device) {
+    async synchronizeData(device) {
       device.engine.setOnline(true);
       await device.engine.flush().catch((error) => assert.equal(error.code, 'unavailable', error));
       // Offline between steps, so that no timer starts a cycle and the history stays reproducible.
@@ -113,7 +113,7 @@ export function createActions({ oracle, devices, clocksMs }) {
           await actions.deliverDelayedRequests();
           const otherDevice = pickElement(devices, step.deviceIndex + 1);
           await actions.editRow(otherDevice, step);
-          await actions.synchronize(otherDevice);
+          await actions.synchronizeData(otherDevice);
           return sendRequest();
         },
       ),
@@ -136,7 +136,7 @@ const ACTION_WEIGHTS = {
   shiftClock: 1,
   disconnect: 1,
   restart: 1,
-  synchronize: 4,
+  synchronizeData: 4,
   failPull: 1,
   loseResponse: 2,
   delayRequest: 2,
