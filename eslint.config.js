@@ -11,6 +11,8 @@ const APP_FILES = [
   'functions/domain/**',
 ];
 const TEST_FILES = ['**/*.test.js'];
+// Each imports only from those after it.
+const REACT_LAYERS = ['navigation', 'screens', 'components', 'hooks', 'contexts'];
 
 // The web globals that React Native and Expo also define on Hermes.
 const NATIVE_GLOBALS =
@@ -40,7 +42,7 @@ const UNSUPPORTED_PROPERTIES = [
 function forbidDirectories(...directories) {
   return {
     regex: `^(\\.\\./)+(${directories.join('|')})/`,
-    message: 'Imports point one way: screens, then components and hooks, then services, then the domain.',
+    message: `Imports point one way: ${REACT_LAYERS.join(', ')}, services, domain.`,
   };
 }
 
@@ -122,17 +124,15 @@ export default defineConfig([
   restrictImports(['functions/**']),
   restrictImports(APP_FILES, SERVER_IMPORTS),
   restrictImports(VIEW_FILES, SERVER_IMPORTS, STORAGE_IMPORTS),
-  restrictImports(
-    ['{components,contexts,hooks}/**'],
-    SERVER_IMPORTS,
-    STORAGE_IMPORTS,
-    forbidDirectories('screens'),
+  ...['components', 'hooks', 'contexts'].map((layer) =>
+    restrictImports(
+      [`${layer}/**`],
+      SERVER_IMPORTS,
+      STORAGE_IMPORTS,
+      forbidDirectories(...REACT_LAYERS.slice(0, REACT_LAYERS.indexOf(layer))),
+    ),
   ),
-  restrictImports(
-    ['{config,locales,services,utils}/**'],
-    SERVER_IMPORTS,
-    forbidDirectories('screens', 'navigation', 'components', 'contexts', 'hooks'),
-  ),
+  restrictImports(['{config,locales,services,utils}/**'], SERVER_IMPORTS, forbidDirectories(...REACT_LAYERS)),
   restrictImports(['functions/domain/**'], PLATFORM_IMPORTS),
   { files: ['functions/domain/**'], ignores: TEST_FILES, rules: { 'import/no-relative-packages': 'error' } },
 
