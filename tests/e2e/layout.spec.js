@@ -1,5 +1,4 @@
-import { expect, openTab, test } from './fixtures.js';
-import { findLargeTextViolations } from './support/accessibility.js';
+import { expect, test } from './fixtures.js';
 import {
   createAccountWithEntries,
   fillEntry,
@@ -22,17 +21,6 @@ test('the figure cards of Home have equal widths', async ({ page }) => {
     .getByRole('button', { name: /no mês|Leituras restantes/ })
     .evaluateAll((cards) => cards.map((card) => Math.round(card.getBoundingClientRect().width)));
   expect(widths).toEqual([104, 104, 104]);
-});
-
-test('the tabs and the entry editor fit large text', async ({ page }) => {
-  await signInAt(page, await createAccountWithEntries([{ amountCents: 123_456, note: 'Supermercado' }]));
-  for (const tabName of ['Home', 'Transactions', 'Shopping', 'Dreams', 'More']) {
-    await openTab(page, tabName);
-    expect.soft(await findLargeTextViolations(page), tabName).toEqual([]);
-  }
-  await openNewEntry(page);
-  await expect(getEditor(page)).toBeVisible();
-  expect(await findLargeTextViolations(page)).toEqual([]);
 });
 
 test('the figure cards of Home share one row in English', async ({ openDevice }) => {

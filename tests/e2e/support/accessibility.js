@@ -62,12 +62,10 @@ async function setFontScale(page, fontScale) {
   await waitForStableLayout(page);
 }
 
-/** Returns the layout violations with large text, including vertical overflow and broken words. */
+/** Enlarges the text and returns the layout violations, including vertical overflow and broken words. */
 export async function findLargeTextViolations(page) {
   await setFontScale(page, LARGE_FONT_SCALE);
-  const violations = await page.evaluate(findLayoutViolations, { checksWrapping: true });
-  await setFontScale(page, 1);
-  return violations;
+  return page.evaluate(findLayoutViolations, { checksWrapping: true });
 }
 
 async function saveScreenshot(page, screenName) {
@@ -76,7 +74,10 @@ async function saveScreenshot(page, screenName) {
   if (directory) await page.screenshot({ path: join(directory, `${screenName}-${width}x${height}.png`) });
 }
 
-/** Checks the screen, and its layout on a small phone. Saves both as PNGs in SCREENSHOT_DIRECTORY, if set. */
+/**
+ * Checks the screen, and its layout on a small phone with normal and large text. Saves each as a PNG in
+ * SCREENSHOT_DIRECTORY, if set.
+ */
 export async function captureScreen(page, screenName) {
   await expectAccessible(page, screenName);
   await saveScreenshot(page, screenName);
@@ -89,6 +90,10 @@ export async function captureScreen(page, screenName) {
     .toEqual([]);
   await saveScreenshot(page, screenName);
 
+  await setFontScale(page, LARGE_FONT_SCALE);
+  expect.soft(await findLargeTextViolations(page), `Layout of ${screenName} with large text`).toEqual([]);
+  await saveScreenshot(page, `${screenName}-large-text`);
+
   await page.setViewportSize(originalViewport);
-  await waitForStableLayout(page);
+  await setFontScale(page, 1);
 }
