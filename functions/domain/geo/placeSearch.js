@@ -3,12 +3,18 @@ import { MUNICIPALITY_CEP_RANGES, STATE_CEP_RANGES } from './cepRanges.js';
 
 const MAX_RESULT_COUNT = 20;
 const CEP_LENGTH = 8;
-const LARGE_CITY_CODES = new Set(MUNICIPALITY_CEP_RANGES.map(([, , code]) => code));
+// The city table has no population, so the number of CEP prefixes ranks the large cities.
+const CEP_PREFIX_COUNTS = MUNICIPALITY_CEP_RANGES.reduce(
+  (counts, [first, last, code]) => counts.set(code, (counts.get(code) ?? 0) + (last - first + 1)),
+  new Map(),
+);
 const STOP_WORDS = new Set(['d', 'da', 'das', 'de', 'do', 'dos']);
 
 export function isLargeCity({ municipalityCode }) {
-  return LARGE_CITY_CODES.has(municipalityCode);
+  return CEP_PREFIX_COUNTS.has(municipalityCode);
 }
+
+const countCepPrefixes = ({ municipalityCode }) => CEP_PREFIX_COUNTS.get(municipalityCode) ?? 0;
 
 function splitWords(text) {
   return (
@@ -48,7 +54,7 @@ function searchCities(cities, query, preferredUf) {
       (left, right) =>
         (right.place.uf === preferredUf) - (left.place.uf === preferredUf) ||
         left.rank - right.rank ||
-        isLargeCity(right.place) - isLargeCity(left.place),
+        countCepPrefixes(right.place) - countCepPrefixes(left.place),
     )
     .slice(0, MAX_RESULT_COUNT)
     .map(({ place }) => place);

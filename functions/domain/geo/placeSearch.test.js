@@ -12,6 +12,8 @@ function searchLabels(query, preferredUf) {
 
 const FIRST_RESULTS = [
   ['  SAO  PAULO ', 'São Paulo, SP'],
+  ['sao', 'São Paulo, SP'],
+  ['rio', 'Rio de Janeiro, RJ'],
   ['são pa', 'São Paulo, SP'],
   ['saopaulo-sp', 'São Paulo, SP'],
   ['rio janeiro', 'Rio de Janeiro, RJ'],
