@@ -6,12 +6,12 @@ const DEFAULT_DURATION_MS = 3500;
 const ShowSnackbarContext = createContext(null);
 const CurrentSnackbarContext = createContext(null);
 
-/** Returns `showSnackbar(message, { action?: { label, onPress }, durationMs? })`. */
+/** Returns `showSnackbar(message, { action?: { label, onPress }, durationMs?, subjectId? })`. */
 export function useSnackbar() {
   return useContext(ShowSnackbarContext);
 }
 
-/** Returns `{ message, action, dismiss }`, or null when no snackbar is shown. */
+/** Returns `{ message, action, subjectId, dismiss }`, or null when no snackbar is shown. */
 export function useCurrentSnackbar() {
   return useContext(CurrentSnackbarContext);
 }

@@ -1,6 +1,6 @@
-import { NavigationContainerRefContext } from '@react-navigation/native';
-import { useContext } from 'react';
-import { useSnackbar } from '../contexts/SnackbarContext.js';
+import { NavigationContainerRefContext, useIsFocused } from '@react-navigation/native';
+import { useContext, useEffect } from 'react';
+import { useCurrentSnackbar, useSnackbar } from '../contexts/SnackbarContext.js';
 import { useTranslation } from './useTranslation.js';
 
 const PROMPT_DURATION_MS = 10_000;
@@ -20,6 +20,7 @@ export function useReceiptPrompt() {
     if (!messageKey || !rootNavigation.isReady()) return;
     if (rootNavigation.getCurrentRoute().params?.accessKey === accessKey) return;
     showSnackbar(t(messageKey), {
+      subjectId: accessKey,
       durationMs: PROMPT_DURATION_MS,
       action: {
         label: t('receipts.pending.promptAction'),
@@ -27,4 +28,13 @@ export function useReceiptPrompt() {
       },
     });
   };
+}
+
+/** Dismisses the prompt for `accessKey`, which the calling screen shows. */
+export function useReceiptPromptDismissal(accessKey) {
+  const snackbar = useCurrentSnackbar();
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    if (isFocused && snackbar?.subjectId === accessKey) snackbar?.dismiss();
+  }, [isFocused, snackbar, accessKey]);
 }

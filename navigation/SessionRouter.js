@@ -22,7 +22,7 @@ export function SessionRouter() {
     );
   }
   return (
-    <OfflineFrame>
+    <OfflineFrame isSignedIn={session.status === 'signedIn'}>
       {session.status === 'signedOut' ? (
         <WelcomeScreen signOutReason={session.reason} />
       ) : (

@@ -11,6 +11,7 @@ import { ReceiptReview } from '../components/receipts/ReceiptReview.js';
 import { useLiveQuery } from '../hooks/useLiveQuery.js';
 import { useReceiptConfirmation } from '../hooks/useReceiptConfirmation.js';
 import { useReceiptFetch } from '../hooks/useReceiptFetch.js';
+import { useReceiptPromptDismissal } from '../hooks/useReceiptPrompt.js';
 import { useTranslation } from '../hooks/useTranslation.js';
 import { scanQuery } from '../services/repositories/scanQueries.js';
 
@@ -21,6 +22,7 @@ function ReceiptPreview({ accessKey, shouldFetch = false }) {
   const { pending, isConfirming, error, confirmReceipt, cancelReceipt } = useReceiptConfirmation(
     query.data?.pending,
   );
+  useReceiptPromptDismissal(accessKey);
 
   if (pending?.status === 'ready') {
     return (

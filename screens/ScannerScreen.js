@@ -85,7 +85,7 @@ export default function ScannerScreen() {
         overlay={rejection ? <ScanRejection {...rejection} /> : null}
         footer={footer}
       >
-        {isCameraUsable ? <ScanFrame /> : null}
+        {isCameraUsable ? <ScanFrame isHintHidden={Boolean(rejection)} /> : null}
         {permission && !isCameraUsable ? (
           <CameraAccessCard
             permission={permission}

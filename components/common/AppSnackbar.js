@@ -45,6 +45,8 @@ const useStyles = createStyleHook(({ spacing, radius, shadow }) => ({
     alignItems: 'center',
     pointerEvents: 'box-none',
     borderRadius: radius.field,
+    borderWidth: 1,
+    borderColor: THEMES.dark.colors.textSecondary,
     backgroundColor: THEMES.dark.colors.chip,
     ...shadow.medium,
   },

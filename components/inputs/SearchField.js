@@ -1,9 +1,12 @@
+import { useIsTextLarge } from '../../hooks/useIsTextLarge.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { IconOnlyButton } from '../buttons/IconOnlyButton.js';
 import { TextField } from './TextField.js';
 
 export function SearchField({ label, value, onChange, ...fieldProps }) {
   const { t } = useTranslation();
+  // A placeholder cannot wrap.
+  const placeholder = useIsTextLarge() ? t('common.search') : label;
   const clearButton = (
     <IconOnlyButton
       icon="close-circle"
@@ -16,7 +19,7 @@ export function SearchField({ label, value, onChange, ...fieldProps }) {
     <TextField
       isLabelHidden
       label={label}
-      placeholder={label}
+      placeholder={placeholder}
       icon="search"
       autoCorrect={false}
       enterKeyHint="search"

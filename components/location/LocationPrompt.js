@@ -5,6 +5,7 @@ import { Button } from '../buttons/Button.js';
 import { Card } from '../cards/Card.js';
 import { AppText } from '../common/AppText.js';
 import { EmptyState } from '../common/EmptyState.js';
+import { Skeleton } from '../common/Skeleton.js';
 import { LocationPicker } from './LocationPicker.js';
 
 /** What a screen shows, inside a scroll view, until `search` (from `useSearchLocation`) is ready. */
@@ -19,7 +20,9 @@ export function LocationPrompt({ search }) {
         <ActivityIndicator aria-hidden />
         <Button variant="text" label={t('location.typeInstead')} onPress={() => setIsFormShown(true)} />
       </EmptyState>
-    ) : null;
+    ) : (
+      <Skeleton />
+    );
   }
   return (
     <Card testID="location-prompt">

@@ -12,8 +12,8 @@ const CORNER_STYLES = [
   { bottom: 0, left: 0 },
 ].map((position, index) => ({ ...position, transform: [{ rotate: `${index * 90}deg` }] }));
 
-/** The aiming guide over the camera. */
-export function ScanFrame() {
+/** The aiming guide over the camera. A hidden hint keeps its space, so the frame does not move. */
+export function ScanFrame({ isHintHidden }) {
   const styles = useStyles();
   const { t } = useTranslation();
   return (
@@ -23,7 +23,7 @@ export function ScanFrame() {
           <View key={index} style={[styles.corner, cornerStyle]} />
         ))}
       </View>
-      <View style={styles.hint}>
+      <View aria-hidden={isHintHidden} style={[styles.hint, isHintHidden && styles.hidden]}>
         <AppText color="onBrand" align="center">
           {t('receipts.scanner.hint')}
         </AppText>
@@ -43,6 +43,7 @@ const useStyles = createStyleHook(({ colors, spacing, radius }) => ({
     borderTopLeftRadius: radius.card,
     borderColor: THEMES.dark.colors.primary,
   },
+  hidden: { opacity: 0 },
   hint: {
     paddingVertical: spacing.sm,
     paddingHorizontal: spacing.lg,

@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { useIsOnline } from '../../hooks/useIsOnline.js';
+import { useIsTextLarge } from '../../hooks/useIsTextLarge.js';
 import { createStyleHook } from '../../hooks/useTheme.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { AppText } from '../common/AppText.js';
@@ -11,13 +12,15 @@ import { Row } from '../common/Layout.js';
 const STRIP_PADDING = 6;
 
 /** While offline, shows a strip that pushes `children` down and takes over their top inset. */
-export function OfflineFrame({ children }) {
+export function OfflineFrame({ isSignedIn, children }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const insets = useSafeAreaInsets();
   const childInsets = useMemo(() => (isOnline ? insets : { ...insets, top: 0 }), [insets, isOnline]);
-  useAnnouncement(!isOnline && t('sync.offline'));
+  const isTextLarge = useIsTextLarge();
+  const message = t(isSignedIn && !isTextLarge ? 'sync.offline' : 'sync.offlineShort');
+  useAnnouncement(!isOnline && message);
   return (
     <>
       {isOnline ? null : (
@@ -31,7 +34,7 @@ export function OfflineFrame({ children }) {
         >
           <Icon name="cloud-offline" size={16} color="onOffline" />
           <AppText variant="small" color="onOffline" maxFontSizeMultiplier={1.3}>
-            {t('sync.offline')}
+            {message}
           </AppText>
         </Row>
       )}

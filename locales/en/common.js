@@ -4,6 +4,7 @@ export default {
   back: 'Back',
   cancel: 'Cancel',
   clear: 'Clear',
+  search: 'Search',
   close: 'Close',
   confirm: 'Confirm',
   delete: 'Delete',

@@ -27,7 +27,7 @@ export default {
     empty: { nearby: 'No stores within %{radiusKm} km', visited: 'No stores visited' },
     emptyHint: 'A store appears once someone scans one of its receipts.',
     unpinned: { one: '%{count} appears only in the list', other: '%{count} appear only in the list' },
-    outdated: 'Could not update. These stores were saved on this device.',
+    outdated: 'Stores from the last search.',
     list: 'List',
     widen: 'Try %{radiusKm} km',
     scan: 'Scan',

@@ -1,7 +1,9 @@
 export default {
   offline: 'Offline. Everything is saved on this device.',
+  offlineShort: 'Offline',
   downloading: 'Downloading your data',
   downloadedRows: {
+    zero: 'Just a moment',
     one: '%{count} record downloaded',
     other: '%{count} records downloaded',
   },

@@ -4,6 +4,7 @@ export default {
   back: 'Voltar',
   cancel: 'Cancelar',
   clear: 'Limpar',
+  search: 'Buscar',
   close: 'Fechar',
   confirm: 'Confirmar',
   delete: 'Excluir',

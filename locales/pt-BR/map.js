@@ -27,7 +27,7 @@ export default {
     empty: { nearby: 'Nenhuma loja em %{radiusKm} km', visited: 'Nenhuma loja visitada' },
     emptyHint: 'Uma loja aparece quando alguém escaneia uma nota dela.',
     unpinned: { one: '%{count} aparece só na lista', other: '%{count} aparecem só na lista' },
-    outdated: 'Não foi possível atualizar. Estas lojas estavam salvas no aparelho.',
+    outdated: 'Lojas da última consulta.',
     list: 'Ver lista',
     widen: 'Tentar %{radiusKm} km',
     scan: 'Escanear',

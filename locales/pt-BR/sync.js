@@ -1,7 +1,9 @@
 export default {
   offline: 'Sem internet. Tudo fica salvo neste aparelho.',
+  offlineShort: 'Sem internet',
   downloading: 'Baixando seus dados',
   downloadedRows: {
+    zero: 'Só um instante',
     one: '%{count} registro baixado',
     other: '%{count} registros baixados',
   },

@@ -140,3 +140,19 @@ test('a receipt can be scanned again right after its expense is deleted @scannin
   await expect(page.getByTestId('home-balance')).toHaveText('-R$ 50,00');
   await expectRecordedOnce(account, receipt);
 });
+
+test('opening a ready receipt from Home dismisses its prompt @scanning', async ({ openDevice }) => {
+  const receipt = await createPublishedReceipt(SMALL_PURCHASE);
+  const page = await openDevice(await createAccount({ plan: 'strategist' }));
+  await setOffline(page, true);
+  await submitLink(page, receipt.qrUrl);
+  await expect(page.getByTestId('receipt-status')).toContainText('Waiting for a connection');
+  await page.reload();
+  await setOffline(page, false);
+  await expect(page.getByTestId('snackbar')).toContainText('ready to confirm');
+
+  await page.getByTestId('pending-receipt').getByText('Ready to confirm').click();
+  await expect(page.getByTestId('receipt-preview')).toBeVisible();
+  // Shorter than the prompt's own duration.
+  await expect(page.getByTestId('snackbar')).toBeHidden({ timeout: 4000 });
+});
