@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useLiveQuery } from '../../hooks/useLiveQuery.js';
+import { useSession } from '../../contexts/SessionContext.js';
+import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { openingBalanceIdQuery } from '../../services/repositories/openingBalance.js';
 import { ListRow, RowGroup } from '../cards/ListRow.js';
+import { ErrorNotice } from '../common/Notice.js';
 import { Sheet } from '../modals/Sheet.js';
 import { BalanceAdjustmentSheet } from './BalanceAdjustmentSheet.js';
 import { ExportRow } from './ExportRow.js';
@@ -12,7 +14,7 @@ import { OpeningBalanceSheet } from './OpeningBalanceSheet.js';
 export function OptionsSheet({ onClose }) {
   const navigation = useNavigation();
   const { t } = useTranslation();
-  const { data: openingBalanceId } = useLiveQuery(openingBalanceIdQuery);
+  const { store } = useSession();
   const [isCreatingBalance, setIsCreatingBalance] = useState(false);
   const [isAdjustingBalance, setIsAdjustingBalance] = useState(false);
 
@@ -21,10 +23,11 @@ export function OptionsSheet({ onClose }) {
     navigation.navigate(routeName, params);
   }
 
-  function openOpeningBalance() {
-    if (openingBalanceId) openRoute('TransactionEditor', { transactionId: openingBalanceId });
+  const { run: openOpeningBalance, error } = useAsyncAction(async () => {
+    const transactionId = await openingBalanceIdQuery.run(store);
+    if (transactionId) openRoute('TransactionEditor', { transactionId });
     else setIsCreatingBalance(true);
-  }
+  });
 
   return (
     <Sheet title={t('transactions.options.title')} onClose={onClose}>
@@ -50,6 +53,7 @@ export function OptionsSheet({ onClose }) {
         <ExportRow tableName="transactions" />
         <ExportRow tableName="receiptItems" />
       </RowGroup>
+      <ErrorNotice error={error} />
       {isCreatingBalance ? <OpeningBalanceSheet onClose={onClose} /> : null}
       {isAdjustingBalance ? <BalanceAdjustmentSheet onClose={onClose} /> : null}
     </Sheet>

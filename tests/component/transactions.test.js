@@ -1,6 +1,6 @@
 import { Picker } from '@react-native-picker/picker';
 import { toCalendarDate } from '@sobrou/domain/dates';
-import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
@@ -83,4 +83,17 @@ test('Categories creates one and deletes another into Other', async () => {
   await pressLabel('Delete');
   await waitFor(() => expect(screen.queryAllByLabelText('Delete Groceries').length).toBe(0));
   expect((await store.get('transactions', 'market')).categoryId).toBe('other-expense');
+});
+
+test('the options open the existing opening balance, even while the database is busy', async () => {
+  const openingBalance = { ...transactions[1], isOpeningBalance: true };
+  const { store } = await renderApp({ rows: { transactions: [openingBalance] } });
+  await navigateTo('Transactions');
+  let finishWrite;
+  const pendingWrite = new Promise((resolve) => (finishWrite = resolve));
+  store.write(() => pendingWrite);
+  await pressLabel('Options');
+  fireEvent.press(screen.getAllByText('Opening balance').at(-1));
+  await act(async () => finishWrite());
+  expect(await screen.findByTestId('entry-amount')).toHaveDisplayValue('3.000,00');
 });
