@@ -121,12 +121,12 @@ test('the detail shows the plan and the forecast, and its history can be correct
   await expect(plan).toContainText('R$ 120,00 ahead');
 
   const savedAmount = page.getByTestId('dream-saved');
-  await page.getByTestId('contribution-row').first().click();
+  await page.getByTestId('contribution-row').filter({ hasText: '300,00' }).click();
   await page.getByLabel('Amount', { exact: true }).fill('876');
   await getButton(page, 'Save').click();
   await expect(savedAmount).toHaveText('R$ 996,00');
   await expect(page.getByTestId('dream-progress')).toContainText('99%');
-  await page.getByTestId('contribution-row').first().click();
+  await page.getByTestId('contribution-row').filter({ hasText: '876,00' }).click();
   await getButton(page, 'Delete').click();
   await expect(savedAmount).toHaveText('R$ 120,00');
   await getButton(page, 'Undo').click();
