@@ -93,7 +93,7 @@ test('the options open the existing opening balance, even while the database is 
   const pendingWrite = new Promise((resolve) => (finishWrite = resolve));
   store.write(() => pendingWrite);
   await pressLabel('Options');
-  fireEvent.press(screen.getAllByText('Opening balance').at(-1));
+  fireEvent.press(screen.getByText('What you had before you started'));
   await act(async () => finishWrite());
   expect(await screen.findByTestId('entry-amount')).toHaveDisplayValue('3.000,00');
 });
