@@ -8,7 +8,9 @@ export function useSyncPolling(intervalMs, isEnabled = true) {
   useEffect(() => {
     if (!isEnabled) return undefined;
     const timerId = setInterval(() => {
-      if (AppState.currentState === 'active') syncEngine.synchronizeData();
+      // A failed cycle has its own retry, whose backoff a poll would cancel.
+      const isIdle = syncEngine.getState().status === 'idle';
+      if (isIdle && AppState.currentState === 'active') syncEngine.synchronizeData();
     }, intervalMs);
     return () => clearInterval(timerId);
   }, [syncEngine, intervalMs, isEnabled]);
