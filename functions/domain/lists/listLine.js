@@ -62,7 +62,9 @@ const TRAILING_AMOUNT_PATTERN = new RegExp(
 );
 const CASE_PATTERN = /^fardos? de (.+?)(?: (?:com|c\/) ?(\d+)(?: un\w*)?)?$/i;
 // The number after one of these words is part of the name.
-const NUMBERED_WORD_PATTERN = / (?:tipo|tp|n[º°.]?|n[uú]mero|mach|[oô]mega|com|c\/?|pague)$/i;
+const NUMBERED_WORD_PATTERN = / (?:tipo|tp|n[º°.]?|n[uú]mero|mach|[oô]mega|com|c\/?|pague|\d em|fases?)$/i;
+// The digit after an infant formula is its stage.
+const FORMULA_STAGE_PATTERN = /\b(?:aptamil|nan|nestogeno|f[oó]rmula)(?: [a-zà-ÿ]+)* [1-3]$/i;
 
 const findType = (label) => getTypeDefinition(parseProductAttributes(correctSpelling(label)).type) ?? {};
 
@@ -147,6 +149,7 @@ function readLeadingQuantity(text) {
 }
 
 function readTrailingCount(text) {
+  if (FORMULA_STAGE_PATTERN.test(text)) return null;
   const packCountMatch = TRAILING_PACK_COUNT_PATTERN.exec(text);
   const [, label, ...amountTexts] = packCountMatch ?? TRAILING_NUMBER_PATTERN.exec(text) ?? [];
   if (!label || NUMBERED_WORD_PATTERN.test(label)) return null;
@@ -158,6 +161,7 @@ function readTrailingCount(text) {
  * multiples of a standard pack (`leite 6 litros`, `leite 12`).
  */
 function readTrailingAmount(text) {
+  if (FORMULA_STAGE_PATTERN.test(text)) return null;
   const [, label, amountText, unitSpelling] = TRAILING_AMOUNT_PATTERN.exec(text) ?? [];
   if (!label || NUMBERED_WORD_PATTERN.test(label)) return null;
   const { id, isWeighed, isCounted, isCountedByPiece } = findType(label);

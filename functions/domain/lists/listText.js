@@ -1,4 +1,5 @@
 import { parseProductAttributes } from '../products/attributes.js';
+import { UNIT_SOURCE } from '../products/measures.js';
 import { foldText } from '../text.js';
 import { parseListLine } from './listLine.js';
 import { stripListMarkers } from './listMarkers.js';
@@ -10,6 +11,9 @@ const DASH_NUMBER_PATTERN = /^(\d+) ?[-–] ?/;
 const BARE_NUMBER_PATTERN = /^(\d+) /;
 // Fewer lines can count 1, 2, 3 by coincidence.
 const MIN_BARE_NUMBERED_LINE_COUNT = 4;
+const LEADING_MEASURE_PATTERN = new RegExp(`^\\d+ ${UNIT_SOURCE}`, 'i');
+const LEADING_PLURAL_PATTERN = /^\d+ \S+s(?: |$)/i;
+const TITLE_PATTERN = /^(.*?)(?:(: ?|[;,] ?| [-–] )(.*))?$/;
 const HEADING_PATTERN =
   /^(?:(?:lista|compras)(?: (?:d[aeo]|para|pr[ao]) .*)?|(?:super)?mercado|feira|sacolao|acougue|padaria|farmacia|hortifruti|mercearia|limpeza|higiene(?: pessoal)?|laticinios|congelados|outros)$/;
 
@@ -44,11 +48,21 @@ function splitEnumeration(line) {
   return entries.map((entry) => entry.trim()).filter(Boolean);
 }
 
+/** A unit after any number, or a plural after each number above 1, marks the numbers as quantities. */
+function hasLeadingQuantities(lines) {
+  return (
+    lines.some((line) => LEADING_MEASURE_PATTERN.test(line)) ||
+    lines.slice(1).every((line) => LEADING_PLURAL_PATTERN.test(line))
+  );
+}
+
 /** Returns `lines` without their numbers if those run in sequence. Otherwise null: the numbers are quantities. */
 function stripNumbering(lines) {
   const patterns = [
     DASH_NUMBER_PATTERN,
-    ...(lines.length < MIN_BARE_NUMBERED_LINE_COUNT ? [] : [BARE_NUMBER_PATTERN]),
+    ...(lines.length < MIN_BARE_NUMBERED_LINE_COUNT || hasLeadingQuantities(lines)
+      ? []
+      : [BARE_NUMBER_PATTERN]),
   ];
   const numberPattern = patterns.find((pattern) =>
     lines.every((line, index) => Number(pattern.exec(line)?.[1]) === index + 1),
@@ -60,10 +74,15 @@ function stripNumbering(lines) {
 function splitSections(lines) {
   const sections = [[]];
   for (const line of lines) {
-    const [title, ...parts] = line.split(': ');
-    const isHeading = line.endsWith(':') || HEADING_PATTERN.test(foldText(title));
-    if (isHeading && lines.length + parts.length > 1)
-      sections.push(parts.length > 0 ? [parts.join(': ')] : []);
+    const [, title, separator = '', remainder = ''] = TITLE_PATTERN.exec(line);
+    const isTitle = HEADING_PATTERN.test(foldText(title));
+    // Without a product, the remainder belongs to the title: `Lista de compras - janeiro`.
+    const hasItems =
+      separator === ': ' ||
+      (isTitle && splitEnumeration(remainder).some((entry) => parseAttributes(entry).type));
+    // A title that runs up to a comma can include the first item.
+    const isHeading = line.endsWith(':') || (isTitle && !(hasItems && separator.startsWith(',')));
+    if (isHeading && (hasItems || lines.length > 1)) sections.push(hasItems ? [remainder] : []);
     else sections[sections.length - 1].push(line);
   }
   return sections;

@@ -7,6 +7,8 @@ import { getLexicon } from './lexiconIndex.js';
 // Below these lengths, a misspelling is often another real word: `dose` for `doce`, `conta` for `contra`.
 const WORD_PATTERN = /[a-zà-öø-ÿ]{5,}/gi;
 const MIN_OMISSION_LENGTH = 6;
+// Correct words that resemble a product word: `centro` is not `coentro`, nor `turfa` `trufa`.
+const EXEMPT_WORDS = new Set(['blade', 'centro', 'cidra', 'foram', 'parto', 'turfa']);
 
 /** Applied in order. Each maps spellings that Brazilian Portuguese pronounces alike to one letter. */
 const PHONETIC_RULES = [
@@ -54,6 +56,7 @@ let wordsByPhoneticKey = null;
 let wordsByTypo = null;
 
 function findCorrection(word) {
+  if (EXEMPT_WORDS.has(toSingular(foldText(word)))) return null;
   wordsByPhoneticKey ??= indexProductWords((productWord) => [toPhoneticKey(productWord)]);
   wordsByTypo ??= indexProductWords((productWord) => listTypos(foldText(productWord)));
   return wordsByPhoneticKey.get(toPhoneticKey(word)) ?? wordsByTypo.get(toSingular(foldText(word)));
