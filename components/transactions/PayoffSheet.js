@@ -4,8 +4,9 @@ import { useSession } from '../../contexts/SessionContext.js';
 import { useSnackbar } from '../../contexts/SnackbarContext.js';
 import { useToday } from '../../hooks/useToday.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
+import { UNDO_WINDOW_MS } from '../../services/database/localStore.js';
 import { listIds } from '../../services/database/tables.js';
-import { payOffInstallments } from '../../services/repositories/series.js';
+import { payOffInstallments, rescheduleInstallments } from '../../services/repositories/series.js';
 import { AppText } from '../common/AppText.js';
 import { AmountFormField } from '../inputs/AmountFormField.js';
 import { DateField } from '../inputs/DateField.js';
@@ -21,9 +22,15 @@ export function PayoffSheet({ installments, totalCents, onPaid, onClose }) {
   const form = useForm({ defaultValues: { amount: formatAmount(totalCents), date: today } });
   const count = installments.length;
 
+  const undoPayoff = () =>
+    rescheduleInstallments(store, installments).catch(() => showSnackbar(t('common.undoFailed')));
+
   async function submitPayoff({ amount, date }) {
     await payOffInstallments(store, listIds(installments), { amountCents: parseAmountCents(amount), date });
-    showSnackbar(t('transactions.payoff.result', { count }));
+    showSnackbar(t('transactions.payoff.result', { count }), {
+      durationMs: UNDO_WINDOW_MS,
+      action: { label: t('common.undo'), onPress: undoPayoff },
+    });
     onPaid();
   }
 

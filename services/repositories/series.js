@@ -18,12 +18,20 @@ export const remainingInstallmentsQuery = {
   },
 };
 
+/** Writes the `amountCents` and `date` of each of `installments`. */
+export function rescheduleInstallments(store, installments) {
+  return store.write(async (transaction) => {
+    for (const { id, amountCents, date } of installments) {
+      await transaction.update('transactions', id, { amountCents, date });
+    }
+  });
+}
+
 /** Moves the installments `ids` to `date` and divides `amountCents`, at least one centavo each, among them. */
 export function payOffInstallments(store, ids, { amountCents, date }) {
   const amounts = apportionTotal(amountCents, Array(ids.length).fill(1));
-  return store.write(async (transaction) => {
-    for (const [index, id] of ids.entries()) {
-      await transaction.update('transactions', id, { amountCents: amounts[index], date });
-    }
-  });
+  return rescheduleInstallments(
+    store,
+    ids.map((id, index) => ({ id, amountCents: amounts[index], date })),
+  );
 }

@@ -1,5 +1,5 @@
-import { addCalendarDays, addCalendarMonths, countDaysBetween } from '@sobrou/domain/dates';
-import { splitIntoInstallments } from '@sobrou/domain/transactions/installments';
+import { addCalendarDays, countDaysBetween } from '@sobrou/domain/dates';
+import { computeInstallmentDate, splitIntoInstallments } from '@sobrou/domain/transactions/installments';
 import {
   buildRule,
   getOccurrenceDate,
@@ -36,25 +36,25 @@ async function splitSeries(transaction, seriesId, selectEntries) {
   await transaction.update('transactions', listIds(earlierEntries), { recurrenceRuleId: null });
   // Another device must never see the changed rule while the earlier entries still follow it.
   await requeueEntry(transaction, 'recurrenceRules', seriesId);
-  return { entries, rule: await transaction.get('recurrenceRules', seriesId) };
+  return { entries, seriesEntries, rule: await transaction.get('recurrenceRules', seriesId) };
 }
 
 /** Returns the entries in `scope` and the rule that it covers, if any. */
 async function prepareScope(transaction, entry, scope) {
-  if (scope === 'single' || !entry.seriesId) return { entries: [entry], rule: null };
+  if (scope === 'single' || !entry.seriesId) return { entries: [entry], seriesEntries: [entry], rule: null };
   return splitSeries(transaction, entry.seriesId, (entries) => selectScope(entries, entry, scope));
 }
 
 /** Returns the date of `other` once `entry` of the same series moves to `date`. `rule` is already moved. */
-function computeMovedDate(other, { entry, date, rule }) {
+function computeMovedDate(other, { entry, date, rule, seriesEntries }) {
   if (rule) return getOccurrenceDate(rule, getSeriesIndex(other));
   if (entry.installmentNumber)
-    return addCalendarMonths(date, other.installmentNumber - entry.installmentNumber);
+    return computeInstallmentDate(other, { entry, date, installments: seriesEntries });
   return addCalendarDays(other.date, countDaysBetween(entry.date, date));
 }
 
 async function updateSeries(transaction, entry, { date, receiptId, ...patch }, scope) {
-  const { entries, rule: currentRule } = await prepareScope(transaction, entry, scope);
+  const { entries, seriesEntries, rule: currentRule } = await prepareScope(transaction, entry, scope);
   const rule = currentRule && date ? rescheduleRule(currentRule, getSeriesIndex(entry), date) : currentRule;
   await transaction.update(
     'transactions',
@@ -67,7 +67,7 @@ async function updateSeries(transaction, entry, { date, receiptId, ...patch }, s
   }
   for (const other of date ? entries : []) {
     await transaction.update('transactions', other.id, {
-      date: computeMovedDate(other, { entry, date, rule }),
+      date: computeMovedDate(other, { entry, date, rule, seriesEntries }),
     });
   }
   if (rule) await transaction.update('recurrenceRules', rule.id, { ...rule, ...patch });

@@ -116,6 +116,27 @@ test('a payoff moves only the remaining installments, which add up to the amount
   assert.deepEqual(await readRemaining(date), { installments: [], totalCents: 0 });
 });
 
+for (const [paidOffCount, payoffDate, editedIndex, date, expectedDates] of [
+  [2, '02-20', 0, '01-10', ['01-10', '02-10', '02-20', '02-20']],
+  [2, '02-20', 2, '02-22', ['01-05', '02-05', '02-22', '02-22']],
+  [2, '03-02', 1, '02-07', ['01-07', '02-07', '03-02', '03-02']],
+  [1, '03-20', 0, '01-10', ['01-10', '02-10', '03-10', '03-20']],
+]) {
+  test(`moving all installments from index ${editedIndex} keeps ${paidOffCount} paid off on ${payoffDate}`, async () => {
+    const store = await createStoreWithEntry(SCHEDULES.installments);
+    const ids = await listValues(store, 'id');
+    await payOffInstallments(store, ids.slice(-paidOffCount), {
+      amountCents: 90,
+      date: `2027-${payoffDate}`,
+    });
+    await updateTransaction(store, ids[editedIndex], { date: `2027-${date}` }, { scope: 'all' });
+    assert.deepEqual(
+      await listValues(store, 'date'),
+      expectedDates.map((monthAndDay) => `2027-${monthAndDay}`),
+    );
+  });
+}
+
 test('stopping a recurrence keeps the entries up to today, generates no more, and can be undone', async () => {
   const store = await createStoreWithEntry({ frequency: 'monthly' });
   await stopRecurrence(store, 'bill', { today: '2027-02-05', undoToken: 'token' });

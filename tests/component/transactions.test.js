@@ -1,5 +1,6 @@
 import { Picker } from '@react-native-picker/picker';
 import { toCalendarDate } from '@sobrou/domain/dates';
+import { splitIntoInstallments } from '@sobrou/domain/transactions/installments';
 import { act, fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
@@ -41,6 +42,19 @@ test('Home sets an opening balance and records installments, which are deleted t
   await pressLabel('All entries');
   await expectBalance('R$ 1.000,00');
   expect(await store.find('transactions')).toHaveLength(1);
+});
+
+test('undoing a payoff restores the dates and amounts of the installments', async () => {
+  const installments = splitIntoInstallments(transactions[0], { installmentCount: 3 });
+  const { store } = await renderApp({ rows: { transactions: installments } });
+  await navigateTo('TransactionEditor', { transactionId: 'market' });
+  await pressLabel('Pay off early');
+  await fireEventAsync.changeText(screen.getByLabelText('Amount paid'), '25');
+  await pressLabel('Confirm');
+  await expectBalance('-R$ 40,30');
+  await fireEventAsync.press(await screen.findByText('Undo'));
+  await expectBalance('-R$ 15,30');
+  expect(await store.find('transactions', 'true ORDER BY date')).toMatchObject(installments);
 });
 
 test('a failed save is shown and keeps what was typed', async () => {

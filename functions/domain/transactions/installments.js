@@ -1,5 +1,5 @@
 import { COLLECTIONS } from '../collections.js';
-import { addCalendarMonths } from '../dates.js';
+import { addCalendarMonths, getMonthKey } from '../dates.js';
 import { apportionTotal } from './apportion.js';
 
 export const MAX_INSTALLMENT_COUNT = COLLECTIONS.transactions.fields.installmentCount.max;
@@ -20,4 +20,21 @@ export function splitIntoInstallments(entry, { installmentCount, firstNumber = 1
       installmentNumber: firstNumber + index,
       installmentCount,
     }));
+}
+
+/** An early payoff moves the last installments to one day, no later than the month of the one before. */
+function findPayoffDate(installments) {
+  const [last, previous] = [...installments].sort((a, b) => b.installmentNumber - a.installmentNumber);
+  return previous && getMonthKey(last.date) <= getMonthKey(previous.date) ? last.date : null;
+}
+
+/**
+ * Returns the date of `other` once `entry` moves to `date`. Of the series' `installments`, those that were
+ * paid off move together, and independently of the monthly ones.
+ */
+export function computeInstallmentDate(other, { entry, date, installments }) {
+  const payoffDate = findPayoffDate(installments);
+  const isPaidOff = other.date === payoffDate;
+  if (isPaidOff !== (entry.date === payoffDate)) return other.date;
+  return isPaidOff ? date : addCalendarMonths(date, other.installmentNumber - entry.installmentNumber);
 }
