@@ -2,6 +2,7 @@ import { formatItemLabel, formatItemQuantity } from '@sobrou/domain/lists/listIt
 import { parseListLine } from '@sobrou/domain/lists/listLine';
 import { getAisle } from '@sobrou/domain/products/aisles';
 import { completeProductName } from '@sobrou/domain/products/completions';
+import { restoreTypedSpelling } from '@sobrou/domain/products/spelling';
 import { useLiveQuery } from '../../hooks/useLiveQuery.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { purchaseSuggestionsQuery } from '../../services/repositories/listSources.js';
@@ -64,7 +65,7 @@ export function PastePreview({ items, onSubmit }) {
   );
 }
 
-/** Offers the best completion of `text`, then matching past purchases, then other completions. */
+/** Offers the best completion of `text`, its uncorrected spelling, past purchases and other completions. */
 export function SearchSuggestions({ text, typedItem, onAdd }) {
   const { label: searchText, quantity, unit } = typedItem;
   const { data: purchases = [] } = useLiveQuery(purchaseSuggestionsQuery, {
@@ -86,8 +87,10 @@ export function SearchSuggestions({ text, typedItem, onAdd }) {
   const [bestItem = typedItem, ...otherItems] = completeProductName(searchText, COMPLETION_COUNT).map(
     (label) => applyTypedQuantity({ ...typedItem, label }),
   );
+  const typedLabel = restoreTypedSpelling(searchText, text);
   const suggestions = [
     { item: bestItem },
+    ...(typedLabel === searchText ? [] : [{ item: { ...typedItem, label: typedLabel } }]),
     ...purchases.map(({ item, date }) => ({ item: applyTypedQuantity(item), date })),
     ...otherItems.map((item) => ({ item })),
   ];

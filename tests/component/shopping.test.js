@@ -35,6 +35,14 @@ test('the return key adds the typed item and a tap ticks it', async () => {
   expect(screen.getByTestId('list-item-input')).toHaveDisplayValue('');
 });
 
+test('a corrected word can be added as typed', async () => {
+  const { store } = await openList();
+  fireEvent.changeText(screen.getByTestId('list-item-input'), '2 extratus');
+  fireEvent.press(await screen.findByText('Extratus'));
+  await screen.findByRole('checkbox', { name: 'Extratus' });
+  expect(await store.find('listItems', "label = 'Extratus'")).toMatchObject([{ quantity: 2 }]);
+});
+
 test('a past purchase shows its printed name, and a new label unpins it', async () => {
   const { store } = await openList();
   fireEvent.changeText(screen.getByTestId('list-item-input'), 'lei');

@@ -88,6 +88,7 @@ for (const [text, label, quantity = 1, unit = 'un'] of [
   ['cidra cristalizada', 'cidra cristalizada'],
   ['turfa para planta', 'turfa para planta'],
   ['centro de mesa', 'centro de mesa'],
+  ['2 Cremmy', 'Cremmy', 2],
   ['shampoo 2 em 1', 'shampoo 2 em 1'],
   ['ninho fases 3', 'ninho fases 3'],
   ['aptamil 2', 'aptamil 2'],
@@ -160,6 +161,15 @@ for (const [text, expectedLines] of [
   ['Lista do mercado arroz, feijão\nleite', ['1 Lista do mercado arroz', '1 feijão', '1 leite']],
   ['Lista de compras - janeiro\nleite', ['1 leite']],
   ['kit shampoo + condicionador', ['1 kit shampoo + condicionador']],
+  ['arroz:\nfeijão:', ['1 arroz', '1 feijão']],
+  ['Leite:\ndesnatado', ['1 Leite', '1 desnatado']],
+  ['Bolo de cenoura:\nHortifrúti:\n1 kg cenoura', ['1 cenoura']],
+  ['Carnes:\n1 - picanha\n2 - alcatra', ['1 picanha', '1 alcatra']],
+  ['arroz, coxa e sobrecoxa', ['1 arroz', '1 coxa e sobrecoxa']],
+  ['arroz, tempero alho e sal', ['1 arroz', '1 tempero alho e sal']],
+  ['arroz, cabeça de alho e sal', ['1 arroz', '1 cabeça de alho', '1 sal']],
+  ['arroz, biscoito de água e sal', ['1 arroz', '1 biscoito de água e sal']],
+  ['arroz, galão de água e café', ['1 arroz', '1 galão de água', '1 café']],
   ['Feira: banana, maçã', ['1 banana', '1 maçã']],
   ['Amor, compra arroz e feijão por favor', ['1 arroz', '1 feijão']],
   ['coxa e sobrecoxa\niogurte morango e banana', ['1 coxa e sobrecoxa', '1 iogurte morango e banana']],
@@ -177,6 +187,8 @@ test('returns rejected lines beside the accepted ones', () => {
     items: [{ label: 'café', quantity: 1, unit: 'un' }],
     rejectedLines: [{ text: '0 leite', error: 'quantityOutOfRange' }],
   });
-  const text = 'café\n'.repeat(201);
-  assert.deepEqual(parseListText(text), { items: [], rejectedLines: [{ text, error: 'tooManyItems' }] });
+  for (const text of ['café\n'.repeat(201), 'a e '.repeat(7000)]) {
+    assert.deepEqual(parseListText(text), { items: [], rejectedLines: [{ text, error: 'tooManyItems' }] });
+  }
+  assert.equal(parseListText('leite, sem lactose, '.repeat(200)).items.length, 200);
 });

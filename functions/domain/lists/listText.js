@@ -6,6 +6,8 @@ import { stripListMarkers } from './listMarkers.js';
 
 export const MAX_PASTED_ITEM_COUNT = 200;
 const MAX_TEXT_LENGTH = 30_000;
+// Lines, separators and the parts between them. Splitting takes quadratic time in their number.
+const MAX_TOKEN_COUNT = 5 * MAX_PASTED_ITEM_COUNT;
 const INLINE_SEPARATOR_PATTERN = /(;|, | [e+] |,(?!\d))/i;
 const DASH_NUMBER_PATTERN = /^(\d+) ?[-–] ?/;
 const BARE_NUMBER_PATTERN = /^(\d+) /;
@@ -13,6 +15,8 @@ const BARE_NUMBER_PATTERN = /^(\d+) /;
 const MIN_BARE_NUMBERED_LINE_COUNT = 4;
 const LEADING_MEASURE_PATTERN = new RegExp(`^\\d+ ${UNIT_SOURCE}`, 'i');
 const LEADING_PLURAL_PATTERN = /^\d+ \S+s(?: |$)/i;
+const COMPOUND_NAME_PATTERN =
+  /(?:biscoito|bolacha|tempero)s? (?:de )?(?:agua|alho) e sal\b|\bcoxas? e sobrecoxas?\b/;
 const TITLE_PATTERN = /^(.*?)(?:(: ?|[;,] ?| [-–] )(.*))?$/;
 const HEADING_PATTERN =
   /^(?:(?:lista|compras)(?: (?:d[aeo]|para|pr[ao]) .*)?|(?:super)?mercado|feira|sacolao|acougue|padaria|farmacia|hortifruti|mercearia|limpeza|higiene(?: pessoal)?|laticinios|congelados|outros)$/;
@@ -38,7 +42,9 @@ function splitEnumeration(line) {
     const [separator, part] = otherParts.slice(index, index + 2);
     const lastEntry = entries[entries.length - 1];
     const endsEnumeration =
-      entries.length > 1 && index === otherParts.length - 2 && !/ [aá]gua$/i.test(lastEntry);
+      entries.length > 1 &&
+      index === otherParts.length - 2 &&
+      !COMPOUND_NAME_PATTERN.test(foldText(lastEntry + separator + part));
     const canSeparate = separator.startsWith(',')
       ? !/^amor$/i.test(lastEntry)
       : endsEnumeration || isUnqualifiedProduct(lastEntry);
@@ -70,6 +76,13 @@ function stripNumbering(lines) {
   return numberPattern ? lines.map((line) => line.replace(numberPattern, '')) : null;
 }
 
+/** `arroz:` is an item unless a product follows it. */
+function stripItemColon(line, index, lines) {
+  if (!line.endsWith(':') || !parseAttributes(line).type) return line;
+  const nextItemLine = lines.slice(index + 1).find((nextLine) => !nextLine.endsWith(':')) ?? '';
+  return parseAttributes(nextItemLine).type ? line : line.slice(0, -1);
+}
+
 /** Groups `lines` under their headings, which are dropped: `Bebidas:`, `Lista do mês`, `Feira: banana`. */
 function splitSections(lines) {
   const sections = [[]];
@@ -99,7 +112,9 @@ export function parseListText(text) {
     .split(/[\r\n\u2028\u2029]+/)
     .map(stripListMarkers)
     .filter(Boolean);
-  const sections = splitSections(lines);
+  if (lines.flatMap((line) => line.split(INLINE_SEPARATOR_PATTERN)).length > MAX_TOKEN_COUNT)
+    return oversizedResult;
+  const sections = splitSections(lines.map(stripItemColon));
   // Numbering runs through the whole text or restarts under each heading.
   const itemLines =
     stripNumbering(sections.flat()) ?? sections.flatMap((section) => stripNumbering(section) ?? section);

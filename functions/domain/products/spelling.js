@@ -8,7 +8,9 @@ import { getLexicon } from './lexiconIndex.js';
 const WORD_PATTERN = /[a-zà-öø-ÿ]{5,}/gi;
 const MIN_OMISSION_LENGTH = 6;
 // Correct words that resemble a product word: `centro` is not `coentro`, nor `turfa` `trufa`.
-const EXEMPT_WORDS = new Set(['blade', 'centro', 'cidra', 'foram', 'parto', 'turfa']);
+const EXEMPT_WORDS = new Set(['blade', 'centro', 'cidra', 'foram', 'natalina', 'parto', 'turfa']);
+// A final `y` marks a brand, not a misspelling: `Cremmy` is not `creme`.
+const BRAND_ENDING_PATTERN = /ys?$/i;
 
 /** Applied in order. Each maps spellings that Brazilian Portuguese pronounces alike to one letter. */
 const PHONETIC_RULES = [
@@ -56,7 +58,7 @@ let wordsByPhoneticKey = null;
 let wordsByTypo = null;
 
 function findCorrection(word) {
-  if (EXEMPT_WORDS.has(toSingular(foldText(word)))) return null;
+  if (EXEMPT_WORDS.has(toSingular(foldText(word))) || BRAND_ENDING_PATTERN.test(word)) return null;
   wordsByPhoneticKey ??= indexProductWords((productWord) => [toPhoneticKey(productWord)]);
   wordsByTypo ??= indexProductWords((productWord) => listTypos(foldText(productWord)));
   return wordsByPhoneticKey.get(toPhoneticKey(word)) ?? wordsByTypo.get(toSingular(foldText(word)));
@@ -71,4 +73,12 @@ export function correctSpelling(text) {
     const correctedText = currentText.replace(word, correction);
     return [type, null].includes(parseProductAttributes(correctedText).type) ? currentText : correctedText;
   }, text);
+}
+
+/** Reverts the corrections in `label`, which was parsed from `typedText`. */
+export function restoreTypedSpelling(label, typedText) {
+  return (typedText.match(WORD_PATTERN) ?? []).reduce((currentLabel, word) => {
+    const correction = !label.includes(word) && findCorrection(word);
+    return correction ? currentLabel.replace(correction, word) : currentLabel;
+  }, label);
 }
