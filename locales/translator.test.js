@@ -31,8 +31,8 @@ test('every literal message key in the source is defined', () => {
 
 test('zero takes the plural form in Portuguese', () => {
   const { t } = getTranslator('pt-BR');
-  assert.equal(t('sync.downloadedRows', { count: 0 }), '0 registros baixados');
-  assert.equal(t('sync.downloadedRows', { count: 1 }), '1 registro baixado');
+  assert.equal(t('common.itemCount', { count: 0 }), '0 itens');
+  assert.equal(t('common.itemCount', { count: 1 }), '1 item');
 });
 
 test('an interpolated value stays text', () => {
