@@ -6,6 +6,7 @@ import { useReducedMotion } from '../hooks/useReducedMotion.js';
 import { useTheme } from '../hooks/useTheme.js';
 import { createNavigationTheme } from '../utils/libraryThemes.js';
 import { BACKGROUND_TASKS, STACK_ROUTES } from './routes.js';
+import { renderScreenLayout } from './screenLayout';
 import { TabNavigator } from './TabNavigator.js';
 
 const Stack = createStackNavigator();
@@ -22,10 +23,12 @@ export function RootNavigator() {
     gestureEnabled: Platform.OS === 'ios',
     // A card of bounded height lets FlashList virtualize its rows on web.
     cardStyle: { flex: 1 },
+    // On web, `renderScreenLayout` hides the previous screen.
+    detachPreviousScreen: Platform.OS !== 'web',
   };
   return (
     <NavigationContainer ref={navigationRef} theme={navigationTheme} documentTitle={{ enabled: false }}>
-      <Stack.Navigator screenOptions={screenOptions}>
+      <Stack.Navigator screenOptions={screenOptions} screenLayout={renderScreenLayout}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         {Object.entries(STACK_ROUTES).map(([name, getComponent]) => (
           <Stack.Screen key={name} name={name} getComponent={getComponent} />

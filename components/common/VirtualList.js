@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { useCallback, useLayoutEffect, useRef } from 'react';
-import { Platform, View } from 'react-native';
+import { View } from 'react-native';
 
 /**
  * A layout event is asynchronous, and FlashList throws on one whose index the data no longer has. So an
@@ -20,8 +20,5 @@ function Cell({ index, onLayout, ...viewProps }) {
 
 /** The app's FlashList, for every long list. */
 export function VirtualList(listProps) {
-  // In a browser the rows of a hidden screen measure zero, and FlashList estimates new rows from them. With
-  // no row left to measure again it would never render another, so an emptied list starts afresh.
-  const key = Platform.OS === 'web' && listProps.data.length === 0 ? 'empty' : 'populated';
-  return <FlashList key={key} CellRendererComponent={Cell} {...listProps} />;
+  return <FlashList CellRendererComponent={Cell} {...listProps} />;
 }

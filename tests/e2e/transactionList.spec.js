@@ -148,3 +148,28 @@ test('a list that became empty behind another tab shows rows again @transactions
   await openTab(page, 'Transactions');
   await expect(getEntryRows(page, 'Sorvete')).toBeVisible();
 });
+
+for (const reducedMotion of ['reduce', 'no-preference']) {
+  test(`a covered list stays virtualized and keeps its position, with motion ${reducedMotion} @transactions`, async ({
+    openDevice,
+  }) => {
+    const entries = Array.from({ length: 400 }, (_, index) => ({ ...ENTRIES[1], note: `Feira ${index}` }));
+    const page = await openDevice(null, { reducedMotion });
+    await signInAt(page, await createAccountWithEntries(entries));
+    await openTab(page, 'Transactions');
+    const rows = page.getByTestId('entry-row');
+    const row = rows.filter({ hasText: await rows.nth(8).textContent() });
+    await row.evaluate((element) => element.scrollIntoView({ block: 'center' }));
+    const expectedBox = await row.boundingBox();
+
+    await row.click();
+    await expect(row).toBeHidden();
+    await page.getByRole('button', { name: 'Back' }).click();
+    await openTab(page, 'Home');
+    await expect(row).toBeHidden();
+    await openTab(page, 'Transactions');
+
+    await expect.poll(() => row.boundingBox()).toEqual(expectedBox);
+    expect(await rows.count()).toBeLessThan(40);
+  });
+}
