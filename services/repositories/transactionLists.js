@@ -6,8 +6,8 @@ import { buildCategoryJoin } from './categories.js';
 
 const ENTRY_TABLES = ['transactions', 'categories', 'receipts', 'storePreferences'];
 const LEADING_UPCOMING_COUNT = 2;
-const NEWEST_FIRST = 'ORDER BY date DESC, createdAt DESC';
-const OLDEST_FIRST = 'ORDER BY date, createdAt';
+const NEWEST_FIRST = 'ORDER BY date DESC, createdAt DESC, installmentNumber DESC';
+const OLDEST_FIRST = 'ORDER BY date, createdAt, installmentNumber';
 const FILTER_CONDITION = `(?1 IS NULL OR (type = ?1 AND NOT isOpeningBalance))
   AND (?2 IS NULL OR (categoryId = ?2 AND NOT isOpeningBalance))`;
 

@@ -236,3 +236,22 @@ test('CSV has pt-BR numbers and dates, and no text that a spreadsheet evaluates'
   await deleteTransaction(store, 'scanned');
   await assert.rejects(exportTable('receiptItems'), { code: 'export_empty' });
 });
+
+test('installments of one day are listed by number', async () => {
+  const store = await createStoreWithEntries(
+    [11, 12, 9, 10].map((installmentNumber) => ({
+      seriesId: 'bill',
+      installmentNumber,
+      installmentCount: 12,
+      createdAt: 1,
+    })),
+  );
+  const filters = { monthKey: '2027-01', type: null, categoryId: null, limit: 40, today: TODAY };
+  for (const searchText of [null, 'mercado']) {
+    const { entries } = await transactionListQuery.run(store, { ...filters, searchText });
+    assert.deepEqual(
+      entries.map((entry) => entry.installmentNumber),
+      [12, 11, 10, 9],
+    );
+  }
+});
