@@ -169,6 +169,8 @@ for (const [text, expectedLines] of [
   ['arroz, tempero alho e sal', ['1 arroz', '1 tempero alho e sal']],
   ['arroz, cabeça de alho e sal', ['1 arroz', '1 cabeça de alho', '1 sal']],
   ['arroz, biscoito de água e sal', ['1 arroz', '1 biscoito de água e sal']],
+  ['arroz, biscoito piraquê água e sal', ['1 arroz', '1 biscoito piraquê água e sal']],
+  ['arroz, cream cracker água e sal', ['1 arroz', '1 cream cracker água e sal']],
   ['arroz, galão de água e café', ['1 arroz', '1 galão de água', '1 café']],
   ['Feira: banana, maçã', ['1 banana', '1 maçã']],
   ['Amor, compra arroz e feijão por favor', ['1 arroz', '1 feijão']],

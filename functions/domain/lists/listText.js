@@ -16,7 +16,7 @@ const MIN_BARE_NUMBERED_LINE_COUNT = 4;
 const LEADING_MEASURE_PATTERN = new RegExp(`^\\d+ ${UNIT_SOURCE}`, 'i');
 const LEADING_PLURAL_PATTERN = /^\d+ \S+s(?: |$)/i;
 const COMPOUND_NAME_PATTERN =
-  /(?:biscoito|bolacha|tempero)s? (?:de )?(?:agua|alho) e sal\b|\bcoxas? e sobrecoxas?\b/;
+  /(?:bisc|bolacha|cracker|tempero).{0,30} (?:agua|alho) e sal\b|\bcoxas? e sobrecoxas?\b/;
 const TITLE_PATTERN = /^(.*?)(?:(: ?|[;,] ?| [-–] )(.*))?$/;
 const HEADING_PATTERN =
   /^(?:(?:lista|compras)(?: (?:d[aeo]|para|pr[ao]) .*)?|(?:super)?mercado|feira|sacolao|acougue|padaria|farmacia|hortifruti|mercearia|limpeza|higiene(?: pessoal)?|laticinios|congelados|outros)$/;
