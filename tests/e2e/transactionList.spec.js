@@ -150,7 +150,7 @@ test('a list that became empty behind another tab shows rows again @transactions
 });
 
 for (const reducedMotion of ['reduce', 'no-preference']) {
-  test(`a covered list stays virtualized and keeps its position, with motion ${reducedMotion} @transactions`, async ({
+  test(`a hidden list stays virtualized and keeps its scroll offset, with reducedMotion ${reducedMotion} @transactions`, async ({
     openDevice,
   }) => {
     const entries = Array.from({ length: 400 }, (_, index) => ({ ...ENTRIES[1], note: `Feira ${index}` }));

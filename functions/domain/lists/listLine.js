@@ -149,7 +149,6 @@ function readLeadingQuantity(text) {
 }
 
 function readTrailingCount(text) {
-  if (FORMULA_STAGE_PATTERN.test(text)) return null;
   const packCountMatch = TRAILING_PACK_COUNT_PATTERN.exec(text);
   const [, label, ...amountTexts] = packCountMatch ?? TRAILING_NUMBER_PATTERN.exec(text) ?? [];
   if (!label || NUMBERED_WORD_PATTERN.test(label)) return null;
@@ -161,7 +160,6 @@ function readTrailingCount(text) {
  * multiples of a standard pack (`leite 6 litros`, `leite 12`).
  */
 function readTrailingAmount(text) {
-  if (FORMULA_STAGE_PATTERN.test(text)) return null;
   const [, label, amountText, unitSpelling] = TRAILING_AMOUNT_PATTERN.exec(text) ?? [];
   if (!label || NUMBERED_WORD_PATTERN.test(label)) return null;
   const { id, isWeighed, isCounted, isCountedByPiece } = findType(label);
@@ -176,12 +174,15 @@ function readTrailingAmount(text) {
   return isQuantity ? createLine(label, amountText, { unitSpelling }) : null;
 }
 
+function readTrailingQuantity(text) {
+  return FORMULA_STAGE_PATTERN.test(text) ? null : (readTrailingCount(text) ?? readTrailingAmount(text));
+}
+
 function readLine(typedText) {
   const text = normalizeWording(typedText);
   return (
     readLeadingQuantity(text) ??
-    readTrailingCount(text) ??
-    readTrailingAmount(text) ?? { label: correctSpelling(text), quantity: 1, unit: 'un' }
+    readTrailingQuantity(text) ?? { label: correctSpelling(text), quantity: 1, unit: 'un' }
   );
 }
 

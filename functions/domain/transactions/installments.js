@@ -24,8 +24,10 @@ export function splitIntoInstallments(entry, { installmentCount, firstNumber = 1
 
 /** An early payoff moves the last installments to one day, no later than the month of the one before. */
 function findPayoffDate(installments) {
-  const [last, previous] = [...installments].sort((a, b) => b.installmentNumber - a.installmentNumber);
-  return previous && getMonthKey(last.date) <= getMonthKey(previous.date) ? last.date : null;
+  const [lastDate, previousDate] = [...installments]
+    .sort((left, right) => right.installmentNumber - left.installmentNumber)
+    .map(({ date }) => date);
+  return previousDate && getMonthKey(lastDate) <= getMonthKey(previousDate) ? lastDate : null;
 }
 
 /**
